@@ -1,0 +1,69 @@
+import { PROTOCOL_VERSION } from '@planner/core/protocol/http';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  REALTIME_PATH,
+  type ClientMessage,
+  type ServerMessage,
+} from '@planner/core/protocol/realtime';
+
+const SILENCE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
+
+export interface RealtimeListener {
+  onMessage(message: ServerMessage): void;
+  /** Called once when the connection fails or ends, but not after `close()`. */
+  onClose(): void;
+}
+
+export interface RealtimeConnection {
+  /** Valid after the `authenticated` message. */
+  subscribe(rootIds: string[]): void;
+  close(): void;
+}
+
+/** Opens one connection. The sync engine reconnects. */
+export interface RealtimeSource {
+  connect(
+    credentials: { token: string; deviceId: string },
+    listener: RealtimeListener,
+  ): RealtimeConnection;
+}
+
+export function createWebSocketRealtimeSource(serverUrl: string): RealtimeSource {
+  return {
+    connect(credentials, listener) {
+      const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}${REALTIME_PATH}`);
+      let silenceTimer = setTimeout(handleFailure, SILENCE_TIMEOUT_MS);
+
+      function sendMessage(message: ClientMessage): void {
+        if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
+      }
+
+      function closeSocket(): void {
+        clearTimeout(silenceTimer);
+        socket.onopen = socket.onmessage = socket.onclose = socket.onerror = null;
+        socket.close();
+      }
+
+      function handleFailure(): void {
+        closeSocket();
+        listener.onClose();
+      }
+
+      socket.onopen = () =>
+        sendMessage({ type: 'authenticate', ...credentials, protocolVersion: PROTOCOL_VERSION });
+      socket.onmessage = (event: MessageEvent<string>) => {
+        clearTimeout(silenceTimer);
+        silenceTimer = setTimeout(handleFailure, SILENCE_TIMEOUT_MS);
+        const message = JSON.parse(event.data) as ServerMessage;
+        if (message.type === 'heartbeat') sendMessage({ type: 'heartbeat' });
+        else listener.onMessage(message);
+      };
+      socket.onclose = socket.onerror = handleFailure;
+
+      return {
+        subscribe: (rootIds) => sendMessage({ type: 'subscribe', rootIds }),
+        close: closeSocket,
+      };
+    },
+  };
+}

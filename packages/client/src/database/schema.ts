@@ -1,0 +1,66 @@
+import type { SyncedTables } from '@planner/core/model/tables';
+import type { Role } from '@planner/core/model/types';
+import type { RejectionCode } from '@planner/core/operations/outcome';
+import type { Generated, Kysely } from 'kysely';
+
+/** The device's state for one list. Triggers on `item` maintain the two counts and `updatedAt`. */
+export interface ListRow {
+  rootId: string;
+  role: Role;
+  ownerName: string;
+  /** False during the first download, when the list's rows are incomplete and must not be shown. */
+  isDownloaded: boolean;
+  /** The last commit that the rows include. 0 for a list that the server has not confirmed. */
+  cursor: number;
+  syncEpoch: string | null;
+  linkFingerprint: string | null;
+  /** Both counts leave out the root and deleted items. */
+  itemCount: Generated<number>;
+  checkedCount: Generated<number>;
+  updatedAt: Generated<string>;
+}
+
+export interface PendingOpRow {
+  queueIndex: Generated<number>;
+  id: string;
+  rootId: string;
+  /** The `QueuedOperation` as JSON. */
+  payload: string;
+  /** The list that must reach the server first, for a link into another list. */
+  prerequisiteRootId: string | null;
+  /** The `RowChange[]` that undoes the operation's local effect, as JSON. */
+  inverseChanges: string;
+  /** Set once the server has accepted the operation. It stays queued until the cursor gets there. */
+  acceptedSequence: number | null;
+  attempts: number;
+  createdAt: string;
+}
+
+/** User text from an operation that the server rejected, shown under "Couldn't sync". */
+export interface UnsyncedTextRow {
+  id: string;
+  listTitle: string;
+  text: string;
+  code: RejectionCode;
+  createdAt: string;
+}
+
+/** Device-local state, such as expanded items. A row with a `rootId` is removed with that list. */
+export interface PreferenceRow {
+  key: string;
+  rootId: string | null;
+  json: string;
+}
+
+export interface LocalTables extends SyncedTables {
+  list: ListRow;
+  pendingOp: PendingOpRow;
+  unsyncedText: UnsyncedTextRow;
+  preference: PreferenceRow;
+}
+
+/**
+ * Results are decoded by column name: `checked`, `deleted`, `is…` and `has…` become booleans, and
+ * `value`, `options`, `groupOrder` and `values` are parsed as JSON.
+ */
+export type LocalDatabase = Kysely<LocalTables>;

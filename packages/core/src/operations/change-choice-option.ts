@@ -1,0 +1,46 @@
+import { MAX_OPTIONS_PER_CHOICE } from '../limits';
+import { choiceOptionSchema, defIdSchema } from '../model/field-schemas';
+import {
+  createValueUpdate,
+  diffAttributeDef,
+  getActiveAttributeDef,
+  getDefValues,
+} from './attribute-rows';
+import { createArgsSchema, type OperationDefinition } from './definition';
+import { acceptChanges, rejectOperation } from './outcome';
+
+export interface ChangeChoiceOptionArgs {
+  defId: string;
+  /** Null adds `newOption`. */
+  oldOption: string | null;
+  /** Null removes `oldOption` and clears its values. An existing option absorbs `oldOption`. */
+  newOption: string | null;
+}
+
+export const changeChoiceOption: OperationDefinition<ChangeChoiceOptionArgs> = {
+  argsSchema: createArgsSchema({
+    defId: defIdSchema,
+    oldOption: choiceOptionSchema.nullable(),
+    newOption: choiceOptionSchema.nullable(),
+  }),
+
+  async run(context, { defId, oldOption, newOption }) {
+    const def = await getActiveAttributeDef(context, defId);
+    if (def?.type !== 'choice') return rejectOperation('attributeNotFound');
+    if (oldOption === newOption) return acceptChanges([]);
+
+    const renamedOptions = def.options.map((option) => (option === oldOption ? newOption : option));
+    const options = [...new Set([...renamedOptions, newOption])].filter(
+      (option) => option !== null,
+    );
+    if (options.length > MAX_OPTIONS_PER_CHOICE) return rejectOperation('tooManyOptions');
+
+    const rows = oldOption === null ? [] : await getDefValues(context, defId);
+    return acceptChanges([
+      ...diffAttributeDef(def, { options }),
+      ...rows
+        .filter((row) => row.value === oldOption)
+        .map((row) => createValueUpdate(row, newOption)),
+    ]);
+  },
+};
