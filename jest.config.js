@@ -52,7 +52,7 @@ function createMobileProject(platform, testMatch) {
     },
     // This entry takes priority over the preset's Babel entry.
     transform: {
-      [`/apps/server/src/|/node_modules/(${ES_MODULE_PACKAGES})/.*\\.m?js$|\\.mjs$`]:
+      [`/apps/server/src/|/node_modules/(${ES_MODULE_PACKAGES})/.*\\.js$|\\.mjs$`]:
         ESBUILD_TRANSFORMER,
     },
     transformIgnorePatterns: [

@@ -6,7 +6,8 @@ const { transformSync } = require('esbuild');
 module.exports = {
   process(sourceText, sourcePath) {
     return transformSync(sourceText, {
-      sourcefile: sourcePath,
+      // In an .mjs file esbuild ignores __esModule, which breaks default imports of compiled modules.
+      sourcefile: sourcePath.replace(/\.mjs$/, '.js'),
       loader: 'default',
       format: 'cjs',
       target: 'node24',
