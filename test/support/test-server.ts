@@ -7,8 +7,8 @@ import { openDatabase } from '@planner/server/database/open-database';
 import type { ServerDatabase } from '@planner/server/database/schema';
 import type { EventHub } from '@planner/server/realtime/event-hub';
 import { startServer, type RunningServer } from '@planner/server/start-server';
-import { startSmtpReceiver, type SmtpReceiver } from './smtp-receiver';
 import { createTestDatabase, type TestDatabase } from './test-database';
+import { startTestMailbox, type TestMailbox } from './test-mailbox';
 
 export interface TestInstance {
   url: string;
@@ -26,7 +26,7 @@ export interface TestServer extends TestInstance {
   /** The test's own connection pool, which stays open while the server is stopped. */
   database: ServerDatabase;
   testDatabase: TestDatabase;
-  smtpReceiver: SmtpReceiver;
+  mailbox: TestMailbox;
   /** Creates a signed-in user without a password. The default address is unique. */
   createTestUser(fields?: Partial<Omit<User, 'id'>>): Promise<Session>;
   /** Creates a share or changes its role. The list must have reached the server. */
@@ -41,11 +41,11 @@ export interface TestServer extends TestInstance {
 /** Starts the real server on a free loopback port, with a database and an SMTP receiver of its own. */
 export async function startTestServer(overrides: Partial<ServerConfig> = {}): Promise<TestServer> {
   const testDatabase = await createTestDatabase();
-  const smtpReceiver = await startSmtpReceiver();
+  const mailbox = await startTestMailbox();
   const config = {
     ...parseConfig({
       DATABASE_URL: testDatabase.databaseUrl,
-      SMTP_URL: smtpReceiver.smtpUrl,
+      SMTP_URL: mailbox.smtpUrl,
       MAIL_FROM: 'Nested List Planner <planner@example.com>',
       PUBLIC_URL: 'https://planner.example.com',
       PORT: '0',
@@ -62,7 +62,7 @@ export async function startTestServer(overrides: Partial<ServerConfig> = {}): Pr
     config,
     database,
     testDatabase,
-    smtpReceiver,
+    mailbox,
     async createTestUser({ email = `${randomUUID()}@example.com`, displayName = 'Pat' } = {}) {
       const user = await database
         .insertInto('userAccount')
@@ -97,7 +97,7 @@ export async function startTestServer(overrides: Partial<ServerConfig> = {}): Pr
     },
     async close() {
       await Promise.all(instances.map((instance) => instance.stop()));
-      await Promise.all([database.destroy(), smtpReceiver.close()]);
+      await Promise.all([database.destroy(), mailbox.close()]);
       await testDatabase.drop();
     },
   };

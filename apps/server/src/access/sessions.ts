@@ -30,11 +30,20 @@ export function hashToken(token: string): string {
 }
 
 /** Returns the new session's token. Only its hash is stored. */
-export async function createSession(database: ServerDatabase, userId: string): Promise<string> {
+export async function createSession(
+  database: ServerDatabase,
+  userId: string,
+  mailVerifiedAt: string | null = null,
+): Promise<string> {
   const token = generateToken();
   await database
     .insertInto('session')
-    .values({ userId, tokenHash: hashToken(token), expiresAt: getExpiryTimestamp() })
+    .values({
+      userId,
+      tokenHash: hashToken(token),
+      expiresAt: getExpiryTimestamp(),
+      mailVerifiedAt,
+    })
     .execute();
   return token;
 }

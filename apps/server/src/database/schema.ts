@@ -28,6 +28,8 @@ export interface SessionRow {
   tokenHash: string;
   createdAt: Generated<string>;
   expiresAt: string;
+  /** When the session was opened with a mailed code or link. Null after a password sign-in. */
+  mailVerifiedAt: string | null;
 }
 
 export interface UserGroupRow {

@@ -22,7 +22,8 @@ async function createAccountTables(database: Kysely<unknown>): Promise<void> {
       user_id uuid not null references user_account on delete cascade,
       token_hash text collate "C" not null unique,
       created_at timestamptz not null default now(),
-      expires_at timestamptz not null
+      expires_at timestamptz not null,
+      mail_verified_at timestamptz
     );
     create index on session (user_id);
 
@@ -146,6 +147,7 @@ async function createSyncedTables(database: Kysely<unknown>): Promise<void> {
     create index on link (root_id, version, id);
     create index on link (from_id);
     create index on link (root_id, to_root_id) where to_root_id <> root_id;
+    create index on link (to_root_id) where to_root_id <> root_id;
   `.execute(database);
 }
 
