@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { useControlBackground } from './grouped-context';
+import { Pressable, type PressableProps } from './pressable';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { COMPACT_FONT_SCALE, radius, size, spacing } from './tokens';
+
+interface ChipProps extends Omit<PressableProps, 'children' | 'feedback'> {
+  /** The visible text, where it is shorter than `label`. */
+  text?: string;
+  icon?: LucideIcon;
+  /** `tinted` marks an active option, `filled` the selected one of several. */
+  variant?: 'neutral' | 'tinted' | 'filled';
+}
+
+const TEXT_COLORS = { neutral: 'secondaryText', tinted: 'tint', filled: 'textOnTint' } as const;
+
+export function Chip({ text, icon: Icon, variant = 'neutral', style, ...props }: ChipProps) {
+  const { colors } = useTheme();
+  const controlBackground = useControlBackground();
+  const backgroundColor = {
+    neutral: controlBackground,
+    tinted: colors.tintBackground,
+    filled: colors.tint,
+  }[variant];
+  return (
+    <Pressable {...props} style={[styles.target, style]}>
+      <View style={[styles.chip, { backgroundColor }]}>
+        {Icon && <Icon size={15} color={colors[TEXT_COLORS[variant]]} />}
+        <Text
+          variant="label"
+          weight={variant === 'neutral' ? 'medium' : 'semibold'}
+          color={TEXT_COLORS[variant]}
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.text}
+        >
+          {text ?? props.label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+  },
+  text: { flexShrink: 1, fontSize: 14 },
+});

@@ -1,0 +1,35 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { size, spacing } from './tokens';
+import { useAnnouncement } from './use-announcement';
+
+interface InlineErrorProps {
+  message: string | null | undefined;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** Renders nothing without a `message`. */
+export function InlineError({ message, style, testID }: InlineErrorProps) {
+  const { colors } = useTheme();
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <View style={[styles.row, style]}>
+      <View style={styles.icon}>
+        <CircleAlert size={size.smallIcon} color={colors.danger} />
+      </View>
+      <Text role="alert" variant="label" color="danger" style={styles.message} testID={testID}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  icon: { paddingTop: 2 },
+  message: { flex: 1 },
+});

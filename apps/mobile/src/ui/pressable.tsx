@@ -1,0 +1,49 @@
+import {
+  Pressable as NativePressable,
+  type PressableProps as NativePressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useTheme } from './theme';
+import { DISABLED_OPACITY } from './tokens';
+
+const PRESSED_OPACITY = 0.55;
+
+export interface PressableProps extends Omit<NativePressableProps, 'style'> {
+  /** What a screen reader announces. */
+  label: string;
+  /** `highlight` suits rows, `fade` suits everything else. */
+  feedback?: 'fade' | 'highlight';
+  /** False for a disabled control that still shows data, such as a viewer's checkbox. */
+  dimsWhenDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Pressable({
+  label,
+  feedback = 'fade',
+  dimsWhenDisabled = true,
+  role = 'button',
+  disabled,
+  style,
+  ...pressableProps
+}: PressableProps) {
+  const { colors } = useTheme();
+  const pressedStyle =
+    feedback === 'fade'
+      ? { opacity: PRESSED_OPACITY }
+      : { backgroundColor: colors.pressedBackground };
+  return (
+    <NativePressable
+      {...pressableProps}
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && pressedStyle,
+        disabled && dimsWhenDisabled && { opacity: DISABLED_OPACITY },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GroupedContext } from './grouped-context';
+import { Pressable } from './pressable';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { COMPACT_FONT_SCALE, readableColumn, size, spacing } from './tokens';
+
+interface ScreenProps {
+  /** The grey background of a screen that consists of cards. */
+  isGrouped?: boolean;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** Applies the top and side insets. Content scrolls under the bottom inset, so children add it. */
+export function Screen({ isGrouped = false, children, testID }: ScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          backgroundColor: isGrouped ? colors.groupedBackground : colors.background,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+      testID={testID}
+    >
+      <View style={styles.column}>
+        <GroupedContext value={isGrouped}>{children}</GroupedContext>
+      </View>
+    </View>
+  );
+}
+
+interface TopBarProps {
+  /** Shows the back button, which has the testID `top-bar.back`. */
+  onBack?: () => void;
+  backLabel?: string;
+  /** A small title after the back button. */
+  title?: string;
+  /** The controls at the end of the bar. */
+  children?: ReactNode;
+}
+
+export function TopBar({ onBack, backLabel = 'Back', title, children }: TopBarProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.topBar}>
+      {onBack && (
+        <Pressable label={backLabel} onPress={onBack} style={styles.back} testID="top-bar.back">
+          <ChevronLeft size={26} color={colors.tint} />
+          <Text color="tint" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {backLabel}
+          </Text>
+        </Pressable>
+      )}
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The large title of a screen. It includes the page margin. */
+export function ScreenTitle({ children }: { children: string }) {
+  return (
+    <Text role="heading" variant="title" style={styles.screenTitle}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: { ...readableColumn, flex: 1 },
+  topBar: {
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  back: { minHeight: size.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingHorizontal: spacing.md },
+  screenTitle: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from './pressable';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { COMPACT_FONT_SCALE, shadow, size, spacing } from './tokens';
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Each segment has the testID `${testID}.${option.value}`. */
+  testID: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  style,
+  testID,
+}: SegmentedControlProps<Value>) {
+  const { colors } = useTheme();
+  return (
+    <View role="tablist" aria-label={label} style={[styles.control, style]} testID={testID}>
+      <View style={[styles.track, { backgroundColor: colors.pressedBackground }]} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            label={option.label}
+            aria-selected={isSelected}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+            testID={`${testID}.${option.value}`}
+          >
+            <View
+              style={[
+                styles.segment,
+                isSelected && { backgroundColor: colors.raisedSurface, boxShadow: shadow.control },
+              ]}
+            >
+              <Text
+                variant="label"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'primaryText' : 'secondaryText'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={styles.text}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flexDirection: 'row', paddingHorizontal: 2 },
+  track: {
+    position: 'absolute',
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    borderRadius: 11,
+  },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: size.touchTarget, paddingVertical: 6 },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: 9,
+  },
+  text: { fontSize: 14 },
+});

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarButton, type BarButtonProps } from './bar-button';
+import { FormScrollView } from './form-scroll-view';
+import { GroupedContext } from './grouped-context';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { COMPACT_FONT_SCALE, readableColumn, size, spacing } from './tokens';
+
+interface SheetHeaderProps {
+  title: string;
+  /** Shows the leading button, which has the testID `${testID}.cancel`. */
+  onCancel?: () => void;
+  cancelLabel?: string;
+  /** The trailing button, such as Done or Create. Its testID defaults to `${testID}.confirm`. */
+  confirm?: BarButtonProps;
+  testID: string;
+}
+
+export function SheetHeader({
+  title,
+  onCancel,
+  cancelLabel = 'Cancel',
+  confirm,
+  testID,
+}: SheetHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.leading}>
+        {onCancel && (
+          <BarButton label={cancelLabel} onPress={onCancel} testID={`${testID}.cancel`} />
+        )}
+      </View>
+      <Text
+        role="heading"
+        weight="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={styles.trailing}>
+        {confirm && <BarButton isPrimary testID={`${testID}.confirm`} {...confirm} />}
+      </View>
+    </View>
+  );
+}
+
+interface SheetProps extends SheetHeaderProps {
+  /** False when `children` has its own virtualized list, which then adds the margins too. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The content of a route that is presented as a `formSheet`. */
+export function Sheet({ isScrollable = true, children, ...headerProps }: SheetProps) {
+  const { colors } = useTheme();
+  return (
+    // react-native-screens resizes a scroll view that is a direct child of a formSheet, which
+    // would cover the header. collapsable={false} keeps this view between them.
+    <View
+      collapsable={false}
+      style={[styles.sheet, { backgroundColor: colors.groupedBackground }]}
+      testID={headerProps.testID}
+    >
+      <SheetHeader {...headerProps} />
+      <GroupedContext value>
+        {isScrollable ? (
+          <FormScrollView testID={`${headerProps.testID}.scroll`}>{children}</FormScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+      </GroupedContext>
+    </View>
+  );
+}
+
+const SIDE_MIN_WIDTH = 88;
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1 },
+  header: {
+    ...readableColumn,
+    minHeight: size.touchTarget + spacing.md + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  leading: { minWidth: SIDE_MIN_WIDTH, alignItems: 'flex-start' },
+  trailing: { minWidth: SIDE_MIN_WIDTH, alignItems: 'flex-end' },
+  title: { flex: 1, textAlign: 'center' },
+  body: { ...readableColumn, flex: 1 },
+});

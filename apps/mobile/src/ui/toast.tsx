@@ -1,0 +1,122 @@
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Pressable } from './pressable';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { durationMs, radius, shadow, size, spacing } from './tokens';
+
+export const TOAST_DURATION_MS = 5_000;
+
+/** Clears the add bar, the action bar and Home's round button. */
+const BOTTOM_BAR_CLEARANCE = 88;
+/** Clears the add bar with its row of suggestions. */
+const KEYBOARD_BAR_CLEARANCE = 120;
+
+interface ToastContent {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Replaces the visible toast. The testIDs are `toast.message` and `toast.action`. */
+export function showToast(content: ToastContent): void {
+  Toast.show({ type: 'message', props: content });
+  const { message, action } = content;
+  AccessibilityInfo.announceForAccessibility(
+    action ? `${message}. ${action.label} is available.` : message,
+  );
+}
+
+function ToastMessage({ message, action }: ToastContent) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.toast, { backgroundColor: colors.toastBackground }]} testID="toast">
+      <Text
+        variant="label"
+        color="toastText"
+        numberOfLines={4}
+        style={styles.message}
+        testID="toast.message"
+      >
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+          style={styles.action}
+          testID="toast.action"
+        >
+          <Text variant="label" weight="semibold" color="toastAction">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted, where a screen reader would still reach its action.
+  message: ({ isVisible, props }: ToastConfigParams<Partial<ToastContent>>) =>
+    isVisible && props.message !== undefined ? (
+      <ToastMessage message={props.message} action={props.action} />
+    ) : null,
+};
+
+const TOAST_ANIMATION = { type: 'timing', duration: durationMs.medium } as const;
+
+/** Render it once, after the root navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const bottom =
+    keyboardHeight > 0
+      ? keyboardHeight + KEYBOARD_BAR_CLEARANCE
+      : insets.bottom + BOTTOM_BAR_CLEARANCE;
+  const host = (
+    // The library's own keyboard avoidance is for iOS only.
+    <View style={[styles.host, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="message"
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        visibilityTime={TOAST_DURATION_MS}
+        animationConfig={TOAST_ANIMATION}
+      />
+    </View>
+  );
+  if (Platform.OS !== 'ios') return host;
+  // An iOS sheet covers the root view.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{host}</FullWindowOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    boxShadow: shadow.floating,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { minHeight: size.row, justifyContent: 'center', paddingHorizontal: spacing.lg },
+});
