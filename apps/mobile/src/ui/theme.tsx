@@ -1,6 +1,5 @@
 import type { Template } from '@planner/core/model/types';
 import { createContext, use, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#FFFFFF',
@@ -95,6 +94,19 @@ function createThemes(isDark: boolean): Record<Template | 'accent', Theme> {
 const LIGHT_THEMES = createThemes(false);
 const DARK_THEMES = createThemes(true);
 
+export type ColorScheme = 'light' | 'dark';
+
+const ColorSchemeContext = createContext<ColorScheme>('light');
+
+interface ThemeProviderProps {
+  colorScheme: ColorScheme;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ colorScheme, children }: ThemeProviderProps) {
+  return <ColorSchemeContext value={colorScheme}>{children}</ColorSchemeContext>;
+}
+
 const TemplateContext = createContext<Template | null>(null);
 
 interface TintProviderProps {
@@ -107,6 +119,6 @@ export function TintProvider({ template, children }: TintProviderProps) {
 }
 
 export function useTheme(): Theme {
-  const themes = useColorScheme() === 'dark' ? DARK_THEMES : LIGHT_THEMES;
+  const themes = use(ColorSchemeContext) === 'dark' ? DARK_THEMES : LIGHT_THEMES;
   return themes[use(TemplateContext) ?? 'accent'];
 }
