@@ -1,0 +1,63 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import fastifyStatic from '@fastify/static';
+import fastifyWebsocket from '@fastify/websocket';
+import fastify from 'fastify';
+import { PREVIEW_DIRECTORY, REPOSITORY_DIRECTORY } from '../paths';
+import { preparePublicDirectory, spawnExpo } from '../processes/expo-cli';
+
+const OUTPUT_DIRECTORY = join(PREVIEW_DIRECTORY, 'dist');
+const SOURCE_HASH_PATH = join(OUTPUT_DIRECTORY, 'source-hash.txt');
+const SOURCE_PATTERNS = [
+  'package-lock.json',
+  'apps/mobile/{assets,src}/**/*.*',
+  'packages/*/src/**/*.*',
+  'dev/preview/{*.*,adapters/*,static/*}',
+];
+
+export interface PreviewServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+/** Serves the preview on a free port. Metro runs only if a source changed since the last export. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  const sourceHash = computeSourceHash();
+  if (!existsSync(SOURCE_HASH_PATH) || readFileSync(SOURCE_HASH_PATH, 'utf8') !== sourceHash) {
+    await exportPreview();
+    writeFileSync(SOURCE_HASH_PATH, sourceHash);
+  }
+
+  const server = fastify({ forceCloseConnections: true });
+  await server.register(fastifyStatic, { root: OUTPUT_DIRECTORY });
+  // A development bundle logs an error unless it can connect to these sockets of Metro.
+  await server.register(fastifyWebsocket);
+  for (const path of ['/hot', '/message']) server.get(path, { websocket: true }, () => {});
+  server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  return { url, close: () => server.close() };
+}
+
+function computeSourceHash(): string {
+  const hash = createHash('sha256');
+  const paths = globSync(SOURCE_PATTERNS, { cwd: REPOSITORY_DIRECTORY, exclude: ['**/*.test.*'] });
+  for (const path of paths.sort()) {
+    hash.update(path).update(readFileSync(join(REPOSITORY_DIRECTORY, path)));
+  }
+  return hash.digest('hex');
+}
+
+/** A development bundle, because only that one logs React's warnings. */
+async function exportPreview(): Promise<void> {
+  const expo = spawnExpo({
+    projectDirectory: PREVIEW_DIRECTORY,
+    args: ['export', '--platform', 'web', '--dev', '--max-workers', '2'],
+    environment: { CI: '1', NODE_ENV: 'development', ...preparePublicDirectory(PREVIEW_DIRECTORY) },
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
+  const [errorOutput, [exitCode]] = await Promise.all([text(expo.stderr!), once(expo, 'exit')]);
+  if (exitCode !== 0) throw new Error(`expo export exited with ${exitCode}:\n${errorOutput}`);
+}

@@ -1,0 +1,34 @@
+import type { Services } from '../../../apps/mobile/src/services/types';
+import { BrowserDatePicker } from './browser-date-picker';
+import { browserDialogs } from './browser-dialogs';
+import { browserFiles } from './browser-files';
+import { browserNetwork } from './browser-network';
+import { createBrowserStorage } from './browser-storage';
+import { createSqliteWorkerDatabases } from './sqlite-worker-databases';
+
+/** The device half of `Services`. A browser has no haptics and no currency, and sends no reports. */
+export function createBrowserServices() {
+  return {
+    databases: createSqliteWorkerDatabases(),
+    secureStorage: createBrowserStorage('secure.'),
+    deviceStorage: createBrowserStorage('device.'),
+    network: browserNetwork,
+    haptics: { playEffect: () => {} },
+    files: browserFiles,
+    clipboard: {
+      getText: () => navigator.clipboard.readText(),
+      setText: (text) => navigator.clipboard.writeText(text),
+    },
+    dialogs: browserDialogs,
+    DatePicker: BrowserDatePicker,
+    locale: { languageTag: navigator.language, currencyCode: 'EUR' },
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
+    crashReporter: {
+      setEnabled: async () => {},
+      reportError: (error) => console.error(error),
+      reportRejectedOperation: (rejection) => console.info('Rejected operation', rejection),
+    },
+  } satisfies Partial<Services>;
+}

@@ -1,0 +1,34 @@
+import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
+import { cpSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { PREVIEW_DIRECTORY } from '../paths';
+
+/** Relative to the Expo project. It is git-ignored, because it holds copies of packages. */
+const PUBLIC_DIRECTORY = '.expo/public';
+
+interface ExpoCommand {
+  projectDirectory: string;
+  args: string[];
+  environment?: Record<string, string>;
+  stdio: StdioOptions;
+}
+
+export function spawnExpo(command: ExpoCommand): ChildProcess {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...command.args], {
+    cwd: command.projectDirectory,
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...command.environment },
+    stdio: command.stdio,
+  });
+}
+
+/** Copies the files that the browser loads outside the bundle. Returns Expo's setting for them. */
+export function preparePublicDirectory(projectDirectory: string): Record<string, string> {
+  const publicDirectory = join(projectDirectory, PUBLIC_DIRECTORY);
+  const sqliteDirectory = dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'));
+  const interDirectory = dirname(require.resolve('@fontsource-variable/inter/index.css'));
+
+  cpSync(join(PREVIEW_DIRECTORY, 'static'), publicDirectory, { recursive: true });
+  cpSync(sqliteDirectory, join(publicDirectory, 'sqlite'), { recursive: true });
+  cpSync(interDirectory, join(publicDirectory, 'inter'), { recursive: true });
+  return { EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY };
+}
