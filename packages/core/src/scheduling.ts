@@ -1,0 +1,23 @@
+// Several consecutive loops can each use a slice, and together they must stay under 50 ms.
+const SLICE_DURATION_MS = 8;
+const CLOCK_CHECK_INTERVAL = 64;
+
+/** Resolves in a new task, so that input and rendering run first. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Visits `elements` in order, and yields to the event loop whenever a time slice is used up. */
+export async function forEachInSlices<T>(
+  elements: readonly T[],
+  visit: (element: T) => void,
+): Promise<void> {
+  let sliceStartMs = Date.now();
+  for (let index = 0; index < elements.length; index += 1) {
+    visit(elements[index] as T);
+    if (index % CLOCK_CHECK_INTERVAL === 0 && Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
+      await yieldToEventLoop();
+      sliceStartMs = Date.now();
+    }
+  }
+}
