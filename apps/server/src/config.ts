@@ -1,3 +1,4 @@
+import { HEARTBEAT_INTERVAL_MS } from '@planner/core/protocol/realtime';
 import * as yup from 'yup';
 
 export interface ServerConfig {
@@ -14,6 +15,8 @@ export interface ServerConfig {
   trustedProxies: string[];
   /** Per client address and server instance. */
   requestsPerMinute: number;
+  /** Shorter than the default only for a proxy that closes idle sockets sooner. */
+  heartbeatIntervalMs: number;
   logLevel: string;
 }
 
@@ -49,6 +52,9 @@ const environmentSchema = yup.object({
   CORS_ORIGINS: yup.string().default(''),
   TRUSTED_PROXIES: yup.string().default(''),
   REQUESTS_PER_MINUTE: createIntegerSchema(1, Number.MAX_SAFE_INTEGER).default(3_000),
+  HEARTBEAT_INTERVAL_MS: createIntegerSchema(5_000, HEARTBEAT_INTERVAL_MS).default(
+    HEARTBEAT_INTERVAL_MS,
+  ),
   LOG_LEVEL: yup.string().oneOf(LOG_LEVELS).default('info'),
 });
 
@@ -66,6 +72,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Se
     corsOrigins: splitCommaList(variables.CORS_ORIGINS),
     trustedProxies: splitCommaList(variables.TRUSTED_PROXIES),
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
+    heartbeatIntervalMs: variables.HEARTBEAT_INTERVAL_MS,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -12,6 +12,8 @@ import { handleError, HttpError } from './http/errors';
 import { registerHealthRoute } from './http/health-route';
 import { serializeError, serializeRequest } from './http/log-serializers';
 import { checkProtocolVersion } from './http/protocol-version';
+import { registerRealtimeRoute } from './realtime/realtime-route';
+import { registerSyncRoutes } from './sync/sync-routes';
 
 /** The time to receive a whole request, long enough for a full batch on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -70,8 +72,11 @@ export async function registerPlugins(
     errorResponseBuilder: () =>
       new HttpError(429, { code: 'rateLimited', message: 'Too many tries. Wait a minute.' }),
   });
+  // The WebSocket plugin closes a refused upgrade only if its own hook ran before the refusal.
+  await registerRealtimeRoute(app, dependencies);
   app.addHook('onRequest', checkProtocolVersion);
 
   await app.register(registerHealthRoute, dependencies);
+  await app.register(registerSyncRoutes, dependencies);
   await app.register(accountsPlugin, dependencies);
 }

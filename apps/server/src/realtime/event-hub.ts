@@ -1,22 +1,10 @@
-import type { Commit, Conflict } from '@planner/core/protocol/sync';
-import type { FastifyBaseLogger } from 'fastify';
 import { splitIntoChunks } from '@planner/core/collections';
+import type { FastifyBaseLogger } from 'fastify';
+import type { UnfilteredCommit } from '../sync/commit';
 import { openInstanceChannel } from './instance-channel';
 
 /** Keeps one event below the 8,000 bytes of a NOTIFY payload. */
 const MAX_IDS_PER_EVENT = 100;
-
-/** Identifies one installation of the app. `deviceId` is chosen by the device. */
-export interface Device {
-  userId: string;
-  deviceId: string;
-}
-
-/** A commit before it is filtered for a recipient. */
-export interface UnfilteredCommit extends Omit<Commit, 'conflicts'> {
-  author: Device;
-  conflicts: { loser: Device; conflict: Conflict }[];
-}
 
 /** An event that reaches every server instance. It holds no list content. */
 export type SharedEvent =

@@ -1,0 +1,93 @@
+import { KEY_COLUMNS, SYNCED_COLUMNS, SYNCED_TABLE_NAMES } from '@planner/core/model/tables';
+import type { RowBatch } from '@planner/core/protocol/sync';
+import { sql } from 'kysely';
+import type { ServerDatabase } from '../database/schema';
+import type { PullPosition } from './page-token';
+
+export const MAX_PAGE_ROW_COUNT = 2_000;
+/** A page ends with the row that reaches this size. */
+export const MAX_PAGE_BYTES = 1024 * 1024;
+/** Bounds the memory of one query, since one row can exceed 20 kB. */
+const QUERY_ROW_LIMIT = 500;
+
+type VersionedRow = Record<string, unknown> & { version: number };
+
+export interface Page {
+  batches: RowBatch[];
+  /** Null once the pages hold every change up to `changeSequence`. */
+  nextPosition: PullPosition | null;
+}
+
+export function startRound(sinceVersion: number, untilVersion: number): PullPosition {
+  return { sinceVersion, untilVersion, table: SYNCED_TABLE_NAMES[0], lastRow: null };
+}
+
+/** Reads from `startPosition`. `changeSequence` must come from the snapshot of `transaction`. */
+export async function readPage(
+  transaction: ServerDatabase,
+  list: { rootId: string; changeSequence: number },
+  startPosition: PullPosition,
+): Promise<Page> {
+  const batches: RowBatch[] = [];
+  let rowCount = 0;
+  let byteCount = 0;
+
+  let position: PullPosition | null = startPosition;
+  while (position) {
+    const { table } = position;
+    const rows = await readRows(transaction, list.rootId, position);
+    for (const row of rows) {
+      const values = SYNCED_COLUMNS[table].map((column) => row[column]);
+      if (batches.at(-1)?.table !== table) batches.push({ table, rows: [] });
+      batches.at(-1)?.rows.push(values);
+      rowCount += 1;
+      byteCount += Buffer.byteLength(JSON.stringify(values));
+      if (rowCount >= MAX_PAGE_ROW_COUNT || byteCount >= MAX_PAGE_BYTES) {
+        return { batches, nextPosition: getPositionAfterRow(position, row) };
+      }
+    }
+    const lastRow = rows[QUERY_ROW_LIMIT - 1];
+    position = lastRow
+      ? getPositionAfterRow(position, lastRow)
+      : getPositionAfterTable(position, list.changeSequence);
+  }
+  return { batches, nextPosition: null };
+}
+
+function getPositionAfterRow(position: PullPosition, row: VersionedRow): PullPosition {
+  const key = KEY_COLUMNS[position.table].map((column) => String(row[column]));
+  return { ...position, lastRow: { version: row.version, key } };
+}
+
+/** A row that changes between two pages leaves its round, and the next round holds it. */
+function getPositionAfterTable(
+  position: PullPosition,
+  changeSequence: number,
+): PullPosition | null {
+  const nextTable = SYNCED_TABLE_NAMES[SYNCED_TABLE_NAMES.indexOf(position.table) + 1];
+  if (nextTable) return { ...position, table: nextTable, lastRow: null };
+  if (position.untilVersion === changeSequence) return null;
+  return startRound(position.untilVersion, changeSequence);
+}
+
+async function readRows(
+  transaction: ServerDatabase,
+  rootId: string,
+  { sinceVersion, untilVersion, table, lastRow }: PullPosition,
+): Promise<VersionedRow[]> {
+  if (sinceVersion === untilVersion) return [];
+  const columns = SYNCED_COLUMNS[table].map((column) => sql.ref(column));
+  const order = sql.join(['version', ...KEY_COLUMNS[table]].map((column) => sql.ref(column)));
+  const isAfterPosition = lastRow
+    ? sql`(${order}) > (${sql.join([lastRow.version, ...lastRow.key])})`
+    : sql`version > ${sinceVersion}`;
+
+  const { rows } = await sql<VersionedRow>`
+    select version, ${sql.join(columns)} from ${sql.table(table)}
+    where root_id = ${rootId} and ${isAfterPosition} and version <= ${untilVersion}
+      ${table === 'link' ? sql`and to_root_id = root_id` : sql``}
+    order by ${order}
+    limit ${sql.lit(QUERY_ROW_LIMIT)}
+  `.execute(transaction);
+  return rows;
+}
