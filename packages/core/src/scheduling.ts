@@ -21,3 +21,13 @@ export async function forEachInSlices<T>(
     }
   }
 }
+
+/** Returns a function to await between asynchronous steps. It yields once a time slice is used up. */
+export function createYieldPoint(): () => Promise<void> {
+  let sliceStartMs = Date.now();
+  return async () => {
+    if (Date.now() - sliceStartMs < SLICE_DURATION_MS) return;
+    await yieldToEventLoop();
+    sliceStartMs = Date.now();
+  };
+}

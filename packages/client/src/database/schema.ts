@@ -3,21 +3,21 @@ import type { Role } from '@planner/core/model/types';
 import type { RejectionCode } from '@planner/core/operations/outcome';
 import type { Generated, Kysely } from 'kysely';
 
-/** The device's state for one list. Triggers on `item` maintain the two counts and `updatedAt`. */
+/** The device's state for one list. Triggers on `item` maintain the two counts. */
 export interface ListRow {
   rootId: string;
   role: Role;
   ownerName: string;
   /** False during the first download, when the list's rows are incomplete and must not be shown. */
   isDownloaded: boolean;
-  /** The last commit that the rows include. 0 for a list that the server has not confirmed. */
+  /** The last commit that the rows include. */
   cursor: number;
+  /** Null until the server has confirmed a list that this device created. */
   syncEpoch: string | null;
   linkFingerprint: string | null;
   /** Both counts leave out the root and deleted items. */
   itemCount: Generated<number>;
   checkedCount: Generated<number>;
-  updatedAt: Generated<string>;
 }
 
 export interface PendingOpRow {
@@ -26,12 +26,13 @@ export interface PendingOpRow {
   rootId: string;
   /** The `QueuedOperation` as JSON. */
   payload: string;
-  /** The list that must reach the server first, for a link into another list. */
+  /** Set if the operation reads other lists. Earlier operations on this list must arrive first. */
   prerequisiteRootId: string | null;
-  /** The `RowChange[]` that undoes the operation's local effect, as JSON. */
-  inverseChanges: string;
+  /** The `RowWrite[]` that undoes the operation's local effect, as JSON. */
+  undoWrites: string;
   /** Set once the server has accepted the operation. It stays queued until the cursor gets there. */
   acceptedSequence: number | null;
+  /** How often the server failed while this operation was waiting to be accepted. */
   attempts: number;
   createdAt: string;
 }

@@ -16,7 +16,7 @@ import { acceptChanges, rejectOperation, type OperationOutcome } from './outcome
 export interface CreateItemsArgs {
   /** Each `parentId` names an existing item or an earlier element. */
   items: ItemDraft[];
-  /** Applies to the children of the first element's parent. All others are appended. */
+  /** Among existing siblings. `afterId` applies under its own parent, and means `last` under others. */
   position?: ItemPosition;
 }
 
@@ -75,7 +75,7 @@ async function insertItems(
     const { sortKeys, siblingChanges } = itemsById.has(parentId)
       ? await allocateSortKeys(context, {
           parentId,
-          position: parentId === drafts[0]?.parentId ? position : 'last',
+          position,
           keyCount: children.length,
         })
       : { sortKeys: generateNKeysBetween(null, null, children.length), siblingChanges: [] };

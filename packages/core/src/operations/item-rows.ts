@@ -5,13 +5,17 @@ import type { OperationContext } from './definition';
 import type { WarningCode } from './outcome';
 
 /** Returns the items of this list among `itemIds`, deleted ones included. */
-export function getItems(context: OperationContext, itemIds: readonly string[]): Promise<Item[]> {
-  return context.database
+export async function getItems(
+  context: OperationContext,
+  itemIds: readonly string[],
+): Promise<Item[]> {
+  const items = await context.database
     .selectFrom('item')
     .select(SYNCED_COLUMNS.item)
     .where('id', 'in', itemIds)
-    .where('rootId', '=', context.rootId)
     .execute();
+  // With rootId in the query, a planner that has stale statistics scans the whole list.
+  return items.filter((item) => item.rootId === context.rootId);
 }
 
 export async function getItem(

@@ -64,6 +64,8 @@ export interface Commit {
 
 export interface PushResponse {
   syncEpoch: string;
+  /** The list's sequence after the request. 0 if the user cannot access the list. */
+  changeSequence: number;
   /** One per operation, in order. A repeated operation id gets its stored result. */
   results: OperationResult[];
   /** Null if the request changed nothing, or changed too many rows to send: the device then pulls. */

@@ -1,0 +1,111 @@
+import { generateId } from '@planner/core/model/ids';
+import { validateOperation, type Operation } from '@planner/core/operations/operation';
+import { cleanJson } from '@planner/core/text/clean-text';
+import mitt from 'mitt';
+import { openLocalDatabase } from './database/open-database';
+import type { LocalDatabase } from './database/schema';
+import { getPreference, setPreference } from './queries/preferences';
+import { enqueueOperations, RejectionError } from './sync/local-execution';
+import type { LocalTransaction } from './sync/local-transaction';
+import { getBackoffDelayMs } from './sync/retrying-task';
+import { countPendingOperations, createStatusStore } from './sync/status-store';
+import { createSyncEngine } from './sync/sync-engine';
+import type { ClientEvents, ClientOptions, ExecutionResult, PlannerClient } from './types';
+
+const DEVICE_ID_KEY = 'deviceId';
+
+/**
+ * Opens an account's local data. Nothing is sent until `requestSync`. Rejects with
+ * `DatabaseTooNewError` if a newer version of the app wrote the database.
+ */
+export async function createPlannerClient(options: ClientOptions): Promise<PlannerClient> {
+  const {
+    session,
+    connection,
+    syncApi,
+    realtimeSource,
+    getRetryDelayMs = getBackoffDelayMs,
+  } = options;
+  const { user, token } = session;
+  const database = await openLocalDatabase(connection);
+  const events = mitt<ClientEvents>();
+  const statusStore = await createStatusStore(database, (status) =>
+    events.emit('statusChange', status),
+  );
+  const engine = createSyncEngine({
+    context: { database, runTransaction, syncApi, token, deviceId: await getDeviceId(database) },
+    realtimeSource,
+    statusStore,
+    getRetryDelayMs,
+    onAccessChange: () => events.emit('accessChange'),
+    onError: (error) => events.emit('syncError', error),
+  });
+  let isClosed = false;
+
+  async function runTransaction<Result>(
+    work: (transaction: LocalTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    if (isClosed) throw new Error(`the client of userId "${user.id}" is closed`);
+    const effects: Pick<LocalTransaction, 'dataChanges' | 'notices'> = {
+      dataChanges: [],
+      notices: [],
+    };
+    const { result, pendingOperationCount } = await database
+      .transaction()
+      .execute(async (transaction) => ({
+        result: await work({ database: transaction, user, ...effects }),
+        pendingOperationCount: await countPendingOperations(transaction),
+      }));
+    statusStore.updateStatus({ pendingOperationCount });
+    for (const dataChange of effects.dataChanges) events.emit('dataChange', dataChange);
+    for (const notice of effects.notices) events.emit('notice', notice);
+    return result;
+  }
+
+  async function executeOperations(
+    rootId: string,
+    operations: Operation[],
+  ): Promise<ExecutionResult> {
+    const cleanOperations = cleanJson(operations);
+    for (const operation of cleanOperations) {
+      const rejection = validateOperation(operation);
+      if (rejection) return rejection;
+    }
+    try {
+      const result = await runTransaction((transaction) =>
+        enqueueOperations(transaction, rootId, cleanOperations),
+      );
+      engine.requestPush(rootId);
+      return result;
+    } catch (error) {
+      if (error instanceof RejectionError) return error.rejection;
+      throw error;
+    }
+  }
+
+  async function close(): Promise<void> {
+    if (isClosed) return;
+    isClosed = true;
+    engine.stop();
+    // Acquiring the connection waits for the writes that are already queued for it.
+    await database.connection().execute(() => database.destroy());
+  }
+
+  return {
+    user,
+    database,
+    events,
+    executeOperations,
+    getSyncStatus: statusStore.getStatus,
+    requestSync: engine.requestSync,
+    close,
+  };
+}
+
+async function getDeviceId(database: LocalDatabase): Promise<string> {
+  const storedId = await getPreference<string>(database, DEVICE_ID_KEY);
+  if (storedId) return storedId;
+  const deviceId = generateId();
+  await setPreference(database, DEVICE_ID_KEY, deviceId);
+  return deviceId;
+}

@@ -1,0 +1,119 @@
+import { generateId } from '@planner/core/model/ids';
+import { getItemCountDelta, invertChanges } from '@planner/core/model/row-change';
+import {
+  canCreateDependencyCycle,
+  runOperation,
+  type Operation,
+} from '@planner/core/operations/operation';
+import {
+  rejectOperation,
+  type OperationOutcome,
+  type Rejection,
+  type WarningCode,
+} from '@planner/core/operations/outcome';
+import type { QueuedOperation } from '@planner/core/protocol/sync';
+import { createYieldPoint } from '@planner/core/scheduling';
+import { convertChangesToWrites, storeWrites } from '../database/row-store';
+import type { ExecutionResult } from '../types';
+import { getListState, type ListState, type LocalTransaction } from './local-transaction';
+
+/** Thrown to roll back the transaction of a rejected operation. */
+export class RejectionError extends Error {
+  readonly rejection: Rejection;
+
+  constructor(rejection: Rejection) {
+    super(`operation was rejected with code "${rejection.code}"`);
+    this.rejection = rejection;
+  }
+}
+
+/** Runs an operation on the local rows, stores its changes and keeps `list.itemCount` current. */
+export async function applyOperation(
+  { database, user }: LocalTransaction,
+  list: ListState,
+  operation: QueuedOperation,
+  timestamp: string,
+): Promise<OperationOutcome> {
+  const { rootId, role, itemCount } = list;
+  const outcome = await runOperation(
+    {
+      database,
+      operationId: operation.id,
+      rootId,
+      userId: user.id,
+      role,
+      timestamp,
+      itemCount,
+      canViewList: async (otherRootId) => (await getListState(database, otherRootId)) !== undefined,
+    },
+    operation,
+  );
+  if (outcome.status === 'accepted') {
+    await storeWrites(database, convertChangesToWrites(outcome.changes));
+    list.itemCount += getItemCountDelta(outcome.changes, rootId);
+  }
+  return outcome;
+}
+
+export function serializeUndoWrites(outcome: OperationOutcome): string {
+  const changes = outcome.status === 'accepted' ? outcome.changes : [];
+  return JSON.stringify(convertChangesToWrites(invertChanges(changes)));
+}
+
+/** Applies and queues validated operations. Throws `RejectionError` at the first rejected one. */
+export async function enqueueOperations(
+  transaction: LocalTransaction,
+  rootId: string,
+  operations: readonly Operation[],
+): Promise<ExecutionResult> {
+  const { database } = transaction;
+  if (operations[0]?.name === 'createList') await insertUnconfirmedList(transaction, rootId);
+  const list = await getListState(database, rootId);
+  if (!list?.isDownloaded) throw new RejectionError(rejectOperation('listNotFound'));
+
+  const yieldIfDue = createYieldPoint();
+  const createdAt = new Date().toISOString();
+  const operationIds: string[] = [];
+  let warning: WarningCode | undefined;
+  for (const operation of operations) {
+    const queuedOperation = { ...operation, id: generateId(), baseVersion: list.cursor };
+    const outcome = await applyOperation(transaction, list, queuedOperation, createdAt);
+    if (outcome.status === 'rejected') throw new RejectionError(outcome);
+    operationIds.push(queuedOperation.id);
+    warning ??= outcome.warning;
+    if (outcome.changes.length === 0) continue;
+
+    await database
+      .insertInto('pendingOp')
+      .values({
+        id: queuedOperation.id,
+        rootId,
+        payload: JSON.stringify(queuedOperation),
+        prerequisiteRootId: getPrerequisiteRootId(rootId, operation),
+        undoWrites: serializeUndoWrites(outcome),
+        attempts: 0,
+        createdAt,
+      })
+      .execute();
+    await yieldIfDue();
+  }
+  transaction.dataChanges.push({ rootId, remoteItemIds: [] });
+  return { status: 'accepted', operationIds, ...(warning && { warning }) };
+}
+
+async function insertUnconfirmedList(
+  { database, user }: LocalTransaction,
+  rootId: string,
+): Promise<void> {
+  await database
+    .insertInto('list')
+    .values({ rootId, role: 'owner', ownerName: user.displayName, isDownloaded: true, cursor: 0 })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+function getPrerequisiteRootId(rootId: string, operation: Operation): string | null {
+  if (operation.name === 'createLink' && operation.args.toRootId !== rootId)
+    return operation.args.toRootId;
+  return canCreateDependencyCycle(operation) ? rootId : null;
+}

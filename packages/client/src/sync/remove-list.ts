@@ -1,0 +1,28 @@
+import type { QueuedOperation } from '@planner/core/protocol/sync';
+import { deleteListRows } from '../database/row-store';
+import type { LocalTransaction } from './local-transaction';
+import { getListTitle, recordRejections, type RejectedOperation } from './rejected-operations';
+
+/** Removes everything of a list from the device, except the text of operations that were not accepted. */
+export async function removeList(transaction: LocalTransaction, rootId: string): Promise<void> {
+  const { database } = transaction;
+  const title = await getListTitle(transaction, rootId);
+  const unsentRows = await database
+    .selectFrom('pendingOp')
+    .select('payload')
+    .where('rootId', '=', rootId)
+    .where('acceptedSequence', 'is', null)
+    .execute();
+  const rejections = unsentRows.map(({ payload }): RejectedOperation => ({
+    operation: JSON.parse(payload) as QueuedOperation,
+    code: 'listNotFound',
+  }));
+  await recordRejections(transaction, rootId, rejections);
+
+  for (const table of ['list', 'pendingOp', 'preference'] as const) {
+    await database.deleteFrom(table).where('rootId', '=', rootId).execute();
+  }
+  await deleteListRows(database, rootId);
+  transaction.dataChanges.push({ rootId, remoteItemIds: [] });
+  transaction.notices.push({ type: 'listRemoved', rootId, title });
+}

@@ -1,0 +1,20 @@
+import type { SqlConnection } from '@planner/client/database/sql-connection';
+import Database from 'better-sqlite3';
+
+/** Opens a real SQLite database, in memory unless `filePath` is given. */
+export function openSqliteConnection(filePath = ':memory:'): SqlConnection {
+  const database = new Database(filePath);
+  database.pragma('journal_mode = wal');
+  return {
+    async execute(sql, parameters) {
+      const statement = database.prepare(sql);
+      // Copied into this realm's objects, because Jest's matchers compare prototypes.
+      if (statement.reader) return Array.from(statement.all(parameters), (row) => ({ ...row }));
+      statement.run(parameters);
+      return [];
+    },
+    async close() {
+      database.close();
+    },
+  };
+}
