@@ -23,7 +23,7 @@ const REACT_NATIVE_PACKAGES = [
   '@expo',
   '@react-native',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'expo',
   'react-native',

@@ -1,14 +1,23 @@
+import type { AccountApi } from '@planner/client/api/account-api';
 import type { AuthClient } from '@planner/client/api/auth-client';
 import type { RealtimeSource } from '@planner/client/api/realtime-source';
+import type { SharingApi } from '@planner/client/api/sharing-api';
 import type { SyncApi } from '@planner/client/api/sync-api';
 import type { SqlConnection } from '@planner/client/database/sql-connection';
 import type { ComponentType } from 'react';
 
 /** Everything that the app needs from the server and the device. An entry point builds it. */
-export interface Services {
+export type Services = ServerServices & DeviceServices;
+
+export interface ServerServices {
   authClient: AuthClient;
+  accountApi: AccountApi;
+  sharingApi: SharingApi;
   syncApi: SyncApi;
   realtimeSource: RealtimeSource;
+}
+
+export interface DeviceServices {
   databases: AccountDatabases;
   /** The keychain or keystore. On iOS it survives a reinstall. */
   secureStorage: KeyValueStorage;
