@@ -1,0 +1,1 @@
+export { UnsyncedTextsScreen as default } from '../../../features/settings/unsynced-texts-screen';

@@ -1,0 +1,1 @@
+export { NewListSheet as default } from '../../../features/new-list/new-list-sheet';

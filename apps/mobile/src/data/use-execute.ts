@@ -1,0 +1,59 @@
+import type { ExecutionResult, PlannerClient } from '@planner/client/types';
+import type { Operation } from '@planner/core/operations/operation';
+import {
+  REJECTION_MESSAGES,
+  WARNING_MESSAGES,
+  type Rejection,
+} from '@planner/core/operations/outcome';
+import { useServices } from '../services/services-context';
+import { useClient } from '../session/account-context';
+import { showToast } from '../ui/toast';
+
+const WRITE_FAILED_MESSAGE = "Couldn't save that. Check your phone's free space and try again.";
+
+type Accepted<Result> = Exclude<Result, Rejection>;
+
+/** Each function resolves to null if nothing was written, after a toast has told the user why. */
+export interface Executor {
+  executeOperations(
+    rootId: string,
+    operations: Operation[],
+  ): Promise<Accepted<ExecutionResult> | null>;
+  /** Runs a function of `@planner/client/commands`, which may resolve to a `Rejection`. */
+  executeCommand<Result>(
+    command: (client: PlannerClient) => Promise<Result>,
+  ): Promise<Accepted<Result> | null>;
+}
+
+export function useExecute(): Executor {
+  const client = useClient();
+  const { crashReporter, haptics } = useServices();
+
+  function showFailure(message: string): null {
+    haptics.playEffect('error');
+    showToast({ message });
+    return null;
+  }
+
+  async function executeCommand<Result>(
+    command: (client: PlannerClient) => Promise<Result>,
+  ): Promise<Accepted<Result> | null> {
+    let result: Result;
+    try {
+      result = await command(client);
+    } catch (error) {
+      crashReporter.reportError(error);
+      return showFailure(WRITE_FAILED_MESSAGE);
+    }
+    const outcome = result as ExecutionResult | null | undefined;
+    if (outcome?.status === 'rejected') return showFailure(REJECTION_MESSAGES[outcome.code]);
+    if (outcome?.warning) showToast({ message: WARNING_MESSAGES[outcome.warning] });
+    return result as Accepted<Result>;
+  }
+
+  return {
+    executeCommand,
+    executeOperations: (rootId, operations) =>
+      executeCommand(() => client.executeOperations(rootId, operations)),
+  };
+}

@@ -1,0 +1,15 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { EmptyState } from '../../ui/empty-state';
+import { FormScrollView } from '../../ui/form-scroll-view';
+import { Screen } from '../../ui/screen';
+
+/** A whole screen that holds one message and its buttons. */
+export function MessageScreen(props: ComponentProps<typeof EmptyState>): ReactNode {
+  return (
+    <Screen>
+      <FormScrollView>
+        <EmptyState {...props} />
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ListOverview } from '@planner/client/queries/lists';
+import { formatNumber } from '@planner/core/numbers/format-number';
+import { formatRelativeTime } from '@planner/core/text/relative-time';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/services-context';
+import { Avatar } from '../../ui/avatar';
+import { Pressable } from '../../ui/pressable';
+import { ProgressRing } from '../../ui/progress';
+import { TemplateIcon } from '../../ui/template-icon';
+import { Text } from '../../ui/text';
+import { TintProvider } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'showActions', label: 'Show actions' }];
+const AVATAR_SIZE = 28;
+
+interface ListRowProps {
+  list: ListOverview;
+  currentTime: Date;
+  onOpen: (list: ListOverview) => void;
+  onShowActions: (list: ListOverview) => void;
+}
+
+export function ListRow({ list, currentTime, onOpen, onShowActions }: ListRowProps): ReactNode {
+  const { languageTag } = useServices().locale;
+  const details = getListDetails(list, currentTime, languageTag);
+  const progressLabel = list.checkedCount > 0 ? `${list.checkedCount} ticked` : null;
+
+  return (
+    <Pressable
+      label={[list.title, ...details, progressLabel].filter(Boolean).join(', ')}
+      feedback="highlight"
+      onPress={() => onOpen(list)}
+      onLongPress={() => onShowActions(list)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => onShowActions(list)}
+      style={styles.row}
+      testID={`home.list.${list.title}`}
+    >
+      <TemplateIcon template={list.template} />
+      <View style={styles.texts}>
+        <Text weight="semibold" numberOfLines={2}>
+          {list.title}
+        </Text>
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {details.join(' · ')}
+        </Text>
+      </View>
+      {list.role !== 'owner' && <Avatar name={list.ownerName} size={AVATAR_SIZE} />}
+      {list.role === 'owner' && progressLabel && (
+        <View aria-hidden style={styles.ring}>
+          <TintProvider template={list.template}>
+            <ProgressRing fraction={list.checkedCount / list.itemCount} label={progressLabel} />
+          </TintProvider>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+function getListDetails(list: ListOverview, currentTime: Date, locale: string): string[] {
+  const { itemCount, ownerName, role, updatedAt } = list;
+  return [
+    `${formatNumber(itemCount, locale)} ${itemCount === 1 ? 'item' : 'items'}`,
+    formatRelativeTime(updatedAt, currentTime, locale),
+    ...(role === 'owner' ? [] : [`from ${ownerName}`]),
+    ...(role === 'view' ? ['View only'] : []),
+  ];
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, gap: 1 },
+  ring: { width: AVATAR_SIZE, alignItems: 'center' },
+});

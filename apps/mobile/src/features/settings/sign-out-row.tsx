@@ -1,0 +1,49 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useServices } from '../../services/services-context';
+import type { ConfirmationRequest } from '../../services/types';
+import { useClient } from '../../session/account-context';
+import { useSessionActions } from '../../session/session-context';
+import { CardRow } from '../../ui/card';
+import { formatChangeCount } from '../sync-status/format-change-count';
+import { useUnsyncedTexts } from './use-unsynced-texts';
+
+export function SignOutRow(): ReactNode {
+  const client = useClient();
+  const { dialogs, locale } = useServices();
+  const { signOut } = useSessionActions();
+  const unsyncedTextCount = useUnsyncedTexts().data?.length ?? 0;
+
+  async function confirmSignOut(): Promise<void> {
+    const unsyncedCount = client.getSyncStatus().pendingOperationCount + unsyncedTextCount;
+    const request = getConfirmationRequest(unsyncedCount, locale.languageTag);
+    if (await dialogs.requestConfirmation(request)) await signOut();
+  }
+
+  return (
+    <CardRow
+      icon={LogOut}
+      title="Sign out"
+      titleColor="tint"
+      onPress={() => void confirmSignOut()}
+      testID="settings.sign-out"
+    />
+  );
+}
+
+function getConfirmationRequest(unsyncedCount: number, locale: string): ConfirmationRequest {
+  if (unsyncedCount === 0) {
+    return {
+      title: 'Sign out?',
+      message: 'Your lists leave this phone, and come back when you sign in.',
+      confirmLabel: 'Sign out',
+    };
+  }
+  const changes = formatChangeCount(unsyncedCount, locale);
+  return {
+    title: `${changes} ${unsyncedCount === 1 ? "hasn't" : "haven't"} synced`,
+    message: `If you sign out now, ${unsyncedCount === 1 ? 'it' : 'they'} will be lost.`,
+    confirmLabel: 'Sign out anyway',
+    isDestructive: true,
+  };
+}

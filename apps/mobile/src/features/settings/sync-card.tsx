@@ -1,0 +1,76 @@
+import type { SyncStatus } from '@planner/client/types';
+import { useRouter } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useSyncStatus } from '../../data/use-sync-status';
+import { useServices } from '../../services/services-context';
+import { useClient } from '../../session/account-context';
+import { BarButton } from '../../ui/bar-button';
+import { Card, CardRow, type CardRowProps } from '../../ui/card';
+import { formatChangeCount } from '../sync-status/format-change-count';
+import { useUnsyncedTexts } from './use-unsynced-texts';
+
+const CONNECTION_ROWS: Record<SyncStatus['connection'], CardRowProps> = {
+  online: { icon: CloudUpload, title: 'Syncing' },
+  offline: { icon: CloudOff, iconColor: 'warning', title: 'Offline' },
+  sessionExpired: { icon: KeyRound, iconColor: 'warning', title: 'Your session has ended' },
+  updateRequired: { icon: CircleArrowUp, iconColor: 'warning', title: 'Update the app to sync' },
+};
+
+const SYNCED_ROW: CardRowProps = { icon: CloudCheck, title: 'Up to date' };
+
+export function SyncCard(): ReactNode {
+  const client = useClient();
+  const router = useRouter();
+  const { locale } = useServices();
+  const { connection, pendingOperationCount } = useSyncStatus();
+  const unsyncedTextCount = useUnsyncedTexts().data?.length ?? 0;
+  const isSynced = connection === 'online' && pendingOperationCount === 0;
+
+  return (
+    <Card title="Sync">
+      <CardRow
+        {...(isSynced ? SYNCED_ROW : CONNECTION_ROWS[connection])}
+        subtitle={
+          pendingOperationCount === 0
+            ? 'No changes waiting'
+            : `${formatChangeCount(pendingOperationCount, locale.languageTag)} waiting on this phone`
+        }
+        trailing={
+          connection === 'sessionExpired' ? (
+            <BarButton
+              label="Sign in"
+              onPress={() => router.navigate('/sign-in')}
+              testID="settings.sync.sign-in"
+            />
+          ) : (
+            connection === 'offline' && (
+              <BarButton
+                label="Retry"
+                onPress={() => client.requestSync()}
+                testID="settings.sync.retry"
+              />
+            )
+          )
+        }
+        testID="settings.sync.status"
+      />
+      {unsyncedTextCount > 0 && (
+        <CardRow
+          icon={CircleAlert}
+          iconColor="danger"
+          title="Couldn't sync"
+          value={String(unsyncedTextCount)}
+          hasChevron
+          onPress={() => router.navigate('/settings/unsynced')}
+          testID="settings.sync.unsynced"
+        />
+      )}
+    </Card>
+  );
+}

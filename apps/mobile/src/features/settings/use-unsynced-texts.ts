@@ -1,0 +1,8 @@
+import type { UnsyncedTextRow } from '@planner/client/database/schema';
+import { getUnsyncedTexts } from '@planner/client/queries/unsynced-texts';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalQuery } from '../../data/use-local-query';
+
+export function useUnsyncedTexts(): UseQueryResult<UnsyncedTextRow[]> {
+  return useLocalQuery({ queryKey: ['unsyncedTexts'], queryFn: getUnsyncedTexts });
+}

@@ -1,0 +1,50 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSyncNotices } from '../features/sync-status/use-sync-notices';
+import { useSyncTriggers } from '../features/sync-status/use-sync-triggers';
+import { AccountProvider } from '../session/account-context';
+import { useSessionState } from '../session/session-context';
+import { useTheme } from '../ui/theme';
+import { radius } from '../ui/tokens';
+import { isSheetRoute } from './route-names';
+import { StackScreenContent } from './stack-screen-content';
+import { useLastViewedItem } from './use-last-viewed-item';
+
+export function SignedInLayout(): ReactNode {
+  const sessionState = useSessionState();
+  if (sessionState.status !== 'signedIn') return null;
+  const { account, session } = sessionState;
+  return (
+    // Mounted queries cannot change their cache, so a new session mounts new screens.
+    <AccountProvider key={session.token} account={account} session={session}>
+      <SignedInStack />
+    </AccountProvider>
+  );
+}
+
+function SignedInStack(): ReactNode {
+  const { colors } = useTheme();
+  useSyncNotices();
+  useSyncTriggers();
+  useLastViewedItem();
+
+  const sheetOptions: NativeStackNavigationOptions = {
+    presentation: 'formSheet',
+    sheetAllowedDetents: [1],
+    sheetCornerRadius: radius.sheet,
+    sheetGrabberVisible: true,
+    contentStyle: { backgroundColor: colors.groupedBackground },
+  };
+
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        ...(isSheetRoute(route) && sheetOptions),
+      })}
+      screenLayout={({ route, children }) => (
+        <StackScreenContent routeKey={route.key}>{children}</StackScreenContent>
+      )}
+    />
+  );
+}
