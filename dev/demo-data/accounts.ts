@@ -9,3 +9,8 @@ export type DemoAccountName = keyof typeof DEMO_ACCOUNTS;
 
 /** Has a pending invite and no account. Signing up with it activates the invite. */
 export const INVITED_EMAIL = 'lee@example.com';
+
+export function describeDemoAccounts(): string {
+  const emails = Object.values(DEMO_ACCOUNTS).map((account) => account.email);
+  return `Sign in as  ${emails.join(' or ')}, password ${DEMO_PASSWORD}`;
+}

@@ -56,8 +56,8 @@ async function exportPreview(): Promise<void> {
     projectDirectory: PREVIEW_DIRECTORY,
     args: ['export', '--platform', 'web', '--dev', '--max-workers', '2'],
     environment: { CI: '1', NODE_ENV: 'development', ...preparePublicDirectory(PREVIEW_DIRECTORY) },
-    stdio: ['ignore', 'ignore', 'pipe'],
   });
-  const [errorOutput, [exitCode]] = await Promise.all([text(expo.stderr!), once(expo, 'exit')]);
+  expo.stdout.resume();
+  const [errorOutput, [exitCode]] = await Promise.all([text(expo.stderr), once(expo, 'exit')]);
   if (exitCode !== 0) throw new Error(`expo export exited with ${exitCode}:\n${errorOutput}`);
 }

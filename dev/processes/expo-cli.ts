@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { PREVIEW_DIRECTORY } from '../paths';
@@ -10,14 +10,18 @@ interface ExpoCommand {
   projectDirectory: string;
   args: string[];
   environment?: Record<string, string>;
-  stdio: StdioOptions;
 }
 
-export function spawnExpo(command: ExpoCommand): ChildProcess {
+export function spawnExpo(command: ExpoCommand): ChildProcessWithoutNullStreams {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...command.args], {
     cwd: command.projectDirectory,
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...command.environment },
-    stdio: command.stdio,
+    // The root tsconfig.json covers every project, so Expo must not write another.
+    env: {
+      ...process.env,
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      ...command.environment,
+    },
   });
 }
 
