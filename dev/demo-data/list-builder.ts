@@ -73,7 +73,3 @@ export function getListOperations(list: BuiltList, otherLists: readonly BuiltLis
   }
   return operations;
 }
-
-export function getEditTimestamp({ ageMinutes = 0 }: DemoList): string {
-  return new Date(Date.now() - ageMinutes * 60_000).toISOString();
-}

@@ -1,5 +1,6 @@
 import type { SharingApi } from '@planner/client/api/sharing-api';
 import type { SyncApi } from '@planner/client/api/sync-api';
+import { sql, type Kysely } from 'kysely';
 import { DEMO_ACCOUNTS, INVITED_EMAIL, type DemoAccountName } from './accounts';
 import { buildList, findItem, getListOperations, type BuiltList } from './list-builder';
 import { garageWorkbench } from './lists/garage-workbench';
@@ -60,5 +61,17 @@ async function shareLists({ sharingApi, tokens }: SeedTarget, lists: BuiltList[]
   ] as const;
   for (const [token, list, request] of shares) {
     await sharingApi.createShare(token, getRootId(list), request);
+  }
+}
+
+/** A server stamps operations with its own clock, so every list would read "just now". */
+export async function backdateLists<Tables>(
+  database: Kysely<Tables>,
+  lists: BuiltList[],
+): Promise<void> {
+  for (const { rootId, source } of lists) {
+    const timestamp = new Date(Date.now() - (source.ageMinutes ?? 0) * 60_000).toISOString();
+    await sql`update item set created_at = ${timestamp}, updated_at = ${timestamp}
+      where root_id = ${rootId}`.execute(database);
   }
 }

@@ -6,8 +6,8 @@ import { createSession } from '@planner/server/access/sessions';
 import { hashSecret } from '@planner/server/auth/secrets';
 import type { ServerDatabase } from '@planner/server/database/schema';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './accounts';
-import { getEditTimestamp, type BuiltList } from './list-builder';
-import { seedDemoData, type SeedTarget } from './seed-demo-data';
+import type { BuiltList } from './list-builder';
+import { backdateLists, seedDemoData, type SeedTarget } from './seed-demo-data';
 
 export interface SeededServer extends SeedTarget {
   lists: BuiltList[];
@@ -30,15 +30,7 @@ export async function seedServer(server: {
     tokens: { sam, jo },
   };
   const lists = await seedDemoData(target);
-  // The server stamps operations with its own clock, so every list would read "just now".
-  for (const { rootId, source } of lists) {
-    const timestamp = getEditTimestamp(source);
-    await database
-      .updateTable('item')
-      .set({ createdAt: timestamp, updatedAt: timestamp })
-      .where('rootId', '=', rootId)
-      .execute();
-  }
+  await backdateLists(database, lists);
   return { ...target, lists };
 }
 

@@ -1,4 +1,4 @@
-import type { Services } from '../../../apps/mobile/src/services/types';
+import type { DeviceServices } from '../../../apps/mobile/src/services/types';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserDialogs } from './browser-dialogs';
 import { browserFiles } from './browser-files';
@@ -6,12 +6,12 @@ import { browserNetwork } from './browser-network';
 import { createBrowserStorage } from './browser-storage';
 import { createSqliteWorkerDatabases } from './sqlite-worker-databases';
 
-/** The device half of `Services`. A browser has no haptics and no currency, and sends no reports. */
-export function createBrowserServices() {
+/** A browser has no haptics and no currency, and sends no reports. */
+export function createBrowserServices(storageKeyPrefix = ''): DeviceServices {
   return {
     databases: createSqliteWorkerDatabases(),
-    secureStorage: createBrowserStorage('secure.'),
-    deviceStorage: createBrowserStorage('device.'),
+    secureStorage: createBrowserStorage(`${storageKeyPrefix}secure.`),
+    deviceStorage: createBrowserStorage(`${storageKeyPrefix}device.`),
     network: browserNetwork,
     haptics: { playEffect: () => {} },
     files: browserFiles,
@@ -30,5 +30,5 @@ export function createBrowserServices() {
       reportError: (error) => console.error(error),
       reportRejectedOperation: (rejection) => console.info('Rejected operation', rejection),
     },
-  } satisfies Partial<Services>;
+  };
 }
