@@ -50,6 +50,9 @@ export async function startTestServer(overrides: Partial<ServerConfig> = {}): Pr
       PUBLIC_URL: 'https://planner.example.com',
       PORT: '0',
       REQUESTS_PER_MINUTE: '100000000',
+      AUTH_REQUESTS_PER_MINUTE: '100000000',
+      AUTH_MAILS_PER_HOUR: '100000000',
+      INVITES_PER_DAY: '100000000',
     }),
     ...overrides,
   };

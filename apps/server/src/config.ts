@@ -1,4 +1,5 @@
 import { HEARTBEAT_INTERVAL_MS } from '@planner/core/protocol/realtime';
+import { APP_URL_SCHEME } from '@planner/core/protocol/auth';
 import * as yup from 'yup';
 
 export interface ServerConfig {
@@ -8,6 +9,8 @@ export interface ServerConfig {
   mailFrom: string;
   /** The origin at which phones and mailed links reach the server, without a trailing slash. */
   publicUrl: string;
+  /** The prefix of links that open the app, with a trailing slash. */
+  appLinkBaseUrl: string;
   host: string;
   port: number;
   corsOrigins: string[];
@@ -17,6 +20,12 @@ export interface ServerConfig {
   requestsPerMinute: number;
   /** Shorter than the default only for a proxy that closes idle sockets sooner. */
   heartbeatIntervalMs: number;
+  /** Per client address, route under /auth and server instance. */
+  authRequestsPerMinute: number;
+  /** Per recipient, counted separately for sign-up codes and magic links. */
+  authMailsPerHour: number;
+  /** Per inviter, to lists and groups together. */
+  invitesPerDay: number;
   logLevel: string;
 }
 
@@ -47,6 +56,10 @@ const environmentSchema = yup.object({
     .required('${path} is required')
     .matches(/@/, { message: '${path} must contain an e-mail address', excludeEmptyString: true }),
   PUBLIC_URL: createUrlSchema(['https', 'http']),
+  APP_LINK_BASE_URL: yup
+    .string()
+    .matches(/^[a-z][\w+.-]*:\/\/(\S+\/)?$/, '${path} must be a URL that ends with a slash')
+    .default(`${APP_URL_SCHEME}://`),
   HOST: yup.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(3000),
   CORS_ORIGINS: yup.string().default(''),
@@ -55,6 +68,9 @@ const environmentSchema = yup.object({
   HEARTBEAT_INTERVAL_MS: createIntegerSchema(5_000, HEARTBEAT_INTERVAL_MS).default(
     HEARTBEAT_INTERVAL_MS,
   ),
+  AUTH_REQUESTS_PER_MINUTE: createIntegerSchema(1, Number.MAX_SAFE_INTEGER).default(30),
+  AUTH_MAILS_PER_HOUR: createIntegerSchema(1, Number.MAX_SAFE_INTEGER).default(10),
+  INVITES_PER_DAY: createIntegerSchema(1, Number.MAX_SAFE_INTEGER).default(100),
   LOG_LEVEL: yup.string().oneOf(LOG_LEVELS).default('info'),
 });
 
@@ -67,12 +83,16 @@ export function parseConfig(environment: Record<string, string | undefined>): Se
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
+    appLinkBaseUrl: variables.APP_LINK_BASE_URL,
     host: variables.HOST,
     port: variables.PORT,
     corsOrigins: splitCommaList(variables.CORS_ORIGINS),
     trustedProxies: splitCommaList(variables.TRUSTED_PROXIES),
     requestsPerMinute: variables.REQUESTS_PER_MINUTE,
     heartbeatIntervalMs: variables.HEARTBEAT_INTERVAL_MS,
+    authRequestsPerMinute: variables.AUTH_REQUESTS_PER_MINUTE,
+    authMailsPerHour: variables.AUTH_MAILS_PER_HOUR,
+    invitesPerDay: variables.INVITES_PER_DAY,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -13,6 +13,11 @@ const LIST_GRANTS = sql`(
   where share.status = 'active'
 ) as list_grant`;
 
+const HIGHEST_ROLE = sql`case
+  when bool_or(role = 'owner') then 'owner'
+  when bool_or(role = 'edit') then 'edit'
+  else 'view' end`;
+
 /**
  * Returns the subquery `access`, with one row per list that `userId` can view. The highest role
  * wins, and a deleted list is accessible to its owner only.
@@ -21,15 +26,24 @@ export function selectAccess(
   userId: string,
 ): AliasedRawBuilder<{ rootId: string; role: Role }, 'access'> {
   return sql<{ rootId: string; role: Role }>`(
-    select root_id,
-      case when bool_or(role = 'owner') then 'owner'
-           when bool_or(role = 'edit') then 'edit'
-           else 'view' end as role
+    select root_id, ${HIGHEST_ROLE} as role
     from ${LIST_GRANTS}
     where user_id = ${userId}
       and (role = 'owner' or not (select deleted from list where root_id = list_grant.root_id))
     group by root_id
   )`.as('access');
+}
+
+/** Returns the subquery `listRole`, with one row for the owner and for each grantee of `rootId`. */
+export function selectListRoles(
+  rootId: string,
+): AliasedRawBuilder<{ userId: string; role: Role }, 'listRole'> {
+  return sql<{ userId: string; role: Role }>`(
+    select user_id, ${HIGHEST_ROLE} as role
+    from ${LIST_GRANTS}
+    where root_id = ${rootId} and user_id is not null
+    group by user_id
+  )`.as('listRole');
 }
 
 /** Returns null if the list does not exist or `userId` cannot view it. */

@@ -79,11 +79,13 @@ export function requireSession(scope: FastifyInstance, database: ServerDatabase)
   scope.addHook('preParsing', async (request) => {
     const token = getBearerToken(request);
     const session = token === undefined ? null : await authenticateToken(database, token);
-    if (!session) {
-      throw new HttpError(401, { code: 'unauthorized', message: 'Sign in again to continue.' });
-    }
+    if (!session) throw createUnauthorizedError();
     request.session = session;
   });
+}
+
+export function createUnauthorizedError(): HttpError {
+  return new HttpError(401, { code: 'unauthorized', message: 'Sign in again to continue.' });
 }
 
 function getBearerToken(request: FastifyRequest): string | undefined {

@@ -1,10 +1,12 @@
 import { Migrator, type Migration } from 'kysely/migration';
 import { createDataModel } from './migrations/0001-data-model';
+import { createAuthTables } from './migrations/0002-auth';
 import type { ServerDatabase } from './schema';
 
 /** Applied in the order of their names. A released migration is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '0001-data-model': { up: createDataModel },
+  '0002-auth': { up: createAuthTables },
 };
 
 /**

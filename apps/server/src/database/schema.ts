@@ -32,6 +32,26 @@ export interface SessionRow {
   mailVerifiedAt: string | null;
 }
 
+/** A mailed code or link that has not been redeemed. */
+export interface AuthAttemptRow {
+  secretHash: string;
+  email: string;
+  codeHash: string;
+  /** Null for a sign-up, whose mail has no link. */
+  linkTokenHash: string | null;
+  /** Set for a sign-up only, as is `passwordHash`. */
+  displayName: string | null;
+  passwordHash: string | null;
+  expiresAt: string;
+}
+
+export interface QuotaCounterRow {
+  quotaName: string;
+  emailHash: string;
+  count: number;
+  expiresAt: string;
+}
+
 export interface UserGroupRow {
   id: Generated<string>;
   ownerId: string;
@@ -121,6 +141,8 @@ export interface SyncStateRow {
 export interface ServerTables {
   userAccount: UserAccountRow;
   session: SessionRow;
+  authAttempt: AuthAttemptRow;
+  quotaCounter: QuotaCounterRow;
   userGroup: UserGroupRow;
   groupMember: GroupMemberRow;
   list: ListRow;

@@ -6,6 +6,10 @@ import { emailSchema } from './auth';
 
 // Forms and routes share these schemas, so the messages are written for the user.
 
+export const MAX_SHARES_PER_LIST = 100;
+export const MAX_MEMBERS_PER_GROUP = 100;
+export const MAX_GROUPS_PER_OWNER = 50;
+
 export const shareRoleSchema = yup.string().required().oneOf(SHARE_ROLES);
 
 export const groupNameSchema = createRequiredTextSchema(
