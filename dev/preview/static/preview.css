@@ -31,7 +31,7 @@ textarea {
 
 /* The browser renders a sheet route as a full page. This gives it the frame of a native sheet. */
 body.sheet-route {
-  background: light-dark(#999999, #000000);
+  background: light-dark(#999999, #000000) !important;
 }
 
 body.sheet-route #root {
