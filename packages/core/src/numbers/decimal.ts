@@ -24,6 +24,10 @@ const COEFFICIENT_LIMIT = getPowerOfTen(MAX_SIGNIFICANT_DIGITS);
 /** A value is below the precision of another whose exponent is greater by more than this. */
 const MAX_EXPONENT_GAP = 2 * MAX_SIGNIFICANT_DIGITS;
 
+const MAX_SCALED_DECIMAL_COUNT = 3;
+/** A double holds every decimal number of up to 15 digits without ambiguity. */
+const MAX_SCALED_COEFFICIENT = 1e15;
+
 function createDecimal(coefficient: bigint, exponent: number): Decimal {
   if (coefficient === 0n) return ZERO;
   if (coefficient < COEFFICIENT_LIMIT) return { coefficient, exponent };
@@ -39,8 +43,16 @@ export function toDecimal(value: number): Decimal {
   if (!Number.isFinite(value) || value < 0) {
     throw new RangeError(`value must be finite and non-negative, received ${value}`);
   }
+  if (value === 0) return ZERO;
   if (value === 1) return ONE;
-  if (Number.isSafeInteger(value)) return createDecimal(BigInt(value), 0);
+  // Stored values have few decimals, and scaling them is several times faster than parsing text.
+  for (let decimalCount = 0; decimalCount <= MAX_SCALED_DECIMAL_COUNT; decimalCount += 1) {
+    const scale = 10 ** decimalCount;
+    const coefficient = Math.round(value * scale);
+    if (coefficient / scale === value && coefficient < MAX_SCALED_COEFFICIENT) {
+      return { coefficient: BigInt(coefficient), exponent: 0 - decimalCount };
+    }
+  }
   const [mantissa = '', exponent = '0'] = String(value).split('e');
   const [integerDigits = '', fractionDigits = ''] = mantissa.split('.');
   return createDecimal(

@@ -28,11 +28,10 @@ function getUnitPrice(item: ItemDraft, defs: RollupDefs, packSize: number): Unit
   return null;
 }
 
-function getRemainingQuantity(item: ItemDraft, quantity: number, multiplier: Decimal): Decimal {
+function subtractCheckedQuantity(item: ItemDraft, quantity: number, needed: Decimal): Decimal {
   if (item.checked) return ZERO;
-  const neededQuantity = multiplyDecimals(multiplier, toDecimal(quantity));
-  if (!item.checkedQuantity) return neededQuantity;
-  return subtractDecimals(neededQuantity, toDecimal(Math.min(item.checkedQuantity, quantity)));
+  if (!item.checkedQuantity) return needed;
+  return subtractDecimals(needed, toDecimal(Math.min(item.checkedQuantity, quantity)));
 }
 
 function markAncestorsOfPricedItem(parent: Occurrence | null): void {
@@ -59,6 +58,12 @@ export async function computeOccurrences(
     const parent = occurrencesByItemId.get(item.parentId) ?? null;
     const quantity = getNumberValue(item, defs.quantityDefId) ?? 1;
     const packSize = getNumberValue(item, defs.packSizeDefId);
+    const ownQuantity = toDecimal(quantity);
+    const totalQuantity = multiplyDecimals(parent?.totalQuantity ?? buildMultiplier, ownQuantity);
+    const neededQuantity =
+      parent && parent.remainingQuantity !== parent.totalQuantity
+        ? multiplyDecimals(parent.remainingQuantity, ownQuantity)
+        : totalQuantity;
     const occurrence: Occurrence = {
       itemId: item.id,
       title: item.title,
@@ -68,15 +73,8 @@ export async function computeOccurrences(
       price: getUnitPrice(item, defs, packSize ?? 1),
       packSize,
       quantity,
-      totalQuantity: multiplyDecimals(
-        parent?.totalQuantity ?? buildMultiplier,
-        toDecimal(quantity),
-      ),
-      remainingQuantity: getRemainingQuantity(
-        item,
-        quantity,
-        parent?.remainingQuantity ?? buildMultiplier,
-      ),
+      totalQuantity,
+      remainingQuantity: subtractCheckedQuantity(item, quantity, neededQuantity),
       hasChildren: false,
       hasPricedDescendant: false,
     };

@@ -9,8 +9,16 @@ function createDependency(fromId: string, toId: string, isMet = false): Dependen
   return { fromId, toId, toTitle: toId, isMet };
 }
 
-async function getStepIds(items: ItemDraft[], dependencies: Dependency[]) {
-  const { readySteps, blockedSteps } = await computeWorkPlan(items, 'top', dependencies);
+async function getStepIds(
+  items: ItemDraft[],
+  dependencies: Dependency[],
+  retainedItemIds?: string[],
+) {
+  const { readySteps, blockedSteps } = await computeWorkPlan(items, {
+    topItemId: 'top',
+    dependencies,
+    retainedItemIds,
+  });
   return {
     readyIds: readySteps.map((step) => step.item.id),
     blockedIds: blockedSteps.map((step) => step.item.id),
@@ -32,12 +40,19 @@ test('an item is ready once its dependencies are checked', async () => {
   expect(stepIds).toEqual({ readyIds: ['a'], blockedIds: [] });
 });
 
-test('a nested item is a step only if a dependency involves it', async () => {
-  const { readyIds } = await getStepIds(
-    [createItem('a'), createItem('glue', { parentId: 'a' }), createItem('nail', { parentId: 'a' })],
-    [createDependency('a', 'glue')],
-  );
-  expect(readyIds).toEqual(['glue']);
+test('lists the ready items that others depend on first', async () => {
+  const { readyIds } = await getStepIds(items, [createDependency('b', 'c')]);
+  expect(readyIds).toEqual(['c', 'a']);
+});
+
+test('leaves out the descendants of a checked item', async () => {
+  const subtree = [createItem('a', { checked: true }), createItem('nail', { parentId: 'a' })];
+  expect((await getStepIds(subtree, [])).readyIds).toEqual([]);
+});
+
+test('keeps a checked item that is in retainedItemIds', async () => {
+  const { readyIds } = await getStepIds([createItem('a', { checked: true })], [], ['a']);
+  expect(readyIds).toEqual(['a']);
 });
 
 test('orders two items that depend on each other through another list', async () => {

@@ -11,11 +11,13 @@ export interface Dependency extends DependencyEdge {
 
 export interface WorkStep {
   item: ItemDraft;
+  /** Null for the top item and its children. */
+  parentTitle: string | null;
   unmetDependencies: Dependency[];
 }
 
 export interface WorkPlan {
-  /** Unchecked items without unmet dependencies, in outline order. */
+  /** Unchecked items without unmet dependencies, in outline order, linked items first. */
   readySteps: WorkStep[];
   /** Items with unmet dependencies, each after the items that it depends on. */
   blockedSteps: WorkStep[];
@@ -42,33 +44,46 @@ function sortByDependencies(
   return sortedIds;
 }
 
-/**
- * Orders the work in the subtree `items`, which is in preorder. Its steps are the children of
- * `topItemId` and every item at either end of a dependency; other nested items are only parts.
- * `dependencies` may include links of other items, which can order two steps indirectly.
- */
+export interface WorkPlanOptions {
+  topItemId: string;
+  /** May include links of items outside the subtree, which can order two steps indirectly. */
+  dependencies: readonly Dependency[];
+  /** Items that stay among the ready steps after they are checked. */
+  retainedItemIds?: readonly string[];
+}
+
+/** Orders the work in the subtree `items`, which is in preorder. */
 export async function computeWorkPlan(
   items: readonly ItemDraft[],
-  topItemId: string,
-  dependencies: readonly Dependency[],
+  { topItemId, dependencies, retainedItemIds = [] }: WorkPlanOptions,
 ): Promise<WorkPlan> {
   const linkedItemIds = new Set(dependencies.flatMap(({ fromId, toId }) => [fromId, toId]));
   const dependenciesByFromId = groupByKey(
     dependencies.filter((dependency) => !dependency.isMet),
     (dependency) => dependency.fromId,
   );
-  const readySteps: WorkStep[] = [];
+  const titlesById = new Map<string, string>();
+  const completedItemIds = new Set<string>();
+  const linkedSteps: WorkStep[] = [];
+  const unlinkedSteps: WorkStep[] = [];
   const blockedStepsById = new Map<string, WorkStep>();
+
   await forEachInSlices(items, (item) => {
-    const unmetDependencies = dependenciesByFromId.get(item.id);
-    if (unmetDependencies) {
-      blockedStepsById.set(item.id, { item, unmetDependencies });
-      return;
-    }
-    const isStep = item.parentId === topItemId || linkedItemIds.has(item.id);
-    if (isStep && !item.checked) readySteps.push({ item, unmetDependencies: [] });
+    const unmetDependencies = dependenciesByFromId.get(item.id) ?? [];
+    const step = { item, parentTitle: titlesById.get(item.parentId) ?? null, unmetDependencies };
+    const isChecked = item.checked === true && !retainedItemIds.includes(item.id);
+    const isCompleted = isChecked || completedItemIds.has(item.parentId);
+    if (isCompleted) completedItemIds.add(item.id);
+    if (item.id !== topItemId) titlesById.set(item.id, item.title);
+
+    if (unmetDependencies.length > 0) blockedStepsById.set(item.id, step);
+    else if (linkedItemIds.has(item.id) && !isChecked) linkedSteps.push(step);
+    else if (item.id !== topItemId && !isCompleted) unlinkedSteps.push(step);
   });
 
   const sortedIds = sortByDependencies([...blockedStepsById.keys()], dependenciesByFromId);
-  return { readySteps, blockedSteps: sortedIds.flatMap((id) => blockedStepsById.get(id) ?? []) };
+  return {
+    readySteps: linkedSteps.concat(unlinkedSteps),
+    blockedSteps: sortedIds.flatMap((id) => blockedStepsById.get(id) ?? []),
+  };
 }

@@ -1,0 +1,90 @@
+import type { ItemDraft, ListContent } from '@planner/core/model/drafts';
+import { findRollupDefs, getRollupDefIds } from '@planner/core/rollup/rollup-defs';
+import { yieldToEventLoop } from '@planner/core/scheduling';
+import { sql } from 'kysely';
+import type { LocalDatabase } from '../database/schema';
+import { getAttributeDefs } from './attribute-defs';
+
+/** Parsing one page takes a few milliseconds, and a write can run between two pages. */
+const PAGE_ITEM_COUNT = 2_500;
+
+export interface RollupContent extends Pick<ListContent, 'attributeDefs' | 'items'> {
+  rootId: string;
+}
+
+/**
+ * Returns the ids of a subtree in preorder, as JSON arrays of PAGE_ITEM_COUNT ids. Taking the
+ * deepest queued row first makes the traversal depth-first. It never re-enters the top item, so it
+ * ends even if the parent ids form a cycle.
+ */
+async function getSubtreeIdPages(database: LocalDatabase, itemId: string): Promise<string[]> {
+  const { rows } = await sql<{ idsJson: string }>`
+    with recursive subtree(id, depth, sort_key) as (
+      select ${itemId}, 0, ''
+      union all
+      select item.id, subtree.depth + 1, item.sort_key
+      from subtree cross join item
+      where item.parent_id = subtree.id and item.deleted = false and item.id <> ${itemId}
+      order by 2 desc, 3, 1
+    ),
+    numbered as (select id, row_number() over () - 1 as item_index from subtree)
+    select json_group_array(id order by item_index) as ids_json
+    from numbered
+    group by item_index / ${sql.lit(PAGE_ITEM_COUNT)}
+    order by min(item_index)
+  `.execute(database);
+  return rows.map((row) => row.idsJson);
+}
+
+/**
+ * SQLite returns the page as one JSON text, which is several times faster than mapping each row.
+ * Concatenation avoids reparsing the values, which are stored as JSON; ids need no escaping. The
+ * unary plus makes SQLite scan an item's values once instead of searching for each of `defIds`.
+ */
+async function getItemPage(
+  database: LocalDatabase,
+  idsJson: string,
+  defIds: readonly string[],
+): Promise<ItemDraft[]> {
+  const { rows } = await sql<{ itemsJson: string | null }>`
+    select '[' || group_concat(concat(
+      '{"id":"', item.id,
+      '","parentId":"', item.parent_id,
+      '","title":', json_quote(item.title),
+      iif(item.checked, ',"checked":true', ''),
+      iif(item.checked_quantity, ',"checkedQuantity":' || item.checked_quantity, ''),
+      ',"values":{', (
+        select group_concat('"' || def_id || '":' || attribute_value.value)
+        from attribute_value
+        where item_id = item.id and +def_id in (${sql.join(defIds)})
+      ), '}}'
+    )) || ']' as items_json
+    from json_each(${idsJson}) as page cross join item on item.id = page.value
+  `.execute(database);
+  return JSON.parse(rows[0]?.itemsJson ?? '[]') as ItemDraft[];
+}
+
+/** Returns what a rollup reads of the subtree at `itemId`, or null if that item is deleted. */
+export async function getRollupContent(
+  database: LocalDatabase,
+  itemId: string,
+  signal?: AbortSignal,
+): Promise<RollupContent | null> {
+  const topItem = await database
+    .selectFrom('item')
+    .select('rootId')
+    .where('id', '=', itemId)
+    .where('deleted', '=', false)
+    .executeTakeFirst();
+  if (!topItem) return null;
+
+  const attributeDefs = await getAttributeDefs(database, topItem.rootId);
+  const defIds = getRollupDefIds(findRollupDefs(attributeDefs));
+  const items: ItemDraft[] = [];
+  for (const idsJson of await getSubtreeIdPages(database, itemId)) {
+    if (items.length > 0) await yieldToEventLoop();
+    if (signal?.aborted) throw new Error(`Reading the subtree of itemId "${itemId}" was aborted`);
+    items.push(...(await getItemPage(database, idsJson, defIds)));
+  }
+  return { rootId: topItem.rootId, attributeDefs, items };
+}
