@@ -17,6 +17,8 @@ interface StepperProps {
   canDecrement?: boolean;
   canIncrement?: boolean;
   disabled?: boolean;
+  /** For a stepper on a tinted surface. */
+  isRaised?: boolean;
   /** The prefix of `.decrement`, `.value` and `.increment`. */
   testID: string;
 }
@@ -29,10 +31,11 @@ export function Stepper({
   canDecrement = true,
   canIncrement = true,
   disabled = false,
+  isRaised = false,
   testID,
 }: StepperProps) {
   const { colors, isDark } = useTheme();
-  const backgroundColor = isDark ? colors.raisedSurface : colors.controlBackground;
+  const backgroundColor = isDark || isRaised ? colors.raisedSurface : colors.controlBackground;
   return (
     <View style={styles.stepper}>
       <View style={[styles.background, { backgroundColor }]} />

@@ -1,0 +1,42 @@
+import type { LinkDirection } from '@planner/client/queries/links';
+import type { LinkKind } from '@planner/core/model/types';
+
+export const LINK_KIND_LABELS: Record<LinkKind, string> = {
+  uses: 'Uses',
+  needs: 'Needs',
+  partOf: 'Part of',
+  related: 'Related',
+  dependsOn: 'Depends on',
+};
+
+// Each phrase reads as "<this item> <phrase> <the other item>".
+const RELATIONS: Record<LinkDirection, Record<LinkKind, string>> = {
+  outgoing: { ...LINK_KIND_LABELS, related: 'Related to' },
+  incoming: {
+    uses: 'Used by',
+    needs: 'Needed by',
+    partOf: 'Includes',
+    related: 'Related to',
+    dependsOn: 'Comes before',
+  },
+};
+
+export function getRelationText(link: { direction: LinkDirection; kind: LinkKind }): string {
+  return RELATIONS[link.direction][link.kind];
+}
+
+const MAX_CHAIN_TITLE_COUNT = 6;
+
+/** `titles` is the existing chain from the new link's target to its source. */
+export function describeDependencyCycle(titles: readonly string[]): string {
+  const [firstTitle] = titles;
+  const lastTitle = titles.at(-1);
+  if (titles.length === 1) return `${firstTitle} can't depend on itself.`;
+  if (titles.length === 2) return `${firstTitle} already depends on ${lastTitle}.`;
+  const hiddenCount = titles.length - MAX_CHAIN_TITLE_COUNT + 1;
+  const chain =
+    titles.length > MAX_CHAIN_TITLE_COUNT
+      ? [...titles.slice(0, MAX_CHAIN_TITLE_COUNT - 2), `${hiddenCount} more`, lastTitle]
+      : titles;
+  return `${firstTitle} already depends on ${lastTitle}: ${chain.join(' → ')}.`;
+}

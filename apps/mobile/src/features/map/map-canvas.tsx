@@ -1,0 +1,83 @@
+import Maximize from 'lucide-react-native/icons/maximize';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../ui/icon-button';
+import { useTheme } from '../../ui/theme';
+import { radius, shadow, size, spacing } from '../../ui/tokens';
+import { DotGrid } from './dot-grid';
+import type { Size } from './geometry';
+import { MapEdgeView } from './map-edge-view';
+import type { MapLayout } from './map-layout';
+import { MapLabelView, MapNodeView } from './map-node-view';
+import type { MapNode } from './map-nodes';
+import { useCamera } from './use-camera';
+
+interface MapCanvasProps {
+  layout: MapLayout;
+  viewport: Size;
+  onPressNode: (node: MapNode) => void;
+}
+
+export function MapCanvas({ layout, viewport, onPressNode }: MapCanvasProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const safeViewport = { width: viewport.width, height: viewport.height - insets.bottom };
+  const { x, y, scale, gesture, fitToScreen } = useCamera(layout, safeViewport);
+  const cameraStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+  }));
+
+  return (
+    <>
+      {/* First in reading order: TalkBack skips the nodes that are outside the viewport. */}
+      <IconButton
+        icon={Maximize}
+        iconSize={20}
+        color="primaryText"
+        label="Fit to screen"
+        onPress={fitToScreen}
+        style={[
+          styles.fitButton,
+          { bottom: insets.bottom + spacing.lg, backgroundColor: colors.raisedSurface },
+        ]}
+        testID="map.fit"
+      />
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.viewport}>
+          <DotGrid viewport={viewport} x={x} y={y} />
+          <Animated.View
+            style={[styles.map, { width: layout.width, height: layout.height }, cameraStyle]}
+            testID="map.canvas"
+          >
+            {layout.edges.map((edge) => (
+              <MapEdgeView key={edge.key} edge={edge} />
+            ))}
+            {layout.labels.map(({ key, text, frame }) => (
+              <MapLabelView key={key} text={text} frame={frame} />
+            ))}
+            {layout.nodes.map(({ node, frame }) => (
+              <MapNodeView key={node.key} node={node} frame={frame} onPress={onPressNode} />
+            ))}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  map: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left' },
+  fitButton: {
+    position: 'absolute',
+    right: spacing.page,
+    zIndex: 1,
+    width: size.row,
+    height: size.row,
+    borderRadius: radius.pill,
+    boxShadow: shadow.floating,
+  },
+});

@@ -1,0 +1,143 @@
+import type { ItemLink } from '@planner/client/queries/links';
+import type { MapGraph, MapItem } from '@planner/client/queries/map';
+import { groupByKey } from '@planner/core/collections';
+import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
+import { getRelationText } from '../links/link-wording';
+
+const MAX_LINK_NODE_COUNT_BY_DEPTH = [12, 3, 2];
+
+export type MapNodeKind = 'top' | 'branch' | 'leaf' | 'link' | 'moreChildren' | 'moreLinks';
+
+export interface MapNode {
+  key: string;
+  kind: MapNodeKind;
+  /** The item that a press opens. */
+  itemId: string;
+  text: string;
+  /** A smaller line above `text`. */
+  caption?: string;
+  accessibilityLabel: string;
+  checked?: boolean;
+  /** The number of children of a leaf, which are beyond the depth of the map. */
+  hiddenChildCount?: number;
+  /** The link that a `link` node stands for. Its other end is outside the tree. */
+  link?: ItemLink;
+  /** Outgoing links to other items in the tree. */
+  internalLinks: ItemLink[];
+  children: MapNode[];
+}
+
+interface NodeContext {
+  rootId: string;
+  locale: string;
+  itemIds: ReadonlySet<string>;
+  linksByItemId: ReadonlyMap<string, ItemLink[]>;
+}
+
+function getItemText({ title, quantity, unit }: MapItem, locale: string): string {
+  if (quantity === null || (quantity === 1 && !unit)) return title;
+  // A no-break space keeps the unit on the line of its number.
+  const quantityText = formatQuantity(quantity, unit, locale).replace(' ', '\u00a0');
+  return unit ? `${title} ${quantityText}` : `${title} ×${quantityText}`;
+}
+
+function describeLink(link: ItemLink): string {
+  return `${getRelationText(link).toLowerCase()} ${link.otherTitle}`;
+}
+
+function createLinkNode(link: ItemLink, item: MapItem, rootId: string): MapNode {
+  const isCrossList = link.otherRootId !== rootId && link.otherId !== link.otherRootId;
+  return {
+    key: `${link.direction}.${link.id}`,
+    kind: 'link',
+    itemId: link.otherId,
+    text: isCrossList ? `${link.otherTitle} · ${link.otherListTitle}` : link.otherTitle,
+    caption: getRelationText(link).toLowerCase(),
+    accessibilityLabel: `${item.title} ${describeLink(link)}, in ${link.otherListTitle}`,
+    link,
+    internalLinks: [],
+    children: [],
+  };
+}
+
+function createMoreNodes(
+  kind: 'moreChildren' | 'moreLinks',
+  item: MapItem,
+  count: number,
+  locale: string,
+): MapNode[] {
+  if (count <= 0) return [];
+  const countText = formatNumber(count, locale);
+  const isLinks = kind === 'moreLinks';
+  return [
+    {
+      key: `${kind}.${item.id}`,
+      kind,
+      itemId: item.id,
+      text: isLinks ? `+${countText} links` : `+${countText} more`,
+      accessibilityLabel: `${countText} more ${isLinks ? 'links of' : 'items in'} ${item.title}`,
+      internalLinks: [],
+      children: [],
+    },
+  ];
+}
+
+function createItemNode(
+  context: NodeContext,
+  item: MapItem,
+  parent: MapItem | null,
+  depth: number,
+  childNodes: MapNode[],
+): MapNode {
+  const { locale } = context;
+  const links = context.linksByItemId.get(item.id) ?? [];
+  const externalLinks = links.filter((link) => !context.itemIds.has(link.otherId));
+  const internalLinks = links.filter(
+    (link) => link.direction === 'outgoing' && context.itemIds.has(link.otherId),
+  );
+  const maxLinkCount = MAX_LINK_NODE_COUNT_BY_DEPTH[depth] ?? 0;
+  const shownLinks =
+    externalLinks.length > maxLinkCount ? externalLinks.slice(0, maxLinkCount - 1) : externalLinks;
+  const isExpanded = childNodes.length > 0;
+  const hiddenChildCount = item.childCount - childNodes.length;
+  const text = getItemText(item, locale);
+  const descriptions = [
+    text,
+    item.checked && 'done',
+    parent && `in ${parent.title}`,
+    item.childCount > 0 && `${item.childCount} ${item.childCount === 1 ? 'item' : 'items'}`,
+    ...internalLinks.map(describeLink),
+  ];
+  return {
+    key: item.id,
+    kind: parent ? (isExpanded ? 'branch' : 'leaf') : 'top',
+    itemId: item.id,
+    text,
+    accessibilityLabel: descriptions.filter(Boolean).join(', '),
+    checked: item.checked,
+    hiddenChildCount: isExpanded ? 0 : hiddenChildCount,
+    internalLinks,
+    children: [
+      ...childNodes,
+      ...createMoreNodes('moreChildren', item, isExpanded ? hiddenChildCount : 0, locale),
+      ...shownLinks.map((link) => createLinkNode(link, item, context.rootId)),
+      ...createMoreNodes('moreLinks', item, externalLinks.length - shownLinks.length, locale),
+    ],
+  };
+}
+
+/** Returns the tree to draw. An item outside the tree appears as a child of the item it links to. */
+export function createMapTree({ rootId, topItem, links }: MapGraph, locale: string): MapNode {
+  const items = [topItem, ...topItem.children.flatMap((child) => [child, ...child.children])];
+  const context: NodeContext = {
+    rootId,
+    locale,
+    itemIds: new Set(items.map((item) => item.id)),
+    linksByItemId: groupByKey(links, (link) => link.itemId),
+  };
+  const childNodes = topItem.children.map((child) => {
+    const leafNodes = child.children.map((leaf) => createItemNode(context, leaf, child, 2, []));
+    return createItemNode(context, child, topItem, 1, leafNodes);
+  });
+  return createItemNode(context, topItem, null, 0, childNodes);
+}

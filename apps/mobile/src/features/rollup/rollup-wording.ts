@@ -1,0 +1,90 @@
+import { isZero, subtractDecimals } from '@planner/core/numbers/decimal';
+import { formatMoney, formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
+import { getOccurrencePath } from '@planner/core/rollup/occurrences';
+import type { Cost, Occurrence, Part, UnitPrice } from '@planner/core/rollup/types';
+import type { WorkStep } from '@planner/core/rollup/work-plan';
+
+const MAX_FORMULA_FACTOR_COUNT = 12;
+const MAX_LISTED_NAME_COUNT = 2;
+
+export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Returns "A", "A and B" or "A, B and 3 more". */
+function joinNames(names: readonly string[]): string {
+  if (names.length <= MAX_LISTED_NAME_COUNT) return names.join(' and ');
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  return `${listedNames} and ${names.length - MAX_LISTED_NAME_COUNT} more`;
+}
+
+export function formatCosts(costs: readonly Cost[], locale: string): string[] {
+  return costs.map((cost) => formatMoney(cost.amount, cost.currencyCode, locale));
+}
+
+export function formatPartCount(count: number, locale: string): string {
+  return `${formatNumber(count, locale)} ${count === 1 ? 'part' : 'parts'}`;
+}
+
+export function describeUnpricedParts(count: number, locale: string): string {
+  return `${formatPartCount(count, locale)} ${count === 1 ? 'has' : 'have'} no price`;
+}
+
+export function describeUnitPrice(price: UnitPrice, unit: string | null, locale: string): string {
+  const amount = formatMoney(price.amount, price.currencyCode, locale);
+  if (price.packSize !== 1) return `${amount} per ${formatQuantity(price.packSize, unit, locale)}`;
+  return unit ? `${amount} / ${unit}` : `${amount} each`;
+}
+
+export function isPartDone(part: Part): boolean {
+  return isZero(part.remainingQuantity) && !isZero(part.quantity);
+}
+
+export function describePart(part: Part, showsStore: boolean, locale: string): string {
+  const { unitPrice, unit, occurrences, stores, quantity, remainingQuantity } = part;
+  const isPartlyDone = !isPartDone(part) && !isZero(subtractDecimals(quantity, remainingQuantity));
+  return joinDetails([
+    unitPrice && describeUnitPrice(unitPrice, unit, locale),
+    occurrences.length > 1 && `in ${formatNumber(occurrences.length, locale)} places`,
+    showsStore && joinNames(stores),
+    isPartlyDone && `${formatQuantity(remainingQuantity, unit, locale)} to go`,
+  ]);
+}
+
+/** Returns "2 Shelf × 4 Screw = 8". The top item is a factor only if it changes the product. */
+export function describeMultiplication(
+  occurrence: Occurrence,
+  buildCount: number,
+  locale: string,
+): string {
+  const path = getOccurrencePath(occurrence).filter(
+    (step) => step.parent !== null || step.quantity !== 1 || step === occurrence,
+  );
+  const describeFactor = (step: Occurrence) =>
+    `${formatQuantity(step.quantity, step.unit, locale)} ${step.title}`;
+  const endLength = MAX_FORMULA_FACTOR_COUNT / 2;
+  const factors =
+    path.length <= MAX_FORMULA_FACTOR_COUNT + 1
+      ? path.map(describeFactor)
+      : [
+          ...path.slice(0, endLength).map(describeFactor),
+          `(${formatNumber(path.length - MAX_FORMULA_FACTOR_COUNT, locale)} more levels)`,
+          ...path.slice(-endLength).map(describeFactor),
+        ];
+  if (buildCount !== 1) factors.unshift(`${formatNumber(buildCount, locale)} builds`);
+  if (factors.length === 1) return describeFactor(occurrence);
+  const product = formatQuantity(occurrence.totalQuantity, occurrence.unit, locale);
+  return `${factors.join(' × ')} = ${product}`;
+}
+
+export function describeExcludedAssemblies(assemblies: readonly Occurrence[]): string {
+  const names = joinNames(assemblies.map((assembly) => assembly.title));
+  return assemblies.length === 1
+    ? `The price of ${names} is left out, because its parts have their own.`
+    : `The prices of ${names} are left out, because their parts have their own.`;
+}
+
+export function describeUnmetDependencies({ item, unmetDependencies }: WorkStep): string {
+  const names = joinNames(unmetDependencies.map((dependency) => dependency.toTitle));
+  return item.checked ? `Ticked, but depends on ${names}` : `Depends on ${names}`;
+}

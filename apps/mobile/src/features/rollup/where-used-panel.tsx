@@ -1,0 +1,71 @@
+import { isZero } from '@planner/core/numbers/decimal';
+import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
+import type { Part } from '@planner/core/rollup/types';
+import type { ReactNode } from 'react';
+import { useServices } from '../../services/services-context';
+import { BottomPanel } from '../../ui/bottom-panel';
+import { Card, CardRow } from '../../ui/card';
+import {
+  describeMultiplication,
+  describeUnitPrice,
+  formatCosts,
+  joinDetails,
+} from './rollup-wording';
+
+const MAX_OCCURRENCE_COUNT = 50;
+
+interface WhereUsedPanelProps {
+  part: Part;
+  buildCount: number;
+  isOpen: boolean;
+  onClose: () => void;
+  onOpenItem: (itemId: string) => void;
+}
+
+export function WhereUsedPanel(props: WhereUsedPanelProps): ReactNode {
+  const { part, buildCount, isOpen, onClose, onOpenItem } = props;
+  const locale = useServices().locale.languageTag;
+  const hiddenCount = part.occurrences.length - MAX_OCCURRENCE_COUNT;
+  return (
+    <BottomPanel isOpen={isOpen} onClose={onClose} title={part.title} testID="whereUsed">
+      <Card>
+        <CardRow title="Quantity" value={formatQuantity(part.quantity, part.unit, locale)} />
+        <CardRow
+          title="Still needed"
+          value={formatQuantity(part.remainingQuantity, part.unit, locale)}
+        />
+        <CardRow title="Cost" value={formatCosts(part.costs, locale).join(' + ') || 'no price'} />
+      </Card>
+      <Card
+        title="Where it's used"
+        footer={
+          hiddenCount > 0
+            ? `And ${formatNumber(hiddenCount, locale)} more, all counted above.`
+            : undefined
+        }
+      >
+        {part.occurrences.slice(0, MAX_OCCURRENCE_COUNT).map((occurrence, index) => {
+          const { itemId, price, unit, store, totalQuantity, remainingQuantity } = occurrence;
+          return (
+            <CardRow
+              key={itemId}
+              title={describeMultiplication(occurrence, buildCount, locale)}
+              subtitle={joinDetails([
+                price ? describeUnitPrice(price, unit, locale) : 'no price',
+                store,
+                isZero(remainingQuantity) && !isZero(totalQuantity) && 'done',
+              ])}
+              subtitleColor={price ? undefined : 'warning'}
+              hasChevron
+              onPress={() => {
+                onClose();
+                onOpenItem(itemId);
+              }}
+              testID={`whereUsed.occurrence.${index}`}
+            />
+          );
+        })}
+      </Card>
+    </BottomPanel>
+  );
+}
