@@ -1,5 +1,11 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BottomPanel } from './bottom-panel';
 import { Card, CardRow, type CardRowProps } from './card';
+import { Pressable } from './pressable';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { COMPACT_FONT_SCALE, radius, size, spacing } from './tokens';
 
 export interface MenuAction extends Pick<
   CardRowProps,
@@ -16,31 +22,67 @@ interface ActionMenuProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  /** Up to four frequent actions, as a row of tiles above the sections. */
+  shortcuts?: MenuAction[];
   /** Each non-empty section is one card. */
   sections: MenuAction[][];
   testID: string;
 }
 
 /** Closes when an action is pressed. */
-export function ActionMenu({ sections, ...panelProps }: ActionMenuProps) {
+export function ActionMenu({ shortcuts, sections, ...panelProps }: ActionMenuProps): ReactNode {
+  const { colors } = useTheme();
+
+  function getPressProps({ id, disabled, onPress }: MenuAction) {
+    return {
+      disabled,
+      testID: `${panelProps.testID}.${id}`,
+      onPress() {
+        panelProps.onClose();
+        onPress();
+      },
+    };
+  }
+
   return (
     <BottomPanel {...panelProps}>
+      {shortcuts && (
+        <View style={styles.shortcuts}>
+          {shortcuts.map((action) => (
+            <Pressable
+              key={action.id}
+              label={action.label}
+              style={[styles.shortcut, { backgroundColor: colors.surface }]}
+              {...getPressProps(action)}
+            >
+              {action.icon && <action.icon size={size.icon} color={colors.tint} />}
+              <Text
+                variant="caption"
+                weight="medium"
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {action.label}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      )}
       {sections
         .filter((actions) => actions.length > 0)
         .map((actions) => (
           <Card key={actions[0]?.id}>
-            {actions.map(({ id, label, isDestructive, onPress, ...rowProps }) => (
+            {actions.map((action) => (
               <CardRow
-                key={id}
-                {...rowProps}
-                title={label}
-                titleColor={isDestructive ? 'danger' : undefined}
-                iconColor={isDestructive ? 'danger' : 'tint'}
-                onPress={() => {
-                  panelProps.onClose();
-                  onPress();
-                }}
-                testID={`${panelProps.testID}.${id}`}
+                key={action.id}
+                title={action.label}
+                subtitle={action.subtitle}
+                value={action.value}
+                icon={action.icon}
+                isSelected={action.isSelected}
+                titleColor={action.isDestructive ? 'danger' : undefined}
+                iconColor={action.isDestructive ? 'danger' : 'tint'}
+                {...getPressProps(action)}
               />
             ))}
           </Card>
@@ -48,3 +90,14 @@ export function ActionMenu({ sections, ...panelProps }: ActionMenuProps) {
     </BottomPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', gap: spacing.sm },
+  shortcut: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+  },
+});

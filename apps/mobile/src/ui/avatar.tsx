@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { getTintedBackground, useTheme } from './theme';
@@ -20,7 +21,7 @@ interface AvatarProps {
   isPending?: boolean;
 }
 
-export function Avatar({ name, size = 36, icon: Icon, isPending = false }: AvatarProps) {
+export function Avatar({ name, size = 36, icon: Icon, isPending = false }: AvatarProps): ReactNode {
   const { colors, templateTints } = useTheme();
   const color = isPending ? colors.secondaryText : templateTints[getAvatarTint(name)];
   const [initial = '?'] = name.trim();

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { getTintedBackground, useTheme } from './theme';
@@ -11,7 +12,7 @@ interface BadgeProps {
   testID?: string;
 }
 
-export function Badge({ text, color = 'tint', icon: Icon, testID }: BadgeProps) {
+export function Badge({ text, color = 'tint', icon: Icon, testID }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const backgroundColor =
     color === 'secondaryText' ? colors.controlBackground : getTintedBackground(colors[color]);

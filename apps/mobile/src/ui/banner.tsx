@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -25,7 +26,7 @@ export function Banner({
   action,
   style,
   testID,
-}: BannerProps) {
+}: BannerProps): ReactNode {
   const { colors } = useTheme();
   useAnnouncement(color === 'danger' ? (title ?? message) : null);
   return (

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -14,7 +15,12 @@ export interface BarButtonProps {
 }
 
 /** A text button in a top bar or a sheet's header. */
-export function BarButton({ isPrimary, isLoading = false, disabled, ...props }: BarButtonProps) {
+export function BarButton({
+  isPrimary,
+  isLoading = false,
+  disabled,
+  ...props
+}: BarButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Pressable

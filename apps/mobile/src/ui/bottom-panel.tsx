@@ -30,7 +30,7 @@ interface BottomPanelProps {
 }
 
 /** A small modal panel for a menu, a confirmation or a few controls. It needs no route. */
-export function BottomPanel(props: BottomPanelProps) {
+export function BottomPanel(props: BottomPanelProps): ReactNode {
   const { isOpen, onClose } = props;
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Pressable, type PressableProps } from './pressable';
 import { Text } from './text';
@@ -29,7 +30,7 @@ export function Button({
   disabled,
   style,
   ...pressableProps
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const textColor = TEXT_COLORS[variant];
   const backgroundColor = {

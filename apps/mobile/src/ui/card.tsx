@@ -9,7 +9,7 @@ import { Text } from './text';
 import { useTheme, type ColorName } from './theme';
 import { radius, size, spacing } from './tokens';
 
-export function CardSeparator() {
+export function CardSeparator(): ReactNode {
   const { colors } = useTheme();
   return <View style={[styles.separator, { backgroundColor: colors.separator }]} />;
 }
@@ -22,7 +22,7 @@ interface CardProps {
   testID?: string;
 }
 
-export function Card({ title, footer, children, testID }: CardProps) {
+export function Card({ title, footer, children, testID }: CardProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.section} testID={testID}>
@@ -76,7 +76,7 @@ export interface CardRowProps {
   testID?: string;
 }
 
-export function CardRow(props: CardRowProps) {
+export function CardRow(props: CardRowProps): ReactNode {
   const { title, subtitle, value, icon: Icon, isSelected, onPress, testID } = props;
   const { colors } = useTheme();
   const iconColor = colors[props.iconColor ?? props.titleColor ?? 'secondaryText'];

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Pressable, type PressableProps } from './pressable';
@@ -13,7 +14,11 @@ interface CheckMarkProps {
 }
 
 /** The drawing of a checkbox, for a row that handles the press itself. */
-export function CheckMark({ checked, shape = 'square', isMuted = false }: CheckMarkProps) {
+export function CheckMark({
+  checked,
+  shape = 'square',
+  isMuted = false,
+}: CheckMarkProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const borderRadius = shape === 'square' ? radius.checkbox : size.checkbox / 2;
@@ -51,7 +56,12 @@ interface CheckboxProps extends Omit<PressableProps, 'children' | 'onPress'> {
   onChange: (checked: boolean) => void;
 }
 
-export function Checkbox({ checked, onChange, style, ...pressableProps }: CheckboxProps) {
+export function Checkbox({
+  checked,
+  onChange,
+  style,
+  ...pressableProps
+}: CheckboxProps): ReactNode {
   return (
     <Pressable
       {...pressableProps}

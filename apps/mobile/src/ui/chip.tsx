@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useControlBackground } from './grouped-context';
 import { Pressable, type PressableProps } from './pressable';
@@ -16,7 +17,13 @@ interface ChipProps extends Omit<PressableProps, 'children' | 'feedback'> {
 
 const TEXT_COLORS = { neutral: 'secondaryText', tinted: 'tint', filled: 'textOnTint' } as const;
 
-export function Chip({ text, icon: Icon, variant = 'neutral', style, ...props }: ChipProps) {
+export function Chip({
+  text,
+  icon: Icon,
+  variant = 'neutral',
+  style,
+  ...props
+}: ChipProps): ReactNode {
   const { colors } = useTheme();
   const controlBackground = useControlBackground();
   const backgroundColor = {

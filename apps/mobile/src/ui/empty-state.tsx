@@ -16,7 +16,13 @@ interface EmptyStateProps {
   testID?: string;
 }
 
-export function EmptyState({ icon: Icon, title, message, children, testID }: EmptyStateProps) {
+export function EmptyState({
+  icon: Icon,
+  title,
+  message,
+  children,
+  testID,
+}: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.container} testID={testID}>

@@ -14,7 +14,7 @@ interface FormScrollViewProps {
 }
 
 /** Keeps the focused input above the keyboard and the last child above the home indicator. */
-export function FormScrollView({ children, contentStyle, testID }: FormScrollViewProps) {
+export function FormScrollView({ children, contentStyle, testID }: FormScrollViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView

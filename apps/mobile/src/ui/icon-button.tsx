@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pressable, type PressableProps } from './pressable';
 import { useTheme, type ColorName } from './theme';
@@ -16,7 +17,7 @@ export function IconButton({
   iconSize = size.icon,
   style,
   ...pressableProps
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Pressable {...pressableProps} style={[styles.button, style]}>

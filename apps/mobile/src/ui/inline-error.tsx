@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -12,7 +13,7 @@ interface InlineErrorProps {
 }
 
 /** Renders nothing without a `message`. */
-export function InlineError({ message, style, testID }: InlineErrorProps) {
+export function InlineError({ message, style, testID }: InlineErrorProps): ReactNode {
   const { colors } = useTheme();
   useAnnouncement(message);
   if (!message) return null;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useTheme } from './theme';
@@ -6,7 +7,7 @@ const VIEW_BOX_WIDTH = 160;
 const VIEW_BOX_HEIGHT = 116;
 
 /** Three nested rows on a tinted tile. */
-export function LogoIllustration({ width = VIEW_BOX_WIDTH }: { width?: number }) {
+export function LogoIllustration({ width = VIEW_BOX_WIDTH }: { width?: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
@@ -27,7 +28,7 @@ export function Pressable({
   disabled,
   style,
   ...pressableProps
-}: PressableProps) {
+}: PressableProps): ReactNode {
   const { colors } = useTheme();
   const pressedStyle =
     feedback === 'fade'

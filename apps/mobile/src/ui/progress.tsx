@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
@@ -23,7 +24,7 @@ function getProgressAccessibilityProps({ fraction, label, testID }: ProgressProp
   } as const;
 }
 
-export function ProgressBar(props: ProgressProps) {
+export function ProgressBar(props: ProgressProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   return (
@@ -58,7 +59,7 @@ const RING_CIRCLE = {
   fill: 'none',
 };
 
-export function ProgressRing(props: ProgressProps) {
+export function ProgressRing(props: ProgressProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View {...getProgressAccessibilityProps(props)} style={styles.ring}>

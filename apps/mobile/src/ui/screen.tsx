@@ -16,7 +16,7 @@ interface ScreenProps {
 }
 
 /** Applies the top and side insets. Content scrolls under the bottom inset, so children add it. */
-export function Screen({ isGrouped = false, children, testID }: ScreenProps) {
+export function Screen({ isGrouped = false, children, testID }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -49,7 +49,7 @@ interface TopBarProps {
   children?: ReactNode;
 }
 
-export function TopBar({ onBack, backLabel = 'Back', title, children }: TopBarProps) {
+export function TopBar({ onBack, backLabel = 'Back', title, children }: TopBarProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.topBar}>
@@ -79,7 +79,7 @@ export function TopBar({ onBack, backLabel = 'Back', title, children }: TopBarPr
 }
 
 /** The large title of a screen. It includes the page margin. */
-export function ScreenTitle({ children }: { children: string }) {
+export function ScreenTitle({ children }: { children: string }): ReactNode {
   return (
     <Text role="heading" variant="title" style={styles.screenTitle}>
       {children}

@@ -1,5 +1,6 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useControlBackground } from './grouped-context';
 import { IconButton } from './icon-button';
@@ -15,7 +16,7 @@ interface SearchFieldProps extends TextInputProps {
 }
 
 /** `label` is also the placeholder. */
-export function SearchField(inputProps: SearchFieldProps) {
+export function SearchField(inputProps: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = useControlBackground();
   return (
@@ -51,7 +52,7 @@ interface SearchButtonProps {
 }
 
 /** Looks like an empty `SearchField` and opens the screen that has one. */
-export function SearchButton(props: SearchButtonProps) {
+export function SearchButton(props: SearchButtonProps): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = useControlBackground();
   return (

@@ -13,7 +13,7 @@ interface SectionHeaderProps {
 }
 
 /** A tinted heading with a rule, on a plain page. It includes the page margin. */
-export function SectionHeader({ title, detail, trailing, testID }: SectionHeaderProps) {
+export function SectionHeader({ title, detail, trailing, testID }: SectionHeaderProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.header, { borderBottomColor: colors.separator }]}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -23,7 +24,7 @@ export function SegmentedControl<Value extends string>({
   disabled,
   style,
   testID,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <View role="tablist" aria-label={label} style={[styles.control, style]} testID={testID}>

@@ -23,7 +23,7 @@ export function SheetHeader({
   cancelLabel = 'Cancel',
   confirm,
   testID,
-}: SheetHeaderProps) {
+}: SheetHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.leading}>
@@ -54,7 +54,7 @@ interface SheetProps extends SheetHeaderProps {
 }
 
 /** The content of a route that is presented as a `formSheet`. */
-export function Sheet({ isScrollable = true, children, ...headerProps }: SheetProps) {
+export function Sheet({ isScrollable = true, children, ...headerProps }: SheetProps): ReactNode {
   const { colors } = useTheme();
   return (
     // react-native-screens resizes a scroll view that is a direct child of a formSheet, which

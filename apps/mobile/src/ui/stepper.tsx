@@ -33,7 +33,7 @@ export function Stepper({
   disabled = false,
   isRaised = false,
   testID,
-}: StepperProps) {
+}: StepperProps): ReactNode {
   const { colors, isDark } = useTheme();
   const backgroundColor = isDark || isRaised ? colors.raisedSurface : colors.controlBackground;
   return (

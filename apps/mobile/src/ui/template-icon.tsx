@@ -5,6 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Plane from 'lucide-react-native/icons/plane';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTintedBackground, useTheme } from './theme';
 
@@ -21,7 +22,7 @@ interface TemplateIconProps {
   size?: number;
 }
 
-export function TemplateIcon({ template, size = 40 }: TemplateIconProps) {
+export function TemplateIcon({ template, size = 40 }: TemplateIconProps): ReactNode {
   const tint = useTheme().templateTints[template];
   const Icon = TEMPLATE_ICONS[template];
   return (

@@ -23,7 +23,7 @@ export function TextField({
   onFocus,
   onBlur,
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.tint : colors.separator;

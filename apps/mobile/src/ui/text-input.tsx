@@ -1,4 +1,4 @@
-import type { ComponentRef, Ref } from 'react';
+import type { ComponentRef, Ref, ReactNode } from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
@@ -17,7 +17,12 @@ export interface TextInputProps extends NativeTextInputProps {
 }
 
 /** A themed input without a frame, for use inside a card or a bar. */
-export function TextInput({ label, variant = 'body', style, ...inputProps }: TextInputProps) {
+export function TextInput({
+  label,
+  variant = 'body',
+  style,
+  ...inputProps
+}: TextInputProps): ReactNode {
   const { colors, isDark } = useTheme();
   const { fontSize, fontWeight, lineHeight } = typography[variant];
   return (

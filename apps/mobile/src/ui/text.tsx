@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 import { COMPACT_FONT_SCALE, fontWeight, typography } from './tokens';
@@ -17,7 +18,7 @@ export function Text({
   isTabular = false,
   style,
   ...textProps
-}: TextProps) {
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText

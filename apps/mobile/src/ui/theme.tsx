@@ -103,7 +103,7 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-export function ThemeProvider({ colorScheme, children }: ThemeProviderProps) {
+export function ThemeProvider({ colorScheme, children }: ThemeProviderProps): ReactNode {
   return <ColorSchemeContext value={colorScheme}>{children}</ColorSchemeContext>;
 }
 
@@ -114,7 +114,7 @@ interface TintProviderProps {
   children: ReactNode;
 }
 
-export function TintProvider({ template, children }: TintProviderProps) {
+export function TintProvider({ template, children }: TintProviderProps): ReactNode {
   return <TemplateContext value={template ?? null}>{children}</TemplateContext>;
 }
 

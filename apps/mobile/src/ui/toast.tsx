@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -72,7 +73,7 @@ const TOAST_CONFIG: ToastConfig = {
 const TOAST_ANIMATION = { type: 'timing', duration: durationMs.medium } as const;
 
 /** Render it once, after the root navigator. */
-export function ToastHost() {
+export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const bottom =

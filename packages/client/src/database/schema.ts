@@ -18,6 +18,8 @@ export interface ListRow {
   /** Both counts leave out the root and deleted items. */
   itemCount: Generated<number>;
   checkedCount: Generated<number>;
+  /** Changes whenever the order, nesting or grouping of rows can have changed. */
+  structureVersion: Generated<number>;
 }
 
 export interface PendingOpRow {

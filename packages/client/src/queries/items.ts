@@ -33,14 +33,18 @@ export async function getItem(
   return item ?? null;
 }
 
-/** Returns the ancestors from the root down to the parent of `itemId`. */
-export async function getAncestors(database: LocalDatabase, itemId: string): Promise<Ancestor[]> {
+/** Returns the ancestors from the root down to the parent of `itemId`, or only the last `limit`. */
+export async function getAncestors(
+  database: LocalDatabase,
+  itemId: string,
+  limit = Number.MAX_SAFE_INTEGER,
+): Promise<Ancestor[]> {
   const { rows } = await sql<Ancestor>`
     with recursive path(id, parent_id, title, distance) as (
       select id, parent_id, title, 0 from item where id = ${itemId}
       union all
       select item.id, item.parent_id, item.title, distance + 1
-      from path join item on item.id = path.parent_id
+      from path join item on item.id = path.parent_id where distance < ${limit}
     )
     select id, title from path where distance > 0 order by distance desc
   `.execute(database);

@@ -10,7 +10,8 @@ export const CREATE_TABLES = [
     sync_epoch text,
     link_fingerprint text,
     item_count integer not null default 0,
-    checked_count integer not null default 0
+    checked_count integer not null default 0,
+    structure_version integer not null default 0
   ) strict, without rowid`,
 
   `create table item (
@@ -38,12 +39,14 @@ export const CREATE_TABLES = [
 
   `create trigger count_inserted_item after insert on item
   when not new.deleted and new.parent_id is not null begin
-    update list set item_count = item_count + 1, checked_count = checked_count + new.checked
+    update list set item_count = item_count + 1, checked_count = checked_count + new.checked,
+      structure_version = structure_version + 1
     where root_id = new.root_id;
   end`,
   `create trigger count_removed_item after delete on item
   when not old.deleted and old.parent_id is not null begin
-    update list set item_count = item_count - 1, checked_count = checked_count - old.checked
+    update list set item_count = item_count - 1, checked_count = checked_count - old.checked,
+      structure_version = structure_version + 1
     where root_id = old.root_id;
   end`,
   `create trigger count_updated_item after update of deleted, checked on item
@@ -52,6 +55,10 @@ export const CREATE_TABLES = [
       item_count = item_count + old.deleted - new.deleted,
       checked_count = checked_count + (new.checked and not new.deleted) - (old.checked and not old.deleted)
     where root_id = new.root_id;
+  end`,
+  `create trigger version_updated_item after update of parent_id, sort_key, deleted on item
+  when (new.parent_id, new.sort_key, new.deleted) is not (old.parent_id, old.sort_key, old.deleted) begin
+    update list set structure_version = structure_version + 1 where root_id = new.root_id;
   end`,
 
   `create table attribute_def (
@@ -75,6 +82,15 @@ export const CREATE_TABLES = [
     value text,
     primary key (item_id, def_id)
   ) strict, without rowid`,
+  `create trigger version_inserted_value after insert on attribute_value begin
+    update list set structure_version = structure_version + 1 where root_id = new.root_id;
+  end`,
+  `create trigger version_updated_value after update on attribute_value begin
+    update list set structure_version = structure_version + 1 where root_id = new.root_id;
+  end`,
+  `create trigger version_removed_value after delete on attribute_value begin
+    update list set structure_version = structure_version + 1 where root_id = old.root_id;
+  end`,
 
   `create table link (
     id text not null primary key,

@@ -1,0 +1,124 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
+import Eye from 'lucide-react-native/icons/eye';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ItemView } from '../../navigation/use-app-navigation';
+import { Badge } from '../../ui/badge';
+import { IconButton } from '../../ui/icon-button';
+import { Pressable } from '../../ui/pressable';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { TemplateIcon } from '../../ui/template-icon';
+import { Text } from '../../ui/text';
+import { size, spacing } from '../../ui/tokens';
+import { Breadcrumb } from './breadcrumb';
+import { ItemProgress } from './item-progress';
+import { ItemSummary } from './item-summary';
+import { useItemActions } from './use-item-actions';
+
+const VIEW_OPTIONS = [
+  { value: 'outline', label: 'Outline' },
+  { value: 'map', label: 'Map' },
+  { value: 'totals', label: 'Totals' },
+] as const;
+
+/** A longer title is set in the smaller heading style. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
+interface ItemHeaderProps {
+  page: ItemPage;
+  view: ItemView;
+  onViewChange: (view: ItemView) => void;
+  accessory: ReactNode;
+}
+
+export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderProps): ReactNode {
+  const { item, list, canEdit } = page;
+  const actions = useItemActions(page);
+  const isRoot = item.parentId === null;
+  const openDetails = () => actions.openDetails(item.id);
+
+  return (
+    <View style={styles.header}>
+      {!isRoot && <Breadcrumb page={page} />}
+      <View style={styles.content}>
+        <View style={styles.titleRow}>
+          <Pressable
+            role="heading"
+            label={item.title}
+            accessibilityHint="Opens the details"
+            onPress={openDetails}
+            style={styles.titleButton}
+            testID="item.title-button"
+          >
+            {isRoot && <TemplateIcon template={list.template} size={36} />}
+            <Text
+              variant={item.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              numberOfLines={view === 'outline' ? 6 : 2}
+              style={styles.title}
+              testID="item.title"
+            >
+              {item.title}
+            </Text>
+          </Pressable>
+          {!isRoot && (
+            <IconButton
+              icon={Info}
+              label="Details"
+              onPress={openDetails}
+              style={styles.detailsButton}
+              testID="item.details"
+            />
+          )}
+        </View>
+        {!canEdit && (
+          <View style={styles.viewOnly}>
+            <Badge icon={Eye} color="secondaryText" text="View only" testID="item.view-only" />
+          </View>
+        )}
+        {view === 'outline' && (
+          <>
+            <ItemSummary page={page} onOpenDetails={openDetails} />
+            <ItemProgress page={page} />
+          </>
+        )}
+        <View style={styles.switchRow}>
+          <SegmentedControl
+            label="View"
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={onViewChange}
+            style={styles.switch}
+            testID="item.view"
+          />
+          {accessory}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.page },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  titleButton: {
+    flex: 1,
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  title: { flex: 1 },
+  detailsButton: { marginRight: -spacing.md },
+  viewOnly: { alignItems: 'flex-start', paddingVertical: spacing.xs },
+  switchRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  switch: { flexShrink: 1 },
+});

@@ -1,0 +1,247 @@
+import { duplicateList } from '@planner/client/commands/duplicate';
+import type { ItemPage } from '@planner/client/queries/item-page';
+import { createSemanticDefDraft, findSemanticDef } from '@planner/core/attributes/semantic-defs';
+import { useRouter } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
+import Download from 'lucide-react-native/icons/download';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Info from 'lucide-react-native/icons/info';
+import ListX from 'lucide-react-native/icons/list-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share from 'lucide-react-native/icons/share';
+import Tags from 'lucide-react-native/icons/tags';
+import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useExecute } from '../../data/use-execute';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
+import { ActionMenu, type MenuAction } from '../../ui/action-menu';
+import { showToast } from '../../ui/toast';
+import { useOutlineSettings } from '../outline/use-outline-settings';
+import { RenamePanel } from './rename-panel';
+import { quoteTitle, useItemActions } from './use-item-actions';
+
+interface ItemMenuProps {
+  page: ItemPage;
+  isOpen: boolean;
+  onClose: () => void;
+  onSelect: (() => void) | undefined;
+}
+
+export function ItemMenu({ page, isOpen, onClose, onSelect }: ItemMenuProps): ReactNode {
+  const { item, canEdit } = page;
+  const actions = useItemActions(page);
+  const [titleDraft, setTitleDraft] = useState<string | null>(null);
+
+  const shortcuts: MenuAction[] = [
+    { id: 'details', label: 'Details', icon: Info, onPress: () => actions.openDetails(item.id) },
+    {
+      id: 'rename',
+      label: 'Rename',
+      icon: Pencil,
+      disabled: !canEdit,
+      onPress: () => setTitleDraft(item.title),
+    },
+    {
+      id: 'select',
+      label: 'Select',
+      icon: CircleCheck,
+      disabled: !canEdit || !onSelect,
+      onPress: () => onSelect?.(),
+    },
+    useShareAction(page),
+  ];
+  const sections = [
+    useCheckedSection(page),
+    useAttributeSection(page),
+    useTransferSection(page),
+    useDeletionSection(page),
+  ];
+
+  return (
+    <>
+      <ActionMenu
+        isOpen={isOpen}
+        onClose={onClose}
+        title={item.title}
+        shortcuts={shortcuts}
+        sections={sections}
+        testID="item-menu"
+      />
+      <RenamePanel item={item} draft={titleDraft} onDraftChange={setTitleDraft} />
+    </>
+  );
+}
+
+function useShareAction({ list }: ItemPage): MenuAction {
+  const router = useRouter();
+  const isOwner = list.role === 'owner';
+  return {
+    id: 'share',
+    label: isOwner ? 'Share' : 'People',
+    icon: isOwner ? UserPlus : Users,
+    onPress: () => router.push(`/sheets/share/${list.rootId}`),
+  };
+}
+
+function useCheckedSection(page: ItemPage): MenuAction[] {
+  const actions = useItemActions(page);
+  const { hidesChecked, updateSettings } = useOutlineSettings(page);
+  const disabled = !page.canEdit;
+  return [
+    {
+      id: 'hide-checked',
+      label: hidesChecked ? 'Show ticked' : 'Hide ticked',
+      icon: hidesChecked ? Eye : EyeOff,
+      onPress: () => updateSettings({ hidesChecked: !hidesChecked }),
+    },
+    {
+      id: 'check-all',
+      label: 'Tick all',
+      icon: CheckCheck,
+      disabled,
+      onPress: () => actions.setAllChecked(true),
+    },
+    {
+      id: 'uncheck-all',
+      label: 'Untick all',
+      icon: RotateCcw,
+      disabled,
+      onPress: () => actions.setAllChecked(false),
+    },
+    {
+      id: 'delete-checked',
+      label: 'Delete ticked',
+      icon: ListX,
+      disabled,
+      onPress: actions.deleteChecked,
+    },
+  ];
+}
+
+function useAttributeSection({ list, defs, canEdit }: ItemPage): MenuAction[] {
+  const router = useRouter();
+  const { locale } = useServices();
+  const { executeOperations } = useExecute();
+
+  async function addPrices(): Promise<void> {
+    const args = createSemanticDefDraft('price', locale.currencyCode);
+    if (await executeOperations(list.rootId, [{ name: 'createAttributeDef', args }])) {
+      showToast({ message: 'Every item now has a price in its details' });
+    }
+  }
+
+  const attributesAction: MenuAction = {
+    id: 'attributes',
+    label: 'Attributes',
+    icon: Tags,
+    onPress: () => router.push(`/sheets/attributes/${list.rootId}`),
+  };
+  if (findSemanticDef(defs, 'price')) return [attributesAction];
+  return [
+    attributesAction,
+    {
+      id: 'add-prices',
+      label: 'Add prices',
+      icon: Banknote,
+      disabled: !canEdit,
+      onPress: addPrices,
+    },
+  ];
+}
+
+function useTransferSection(page: ItemPage): MenuAction[] {
+  const { item, canEdit } = page;
+  const router = useRouter();
+  const actions = useItemActions(page);
+  const { openItem } = useAppNavigation();
+  const { executeCommand } = useExecute();
+
+  async function duplicateAndOpenList(): Promise<void> {
+    const copy = await executeCommand((client) => duplicateList(client, item.rootId));
+    if (copy) openItem(copy.rootId);
+  }
+
+  const listActions: MenuAction[] = [
+    { id: 'duplicate', label: 'Duplicate list', icon: CopyPlus, onPress: duplicateAndOpenList },
+  ];
+  const itemActions: MenuAction[] = [
+    {
+      id: 'duplicate',
+      label: 'Duplicate',
+      icon: CopyPlus,
+      disabled: !canEdit,
+      onPress: () => actions.duplicateItems([item.id]),
+    },
+    {
+      id: 'move',
+      label: 'Move to',
+      icon: CornerUpRight,
+      disabled: !canEdit,
+      onPress: () => actions.openMovePicker([item.id], 'move'),
+    },
+  ];
+  return [
+    ...(item.parentId === null ? listActions : itemActions),
+    {
+      id: 'copy',
+      label: 'Copy to list',
+      icon: Copy,
+      onPress: () => actions.openMovePicker([item.id], 'copy'),
+    },
+    {
+      id: 'import',
+      label: 'Import',
+      icon: Download,
+      disabled: !canEdit,
+      onPress: () => router.push({ pathname: '/sheets/import', params: { parentId: item.id } }),
+    },
+    {
+      id: 'export',
+      label: 'Export',
+      icon: Share,
+      onPress: () => router.push(`/sheets/export/${item.id}`),
+    },
+  ];
+}
+
+function useDeletionSection(page: ItemPage): MenuAction[] {
+  const { item, list, canEdit } = page;
+  const router = useRouter();
+  const { dialogs } = useServices();
+  const actions = useItemActions(page);
+  const isRoot = item.parentId === null;
+
+  async function deleteList(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Delete ${quoteTitle(list.title)}?`,
+      message:
+        'It disappears for everyone it is shared with. You can restore it from Trash for 30 days.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await actions.deleteItems([item.id]);
+  }
+
+  return [
+    { id: 'trash', label: 'Trash', icon: ArchiveRestore, onPress: () => router.push('/trash') },
+    {
+      id: 'delete',
+      label: isRoot ? 'Delete list' : 'Delete',
+      icon: Trash,
+      isDestructive: true,
+      disabled: isRoot ? list.role !== 'owner' : !canEdit,
+      onPress: isRoot ? deleteList : () => actions.deleteItems([item.id]),
+    },
+  ];
+}

@@ -1,0 +1,80 @@
+import { getItemPage, type ItemPage } from '@planner/client/queries/item-page';
+import { Stack, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useLocalQuery } from '../../data/use-local-query';
+import type { ItemView } from '../../navigation/use-app-navigation';
+import { Screen } from '../../ui/screen';
+import { TintProvider } from '../../ui/theme';
+import { OutlineView } from '../outline/outline-view';
+import { ItemHeader } from './item-header';
+import { ItemTopBar } from './item-top-bar';
+import type { ItemViewProps } from './item-view-props';
+import { UnavailableItem } from './unavailable-item';
+import { useExitWhenUnavailable } from './use-exit-when-unavailable';
+
+// A swipe to the right checks a row, so only a swipe from the edge goes back.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+export function ItemScreen(): ReactNode {
+  const { itemId, view } = useLocalSearchParams<{ itemId: string; view?: string }>();
+  return (
+    <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <ItemLoader
+        key={itemId}
+        itemId={itemId}
+        view={view === 'map' || view === 'totals' ? view : 'outline'}
+      />
+    </>
+  );
+}
+
+function ItemLoader({ itemId, view }: { itemId: string; view: ItemView }) {
+  const { data } = useLocalQuery({
+    queryKey: ['itemPage', itemId],
+    queryFn: (database) => getItemPage(database, itemId),
+  });
+  // The last page stays on screen while it is being left.
+  const [page, setPage] = useState(data);
+  if (data && data !== page) setPage(data);
+
+  return (
+    <TintProvider template={page?.list.template}>
+      <Screen testID="item">
+        {page && <ItemContent page={page} view={view} isListRemoved={data === null} />}
+        {!page && data === null && <UnavailableItem />}
+      </Screen>
+    </TintProvider>
+  );
+}
+
+interface ItemContentProps {
+  page: ItemPage;
+  view: ItemView;
+  isListRemoved: boolean;
+}
+
+function ItemContent({ page, view, isListRemoved }: ItemContentProps) {
+  const navigation = useNavigation<{ setParams(params: { view: ItemView }): void }>();
+  useExitWhenUnavailable(page, isListRemoved);
+
+  const viewProps: ItemViewProps = {
+    page,
+    renderHeader: (accessory?: ReactNode) => (
+      <ItemHeader
+        page={page}
+        view={view}
+        onViewChange={(selectedView) => navigation.setParams({ view: selectedView })}
+        accessory={accessory}
+      />
+    ),
+  };
+
+  if (view === 'outline') return <OutlineView {...viewProps} />;
+  return (
+    <>
+      <ItemTopBar page={page} />
+      {viewProps.renderHeader()}
+    </>
+  );
+}

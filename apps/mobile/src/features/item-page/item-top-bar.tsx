@@ -1,0 +1,64 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
+import { useNavigation, useRoute, useRouter } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { IconButton } from '../../ui/icon-button';
+import { TopBar } from '../../ui/screen';
+import { ItemMenu } from './item-menu';
+
+interface ItemTopBarProps {
+  page: ItemPage;
+  /** True once the large title has scrolled away. */
+  showsTitle?: boolean;
+  /** Starts a selection. Only an outline with rows has one. */
+  onSelect?: () => void;
+}
+
+export function ItemTopBar({ page, showsTitle = false, onSelect }: ItemTopBarProps): ReactNode {
+  const router = useRouter();
+  const { goBack } = useAppNavigation();
+  const isAboveHome = useIsAboveHome();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <>
+      <TopBar
+        onBack={goBack}
+        backLabel={isAboveHome ? 'Lists' : 'Back'}
+        title={showsTitle ? page.item.title : undefined}
+      >
+        <IconButton
+          icon={Search}
+          label="Search"
+          onPress={() => router.push('/search')}
+          testID="item.search"
+        />
+        <IconButton
+          icon={Ellipsis}
+          label="More actions"
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsMenuOpen(true);
+          }}
+          testID="item.menu"
+        />
+      </TopBar>
+      <ItemMenu
+        page={page}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        onSelect={onSelect}
+      />
+    </>
+  );
+}
+
+function useIsAboveHome(): boolean {
+  const { key } = useRoute();
+  const routes = useNavigation().getState()?.routes ?? [];
+  const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
+  return previousRoute === undefined || previousRoute.name === 'index';
+}

@@ -1,0 +1,44 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useDataChange } from '../../data/use-data-change';
+import { useIsScreenVisible } from '../../navigation/screen-visibility';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useClient } from '../../session/account-context';
+import { showToast } from '../../ui/toast';
+import { quoteTitle } from './use-item-actions';
+
+/**
+ * Leaves the page once its item is deleted or its list has left the device. `page` is the last one
+ * that was read.
+ */
+export function useExitWhenUnavailable({ item, list }: ItemPage, isListRemoved: boolean): void {
+  const { user } = useClient();
+  const { openHome, goBack } = useAppNavigation();
+  const isVisible = useIsScreenVisible();
+  const isFocused = useIsFocused();
+  const isChangedRemotelyRef = useRef(false);
+  const hasExitedRef = useRef(false);
+
+  useDataChange(item.rootId, ({ remoteItemIds }) => {
+    if (!item.deleted) isChangedRemotelyRef.current = remoteItemIds.includes(item.id);
+  });
+
+  const exitPage = useEffectEvent(() => {
+    const isOwnDeletion =
+      !isListRemoved && item.updatedBy === user.id && !isChangedRemotelyRef.current;
+    // A deletion on this device has its Undo toast, and a sheet that made it closes itself first.
+    if (hasExitedRef.current || (isOwnDeletion && !isFocused)) return;
+    hasExitedRef.current = true;
+    if (isOwnDeletion && !list.deleted) return goBack();
+    openHome();
+    // The `listRemoved` notice has its own toast.
+    if (isOwnDeletion || isListRemoved) return;
+    showToast({ message: `${quoteTitle(list.deleted ? list.title : item.title)} was deleted` });
+  });
+
+  const isUnavailable = isListRemoved || item.deleted;
+  useEffect(() => {
+    if (isUnavailable && isVisible) exitPage();
+  }, [isUnavailable, isVisible, isFocused]);
+}

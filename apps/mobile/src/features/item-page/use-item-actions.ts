@@ -1,0 +1,107 @@
+import { deleteWithUndo, type Deletion } from '@planner/client/commands/delete-with-undo';
+import { duplicateItems } from '@planner/client/commands/duplicate';
+import { createDeleteOperations } from '@planner/client/commands/item-batches';
+import {
+  createSetCheckedOperations,
+  setDescendantsChecked,
+} from '@planner/client/commands/set-descendants-checked';
+import type { ItemPage } from '@planner/client/queries/item-page';
+import { getDescendantStates } from '@planner/client/queries/subtrees';
+import type { Operation } from '@planner/core/operations/operation';
+import { useRouter } from 'expo-router';
+import { useExecute } from '../../data/use-execute';
+import { useServices } from '../../services/services-context';
+import { showToast } from '../../ui/toast';
+
+const MAX_QUOTED_TITLE_LENGTH = 32;
+
+export interface ItemActions {
+  setChecked(itemIds: string[], checked: boolean): Promise<void>;
+  /** Applies to every item below the page's item. */
+  setAllChecked(checked: boolean): Promise<void>;
+  deleteItems(itemIds: string[]): Promise<void>;
+  deleteChecked(): Promise<void>;
+  duplicateItems(itemIds: string[]): Promise<void>;
+  openDetails(itemId: string): void;
+  openMovePicker(itemIds: string[], mode: 'move' | 'copy'): void;
+}
+
+export function quoteTitle(title: string): string {
+  const characters = Array.from(title);
+  if (characters.length <= MAX_QUOTED_TITLE_LENGTH) return `“${title}”`;
+  return `“${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('').trimEnd()}…”`;
+}
+
+/** The actions that the rows, the action bar and the menus of a page share. */
+export function useItemActions({ item }: ItemPage): ItemActions {
+  const { rootId } = item;
+  const router = useRouter();
+  const { haptics, locale } = useServices();
+  const { executeOperations, executeCommand } = useExecute();
+
+  function formatItemCount(count: number): string {
+    return count === 1 ? '1 item' : `${count.toLocaleString(locale.languageTag)} items`;
+  }
+
+  function showUndoToast(message: string, undoOperations: Operation[]): void {
+    const onPress = () => void executeOperations(rootId, undoOperations);
+    showToast({ message, action: { label: 'Undo', onPress } });
+  }
+
+  function describeDeletion({ title, deletedCount }: Deletion, topCount: number): string {
+    if (topCount > 1) return `Deleted ${formatItemCount(deletedCount)}`;
+    const descendantText = deletedCount > 1 ? ` and ${formatItemCount(deletedCount - 1)}` : '';
+    return `Deleted ${quoteTitle(title)}${descendantText}`;
+  }
+
+  async function deleteItems(itemIds: string[]): Promise<void> {
+    const deletion = await executeCommand((client) => deleteWithUndo(client, rootId, itemIds));
+    if (!deletion) return;
+    showUndoToast(describeDeletion(deletion, itemIds.length), deletion.undoOperations);
+  }
+
+  return {
+    deleteItems,
+
+    async setChecked(itemIds, checked) {
+      haptics.playEffect('impact');
+      await executeOperations(rootId, createSetCheckedOperations(itemIds, checked));
+    },
+
+    async setAllChecked(checked) {
+      const result = await executeCommand((client) =>
+        setDescendantsChecked(client, { rootId, itemId: item.id, checked }),
+      );
+      if (!result) return;
+      const verb = checked ? 'Ticked' : 'Unticked';
+      if (result.changedCount === 0) showToast({ message: 'Nothing to change' });
+      else showUndoToast(`${verb} ${formatItemCount(result.changedCount)}`, result.undoOperations);
+    },
+
+    async deleteChecked() {
+      const states = await executeCommand(({ database }) => getDescendantStates(database, item.id));
+      if (!states) return;
+      const checkedIds = states.filter((state) => state.checked).map((state) => state.id);
+      if (checkedIds.length === 0) showToast({ message: 'Nothing is ticked' });
+      else await deleteItems(checkedIds);
+    },
+
+    async duplicateItems(itemIds) {
+      const result = await executeCommand((client) => duplicateItems(client, rootId, itemIds));
+      if (!result) return;
+      const { copyIds } = result;
+      showUndoToast(
+        `Duplicated ${formatItemCount(copyIds.length)}`,
+        createDeleteOperations(copyIds),
+      );
+    },
+
+    openDetails: (itemId) => router.navigate(`/sheets/details/${itemId}`),
+
+    openMovePicker: (itemIds, mode) =>
+      router.navigate({
+        pathname: '/sheets/move',
+        params: { rootId, itemIds: itemIds.join(','), mode },
+      }),
+  };
+}

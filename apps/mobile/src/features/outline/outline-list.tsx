@@ -1,0 +1,179 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
+import type { Outline } from '@planner/client/queries/outline-reader';
+import type { OutlineRow } from '@planner/client/queries/outline-rows';
+import type { GroupEntry, OutlineEntry } from '@planner/client/queries/outline-structure';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { AnimatedRef } from 'react-native-reanimated';
+import { useServices } from '../../services/services-context';
+import { Text } from '../../ui/text';
+import { size, spacing } from '../../ui/tokens';
+import { getMaxIndentDepth, LIST_BOTTOM_PADDING } from './drag-geometry';
+import { DragOverlay } from './drag-overlay';
+import { getGroupTitle, GroupHeader } from './group-header';
+import { ItemRow } from './item-row';
+import type { RowAction } from './row-actions';
+import { RowPreview } from './row-content';
+import { getRowSummary, type RowFormat } from './row-summary';
+import type { OutlineData } from './use-outline';
+import type { OutlineSettings } from './use-outline-settings';
+import { useRemoteHighlights } from './use-remote-highlights';
+import type { Restructure } from './use-restructure';
+import { useRowDrag } from './use-row-drag';
+import type { Selection } from './use-selection';
+
+/** The scroll offset at which the large title has left the viewport. */
+const TITLE_SCROLL_OFFSET = 64;
+
+interface OutlineListProps {
+  listRef: AnimatedRef<FlashListRef<OutlineEntry>>;
+  page: ItemPage;
+  outline: Outline;
+  data: OutlineData;
+  settings: OutlineSettings;
+  selection: Selection;
+  restructure: Restructure;
+  header: ReactElement;
+  emptyState: ReactElement;
+  /** These two must keep their identity, or every row renders again. */
+  onRowAction: (action: RowAction, row: OutlineRow) => void;
+  onAddToGroup: (group: GroupEntry) => void;
+  onTitleVisibilityChange: (isVisible: boolean) => void;
+}
+
+export function OutlineList(props: OutlineListProps): ReactNode {
+  const { listRef, page, outline, data, settings, selection, restructure } = props;
+  const { groupDef } = settings;
+  const locale = useServices().locale.languageTag;
+  const maxDepth = getMaxIndentDepth(Math.min(useWindowDimensions().width, size.readableWidth));
+  const highlightedIds = useRemoteHighlights(page.item.rootId);
+  const expandedIds = useMemo(() => new Set(settings.expandedIds), [settings.expandedIds]);
+  const groupedDefId = groupDef?.id ?? null;
+  const format: RowFormat = useMemo(
+    () => ({ defs: page.defs, locale, groupedDefId }),
+    [page.defs, locale, groupedDefId],
+  );
+
+  // The lifted row can scroll out of the range of rows that is read.
+  const [liftedRow, setLiftedRow] = useState<OutlineRow>();
+  const drag = useRowDrag({
+    listRef,
+    entries: outline.entries,
+    isEnabled: page.canEdit && selection.mode !== 'multiple',
+    canNest: restructure.canNest,
+    onLift(entry) {
+      setLiftedRow(outline.rowsById.get(entry.id));
+      if (entry.type === 'item') selection.selectItem(entry.id);
+    },
+    onDrop(source, slot) {
+      selection.clear();
+      void restructure.dropEntry(source, slot);
+    },
+  });
+  const liftedEntry = drag.source?.entries[drag.source.startIndex];
+
+  function renderEntry({ item: entry, index }: ListRenderItemInfo<OutlineEntry>) {
+    const isDragged =
+      drag.source !== null && index >= drag.source.startIndex && index < drag.source.endIndex;
+    if (entry.type === 'group') {
+      const counts = data.uncheckedCountsByGroup;
+      return (
+        groupDef && (
+          <GroupHeader
+            group={entry}
+            title={getGroupTitle(groupDef, entry, locale)}
+            uncheckedCount={counts && (counts.get(entry.groupKey) ?? 0)}
+            canEdit={page.canEdit}
+            isDragged={isDragged}
+            onAdd={props.onAddToGroup}
+          />
+        )
+      );
+    }
+    const row = outline.rowsById.get(entry.id);
+    if (!row) return <View style={styles.unreadRow} />;
+    return (
+      <ItemRow
+        row={row}
+        depth={Math.min(entry.depth, maxDepth)}
+        format={format}
+        showsParent={entry.depth === 0 && entry.parentId !== page.item.id}
+        canEdit={page.canEdit}
+        selectionMode={selection.mode}
+        isExpanded={expandedIds.has(row.id)}
+        isSelected={selection.itemIds.has(row.id) && !isDragged}
+        isDragged={isDragged}
+        isHighlighted={highlightedIds.has(row.id)}
+        onAction={props.onRowAction}
+      />
+    );
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    props.onTitleVisibilityChange(nativeEvent.contentOffset.y < TITLE_SCROLL_OFFSET);
+    data.setFirstVisibleIndex(Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0));
+  }
+
+  return (
+    <GestureDetector gesture={drag.gesture} touchAction="pan-y">
+      <View style={styles.container}>
+        <FlashList
+          ref={listRef}
+          data={outline.entries}
+          renderItem={renderEntry}
+          keyExtractor={getEntryId}
+          getItemType={getEntryType}
+          ListHeaderComponent={props.header}
+          ListEmptyComponent={props.emptyState}
+          contentContainerStyle={styles.content}
+          onScroll={handleScroll}
+          onEndReached={data.loadMore}
+          onEndReachedThreshold={4}
+          onCommitLayoutEffect={drag.updateGaps}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          testID="outline.list"
+        />
+        {liftedEntry && (
+          <DragOverlay
+            position={drag.position}
+            depth={liftedEntry.type === 'item' ? Math.min(liftedEntry.depth, maxDepth) : 0}
+            maxDepth={maxDepth}
+          >
+            {liftedRow && (
+              <RowPreview row={liftedRow} summary={getRowSummary(liftedRow, format, false)} />
+            )}
+            {liftedEntry.type === 'group' && groupDef && (
+              <Text variant="label" weight="semibold" color="tint" style={styles.liftedGroup}>
+                {getGroupTitle(groupDef, liftedEntry, locale)}
+              </Text>
+            )}
+          </DragOverlay>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function getEntryId(entry: OutlineEntry): string {
+  return entry.id;
+}
+
+function getEntryType(entry: OutlineEntry): string {
+  return entry.type;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingBottom: LIST_BOTTOM_PADDING },
+  unreadRow: { height: size.row },
+  liftedGroup: { padding: spacing.md },
+});

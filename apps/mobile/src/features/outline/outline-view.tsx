@@ -1,0 +1,164 @@
+import type { Outline } from '@planner/client/queries/outline-reader';
+import type { OutlineRow } from '@planner/client/queries/outline-rows';
+import type { GroupEntry, OutlineEntry } from '@planner/client/queries/outline-structure';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import type { TextInputHandle } from '../../ui/text-input';
+import { spacing } from '../../ui/tokens';
+import { ItemTopBar } from '../item-page/item-top-bar';
+import type { ItemViewProps } from '../item-page/item-view-props';
+import { useItemActions } from '../item-page/use-item-actions';
+import { QuickAddBar } from '../quick-add/quick-add-bar';
+import { SyncBanner } from '../sync-status/sync-banner';
+import { GroupByControl } from './group-by-control';
+import { KeyboardSpacer } from './keyboard-spacer';
+import { OutlineEmptyState } from './outline-empty-state';
+import { OutlineList } from './outline-list';
+import type { RowAction } from './row-actions';
+import { SelectionActionBar } from './selection-action-bar';
+import { SelectionTopBar } from './selection-top-bar';
+import { useAddTarget } from './use-add-target';
+import { useOutline, type OutlineData } from './use-outline';
+import { useOutlineSettings, type OutlineSettings } from './use-outline-settings';
+import { useRestructure } from './use-restructure';
+import { useScrollToItem } from './use-scroll-to-item';
+import { useSelection } from './use-selection';
+import { useStableCallback } from './use-stable-callback';
+
+/** Unlike the other views it renders the top bar too, which a selection replaces. */
+export function OutlineView({ page, renderHeader }: ItemViewProps): ReactNode {
+  const settings = useOutlineSettings(page);
+  const data = useOutline(page.item, settings);
+  if (!data.outline) return <ItemTopBar page={page} />;
+  return (
+    <LoadedOutline
+      page={page}
+      renderHeader={renderHeader}
+      settings={settings}
+      data={data}
+      outline={data.outline}
+    />
+  );
+}
+
+interface LoadedOutlineProps extends ItemViewProps {
+  settings: OutlineSettings;
+  data: OutlineData;
+  outline: Outline;
+}
+
+function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOutlineProps) {
+  const { openItem } = useAppNavigation();
+  const listRef = useAnimatedRef<FlashListRef<OutlineEntry>>();
+  const inputRef = useRef<TextInputHandle>(null);
+  const [isTitleVisible, setIsTitleVisible] = useState(true);
+  const actions = useItemActions(page);
+  const selection = useSelection(outline.entries);
+  const restructure = useRestructure(page, outline, settings);
+  const adding = useAddTarget(page, outline, settings, inputRef);
+  const scrollToItem = useScrollToItem(listRef, outline, data);
+
+  const handleRowAction = useStableCallback((action: RowAction, row: OutlineRow) => {
+    switch (action) {
+      case 'open':
+        return openItem(row.id);
+      case 'openDetails':
+      case 'editQuantity':
+        return actions.openDetails(row.id);
+      case 'toggleChecked':
+        return actions.setChecked([row.id], !row.checked);
+      case 'toggleExpanded':
+        return settings.setExpanded(row.id, !settings.expandedIds.includes(row.id));
+      case 'select':
+        return selection.selectItem(row.id);
+      case 'toggleSelected':
+        return selection.toggleItem(row.id);
+      case 'moveTo':
+        return actions.openMovePicker([row.id], 'move');
+      case 'delete':
+        return actions.deleteItems([row.id]);
+      default:
+        return restructure.stepItem(row.id, action);
+    }
+  });
+  const handleAddToGroup = useStableCallback((group: GroupEntry) => {
+    selection.clear();
+    adding.addToGroup(group);
+  });
+
+  const isSelecting = selection.mode !== 'none';
+  return (
+    <>
+      {isSelecting ? (
+        <SelectionTopBar
+          page={page}
+          outline={outline}
+          selection={selection}
+          restructure={restructure}
+          adding={adding}
+        />
+      ) : (
+        <ItemTopBar
+          page={page}
+          showsTitle={!isTitleVisible}
+          onSelect={outline.entries.length > 0 ? () => selection.selectItems([]) : undefined}
+        />
+      )}
+      <OutlineList
+        listRef={listRef}
+        page={page}
+        outline={outline}
+        data={data}
+        settings={settings}
+        selection={selection}
+        restructure={restructure}
+        header={renderHeader(
+          <GroupByControl
+            page={page}
+            settings={settings}
+            groups={outline.groups}
+            onReorderGroups={restructure.reorderGroups}
+          />,
+        )}
+        emptyState={
+          <OutlineEmptyState
+            page={page}
+            settings={settings}
+            onAdd={() => inputRef.current?.focus()}
+          />
+        }
+        onRowAction={handleRowAction}
+        onAddToGroup={handleAddToGroup}
+        onTitleVisibilityChange={setIsTitleVisible}
+      />
+      {/* Below the list, so that losing the connection moves no row. */}
+      <SyncBanner style={styles.banner} />
+      {isSelecting && (
+        <SelectionActionBar page={page} selection={selection} restructure={restructure} />
+      )}
+      {/* Hidden and not unmounted, so that typed text survives a selection. */}
+      <View style={isSelecting && styles.hidden}>
+        <QuickAddBar
+          rootId={page.item.rootId}
+          target={adding.target}
+          disabled={!page.canEdit}
+          inputRef={inputRef}
+          onResetTarget={adding.resetTarget}
+          onAdded={(itemId) => {
+            adding.advanceTarget(itemId);
+            scrollToItem(itemId);
+          }}
+        />
+      </View>
+      <KeyboardSpacer />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  hidden: { display: 'none' },
+});

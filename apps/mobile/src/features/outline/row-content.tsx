@@ -1,0 +1,111 @@
+import type { OutlineRow } from '@planner/client/queries/outline-rows';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../ui/badge';
+import { CheckMark } from '../../ui/checkbox';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { COMPACT_FONT_SCALE, size, spacing } from '../../ui/tokens';
+import type { RowSummary } from './row-summary';
+
+const MAX_TITLE_LINE_COUNT = 4;
+
+interface RowTextsProps {
+  row: OutlineRow;
+  summary: RowSummary;
+  testID?: string;
+}
+
+export function RowTexts({ row, summary, testID }: RowTextsProps): ReactNode {
+  const { colors } = useTheme();
+  const dependencyColor = row.checked ? 'secondaryText' : 'warning';
+  return (
+    <View style={styles.texts}>
+      <Text
+        color={row.checked ? 'secondaryText' : 'primaryText'}
+        numberOfLines={MAX_TITLE_LINE_COUNT}
+        testID={testID}
+      >
+        {row.title}
+      </Text>
+      {summary.subtitle !== null && (
+        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          {summary.subtitle}
+        </Text>
+      )}
+      {summary.dependencyText !== null && (
+        <View style={styles.dependency}>
+          <Lock size={12} color={colors[dependencyColor]} />
+          <Text variant="caption" color={dependencyColor} numberOfLines={1} style={styles.shrink}>
+            {summary.dependencyText}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function QuantityBadge({ text, checked }: { text: string; checked: boolean }): ReactNode {
+  return (
+    <View style={styles.badge}>
+      <Badge text={text} color={checked ? 'secondaryText' : 'tint'} />
+    </View>
+  );
+}
+
+export function ChildCount({
+  row,
+  isExpanded,
+}: {
+  row: OutlineRow;
+  isExpanded: boolean;
+}): ReactNode {
+  const { colors } = useTheme();
+  const Chevron = isExpanded ? ChevronDown : ChevronRight;
+  const showsProgress = row.checkedChildCount > 0;
+  return (
+    <View style={styles.childCount}>
+      <Text
+        variant="label"
+        color="secondaryText"
+        isTabular
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {showsProgress ? `${row.checkedChildCount}/${row.childCount}` : row.childCount}
+      </Text>
+      <Chevron size={size.smallIcon} color={colors.secondaryText} />
+    </View>
+  );
+}
+
+/** A row without its controls, for the drag overlay. */
+export function RowPreview({ row, summary }: RowTextsProps): ReactNode {
+  return (
+    <View style={styles.preview}>
+      <CheckMark checked={row.checked} />
+      <RowTexts row={row} summary={summary} />
+      {summary.quantityText !== null && (
+        <QuantityBadge text={summary.quantityText} checked={row.checked} />
+      )}
+      {row.childCount > 0 && <ChildCount row={row} isExpanded={false} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, paddingVertical: 6 },
+  dependency: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  shrink: { flexShrink: 1 },
+  badge: { maxWidth: 120 },
+  childCount: { flexDirection: 'row', alignItems: 'center', gap: 2, marginRight: -spacing.xs },
+  preview: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+});

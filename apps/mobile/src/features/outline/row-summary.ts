@@ -1,0 +1,65 @@
+import type { OutlineRow } from '@planner/client/queries/outline-rows';
+import { findSemanticDef } from '@planner/core/attributes/semantic-defs';
+import type { AttributeDef, Value } from '@planner/core/model/types';
+import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
+import { formatAttributeValue } from '@planner/core/numbers/format-value';
+
+export interface RowFormat {
+  defs: readonly AttributeDef[];
+  locale: string;
+  /** The attribute that the group header shows already. */
+  groupedDefId: string | null;
+}
+
+export interface RowSummary {
+  subtitle: string | null;
+  dependencyText: string | null;
+  quantityText: string | null;
+}
+
+/** Returns the text of `value`, with the attribute's name where the value alone is ambiguous. */
+export function formatLabelledValue(def: AttributeDef, value: Value, locale: string): string {
+  if (typeof value === 'boolean') return value ? def.name : `${def.name}: No`;
+  const text = formatAttributeValue(def, value, locale);
+  const isAmbiguous = def.type === 'number' || (def.type === 'text' && /^\d{1,3}\w?$/.test(text));
+  return isAmbiguous ? `${def.name} ${text}` : text;
+}
+
+function getQuantityText(row: OutlineRow, { defs, locale }: RowFormat): string | null {
+  const quantity = row.values[findSemanticDef(defs, 'quantity')?.id ?? ''];
+  if (typeof quantity !== 'number') return null;
+  const unit = row.values[findSemanticDef(defs, 'unit')?.id ?? ''];
+  const text = formatQuantity(quantity, typeof unit === 'string' ? unit : null, locale);
+  const isPartlyChecked = !row.checked && row.checkedQuantity > 0;
+  return isPartlyChecked ? `${formatNumber(row.checkedQuantity, locale)} of ${text}` : text;
+}
+
+function getDependencyText(row: OutlineRow): string | null {
+  if (row.unmetDependencyTitle === null) return null;
+  const otherCount = row.unmetDependencyCount - 1;
+  return `Waiting on ${row.unmetDependencyTitle}${otherCount > 0 ? ` and ${otherCount} more` : ''}`;
+}
+
+/** Apart from `quantityText`, nothing depends on `row.checked`, so checking keeps the row's height. */
+export function getRowSummary(
+  row: OutlineRow,
+  format: RowFormat,
+  showsParent: boolean,
+): RowSummary {
+  const { defs, locale, groupedDefId } = format;
+  const quantityText = getQuantityText(row, format);
+  const valueTexts = defs.flatMap((def) => {
+    const value = row.values[def.id];
+    const isInBadge =
+      def.semanticType === 'quantity' || (def.semanticType === 'unit' && quantityText !== null);
+    const isOmitted = value === undefined || value === false || def.id === groupedDefId;
+    return isInBadge || isOmitted ? [] : [formatLabelledValue(def, value, locale)];
+  });
+  const notes = row.notesPreview.replace(/\s+/g, ' ').trim();
+  const parts = [showsParent ? row.parentTitle : null, ...valueTexts, notes].filter(Boolean);
+  return {
+    subtitle: parts.length > 0 ? parts.join(' · ') : null,
+    dependencyText: getDependencyText(row),
+    quantityText,
+  };
+}

@@ -1,0 +1,48 @@
+import type { AttributeDef, Value } from '../model/types';
+import { groupByValue, mergeGroupOrder } from './group-by-value';
+
+function getGroupValues(values: (Value | null)[], def: Partial<AttributeDef> = {}) {
+  const members = values.map((value) => ({ value }));
+  return groupByValue(members, { type: 'text', options: [], groupOrder: [], ...def }, 'en-US').map(
+    (group) => group.value,
+  );
+}
+
+describe('groupByValue', () => {
+  test('orders text naturally, merges case and whitespace variants, and puts null last', () => {
+    const groupValues = getGroupValues([null, '10', '2', 'Bakery', 'bakery ', '2B']);
+
+    expect(groupValues).toEqual(['2', '2B', '10', 'Bakery', null]);
+  });
+
+  test.each<[Partial<AttributeDef>, Value[], Value[]]>([
+    [{ type: 'number' }, [10, 0.5, 0.25, 0], [0, 0.25, 0.5, 10]],
+    [{ type: 'date' }, ['2027-10-01', '2027-03-09'], ['2027-03-09', '2027-10-01']],
+    [{ type: 'boolean' }, [false, true], [true, false]],
+    [{ type: 'choice', options: ['Low', 'High'] }, ['High', 'Low'], ['Low', 'High']],
+  ])('orders the values of %j', (def, values, expectedValues) => {
+    expect(getGroupValues(values, def)).toEqual(expectedValues);
+  });
+
+  test('puts the keys of groupOrder before the others', () => {
+    const groupValues = getGroupValues([null, '1', '2', 'Bakery', '7'], {
+      groupOrder: ['bakery', '7'],
+    });
+
+    expect(groupValues).toEqual(['Bakery', '7', '1', '2', null]);
+  });
+});
+
+describe('mergeGroupOrder', () => {
+  test('keeps the index of a key that is not visible', () => {
+    expect(mergeGroupOrder(['a', 'b', 'c'], ['c', 'a'])).toEqual(['c', 'b', 'a']);
+  });
+
+  test('adds visible keys that had no order', () => {
+    expect(mergeGroupOrder(['a'], ['d', 'a'])).toEqual(['d', 'a']);
+  });
+
+  test('omits the ungrouped key', () => {
+    expect(mergeGroupOrder([], ['a', ''])).toEqual(['a']);
+  });
+});
