@@ -10,16 +10,25 @@ export function yieldToEventLoop(): Promise<void> {
 /** Visits `elements` in order, and yields to the event loop whenever a time slice is used up. */
 export async function forEachInSlices<T>(
   elements: readonly T[],
-  visit: (element: T) => void,
+  visit: (element: T, index: number) => void,
 ): Promise<void> {
   let sliceStartMs = Date.now();
   for (let index = 0; index < elements.length; index += 1) {
-    visit(elements[index] as T);
+    visit(elements[index] as T, index);
     if (index % CLOCK_CHECK_INTERVAL === 0 && Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
       await yieldToEventLoop();
       sliceStartMs = Date.now();
     }
   }
+}
+
+export async function mapInSlices<T, Result>(
+  elements: readonly T[],
+  transform: (element: T, index: number) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  await forEachInSlices(elements, (element, index) => results.push(transform(element, index)));
+  return results;
 }
 
 /** Returns a function to await between asynchronous steps. It yields once a time slice is used up. */

@@ -20,7 +20,7 @@ export interface CreateItemsArgs {
   position?: ItemPosition;
 }
 
-const itemDraftSchema = createArgsSchema({
+export const itemDraftSchema = createArgsSchema({
   id: idSchema,
   parentId: idSchema,
   title: itemTitleSchema,

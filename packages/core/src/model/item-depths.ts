@@ -1,0 +1,10 @@
+import type { ItemDraft } from './drafts';
+
+/** Returns the depth of each element of `items`, which are in preorder. Top-level items have depth 1. */
+export function getItemDepths(items: readonly ItemDraft[]): number[] {
+  const ancestorIds: string[] = [];
+  return items.map((item) => {
+    while (ancestorIds.length > 0 && ancestorIds.at(-1) !== item.parentId) ancestorIds.pop();
+    return ancestorIds.push(item.id);
+  });
+}
