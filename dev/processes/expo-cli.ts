@@ -1,5 +1,5 @@
 import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
-import { cpSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { PREVIEW_DIRECTORY } from '../paths';
 
@@ -31,8 +31,11 @@ export function preparePublicDirectory(projectDirectory: string): Record<string,
   const sqliteDirectory = dirname(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'));
   const interDirectory = dirname(require.resolve('@fontsource-variable/inter/index.css'));
 
+  rmSync(publicDirectory, { recursive: true, force: true });
   cpSync(join(PREVIEW_DIRECTORY, 'static'), publicDirectory, { recursive: true });
   cpSync(sqliteDirectory, join(publicDirectory, 'sqlite'), { recursive: true });
-  cpSync(interDirectory, join(publicDirectory, 'inter'), { recursive: true });
+  for (const name of ['index.css', 'files']) {
+    cpSync(join(interDirectory, name), join(publicDirectory, 'inter', name), { recursive: true });
+  }
   return { EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY };
 }
