@@ -45,11 +45,7 @@ function createMobileProject(platform, testMatch) {
     testEnvironment: '<rootDir>/test/jest/mobile-environment.js',
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/jest/mobile-setup.js'],
-    moduleNameMapper: {
-      // op-sqlite's own Node build, which its exports map offers only under the "node" condition.
-      '^@op-engineering/op-sqlite$':
-        '<rootDir>/node_modules/@op-engineering/op-sqlite/node/dist/index.js',
-    },
+    moduleNameMapper: { '^@op-engineering/op-sqlite$': '<rootDir>/test/jest/op-sqlite.js' },
     // This entry takes priority over the preset's Babel entry.
     transform: {
       [`/apps/server/src/|/node_modules/(${ES_MODULE_PACKAGES})/.*\\.js$|\\.mjs$`]:

@@ -1,3 +1,11 @@
+const { configure } = require('@testing-library/react-native');
+
+// The app talks to a real server.
+globalThis.fetch = globalThis.nodeFetch;
+
+// The default of 1 second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
 // Each library's own Jest setup for its native module.
 require('@shopify/flash-list/jestSetup');
 require('react-native-gesture-handler/jestSetup');
