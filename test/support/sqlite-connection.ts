@@ -5,9 +5,11 @@ import Database from 'better-sqlite3';
 export function openSqliteConnection(filePath = ':memory:'): SqlConnection {
   const database = new Database(filePath);
   database.pragma('journal_mode = wal');
+  const statementsBySql = new Map();
   return {
     async execute(sql, parameters) {
-      const statement = database.prepare(sql);
+      const statement = statementsBySql.get(sql) ?? database.prepare(sql);
+      statementsBySql.set(sql, statement);
       // Copied into this realm's objects, because Jest's matchers compare prototypes.
       if (statement.reader) return Array.from(statement.all(parameters), (row) => ({ ...row }));
       statement.run(parameters);
