@@ -9,8 +9,8 @@ import { runSupervisor } from './processes/supervisor';
 runSupervisor(async (supervise) => {
   await assertPortsAreFree([PORTS.metro, PORTS.preview]);
   await startMetroServers(supervise, {
-    phoneDirectory: join(__dirname, 'demo/phone'),
-    browserDirectory: join(__dirname, 'demo/browser'),
+    phoneDirectory: join(__dirname, 'demo-phone'),
+    browserDirectory: join(__dirname, 'demo-browser'),
   });
 
   const summaryLines = [

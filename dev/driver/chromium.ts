@@ -4,10 +4,28 @@ import { chromium, type Browser } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// The argument replaces Playwright's own list, so its first entries repeat the ones that matter.
+const DISABLED_FEATURES = [
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'PaintHolding',
+  // Even headless, each window would start renderer processes for its toolbar and address bar.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-    args: ['--font-render-hinting=none', '--disable-gpu'],
+    args: [
+      '--font-render-hinting=none',
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   });
 }
 

@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { AppRoot } from '../../../apps/mobile/src/app-root';
-import { createFakeServerServices } from '../../fakes/fake-server-services';
-import { createBrowserServices } from '../../preview/adapters/browser-services';
-import { preparePage } from '../../preview/prepare-page';
+import { AppRoot } from '../../apps/mobile/src/app-root';
+import { createFakeServerServices } from '../fakes/fake-server-services';
+import { createBrowserServices } from '../preview/adapters/browser-services';
+import { preparePage } from '../preview/prepare-page';
 
 preparePage();
 
