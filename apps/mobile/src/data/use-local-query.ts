@@ -19,6 +19,8 @@ export interface LocalQueryOptions<Data> {
   keepPreviousData?: boolean;
   /** Set to false for a result that is too large to compare with the previous one. */
   structuralSharing?: boolean;
+  /** For a slow query that refreshes on its own schedule, so that it delays no other query. */
+  ignoresDataChanges?: boolean;
 }
 
 /**
@@ -32,6 +34,7 @@ export function useLocalQuery<Data>({
   enabled = true,
   keepPreviousData = false,
   structuralSharing = true,
+  ignoresDataChanges = false,
 }: LocalQueryOptions<Data>): UseQueryResult<Data> {
   const { client, localQueryClient } = useAccount();
   const isScreenVisible = useIsScreenVisible();
@@ -39,7 +42,7 @@ export function useLocalQuery<Data>({
     {
       queryKey,
       queryFn: ({ signal }) => queryFn(client.database, signal),
-      meta: { rootId },
+      meta: { rootId, ignoresDataChanges },
       enabled: enabled && isScreenVisible,
       placeholderData: keepPreviousData ? getPreviousData : undefined,
       structuralSharing,

@@ -6,6 +6,7 @@ import { useServices } from '../../services/services-context';
 import { ProgressBar } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { RunningTotal } from '../rollup/running-total';
 import { useProgress } from './use-progress';
 
 /** Shown as soon as there is an item, so that checking the first one moves no row. */
@@ -23,6 +24,7 @@ export function ItemProgress({ page }: { page: ItemPage }): ReactNode {
         <Text variant="caption" color="secondaryText" isTabular testID="item.progress">
           {text}
         </Text>
+        <RunningTotal rootId={page.item.rootId} itemId={page.item.id} />
       </View>
     </View>
   );

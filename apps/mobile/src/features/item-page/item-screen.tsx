@@ -5,7 +5,9 @@ import { useLocalQuery } from '../../data/use-local-query';
 import type { ItemView } from '../../navigation/use-app-navigation';
 import { Screen } from '../../ui/screen';
 import { TintProvider } from '../../ui/theme';
+import { MapView } from '../map/map-view';
 import { OutlineView } from '../outline/outline-view';
+import { TotalsView } from '../rollup/totals-view';
 import { ItemHeader } from './item-header';
 import { ItemTopBar } from './item-top-bar';
 import type { ItemViewProps } from './item-view-props';
@@ -74,7 +76,7 @@ function ItemContent({ page, view, isListRemoved }: ItemContentProps) {
   return (
     <>
       <ItemTopBar page={page} />
-      {viewProps.renderHeader()}
+      {view === 'map' ? <MapView {...viewProps} /> : <TotalsView {...viewProps} />}
     </>
   );
 }

@@ -2,12 +2,34 @@ import { getRunningTotals } from '@planner/client/queries/rollup';
 import { isZero } from '@planner/core/numbers/decimal';
 import { formatMoney } from '@planner/core/numbers/format-number';
 import { getSpentAmount } from '@planner/core/rollup/costs';
-import type { ReactNode } from 'react';
+import type { Cost } from '@planner/core/rollup/types';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDataChange } from '../../data/use-data-change';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useServices } from '../../services/services-context';
 import { Text } from '../../ui/text';
+import { useDebouncedCallback } from '../outline/use-debounced-callback';
 import { formatCosts } from './rollup-wording';
+
+const REFRESH_DELAY_MS = 200;
+
+/** Refreshes after a pause in the changes, so that checking a row never waits for a rollup. */
+function useRunningTotals(rootId: string, itemId: string): Cost[] {
+  const [revision, setRevision] = useState(0);
+  const scheduleRefresh = useDebouncedCallback(
+    () => setRevision((count) => count + 1),
+    REFRESH_DELAY_MS,
+  );
+  useDataChange(rootId, scheduleRefresh);
+  const { data: totals = [] } = useLocalQuery({
+    queryKey: ['runningTotals', itemId, revision],
+    queryFn: (database, signal) => getRunningTotals(database, rootId, itemId, signal),
+    keepPreviousData: true,
+    ignoresDataChanges: true,
+  });
+  return totals;
+}
 
 interface RunningTotalProps {
   rootId: string;
@@ -17,11 +39,7 @@ interface RunningTotalProps {
 /** The cost of the checked parts and of all parts. Renders nothing without prices. */
 export function RunningTotal({ rootId, itemId }: RunningTotalProps): ReactNode {
   const locale = useServices().locale.languageTag;
-  const { data: totals = [] } = useLocalQuery({
-    queryKey: ['runningTotals', itemId],
-    rootId,
-    queryFn: (database, signal) => getRunningTotals(database, rootId, itemId, signal),
-  });
+  const totals = useRunningTotals(rootId, itemId);
   const [firstTotal] = totals;
   if (!firstTotal) return null;
 
@@ -35,6 +53,7 @@ export function RunningTotal({ rootId, itemId }: RunningTotalProps): ReactNode {
       variant="caption"
       color="secondaryText"
       isTabular
+      numberOfLines={1}
       style={styles.text}
       testID="runningTotal"
     >
@@ -47,5 +66,5 @@ export function RunningTotal({ rootId, itemId }: RunningTotalProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, textAlign: 'right' },
+  text: { flex: 1, textAlign: 'right' },
 });

@@ -1,0 +1,80 @@
+import { getMapGraph } from '@planner/client/queries/map';
+import { useRouter } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLocalQuery } from '../../data/use-local-query';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { readableColumn, spacing } from '../../ui/tokens';
+import type { ItemViewProps } from '../item-page/item-view-props';
+import type { Size } from './geometry';
+import { MapCanvas } from './map-canvas';
+import { computeMapLayout } from './map-layout';
+import { createMapTree, type MapNode } from './map-nodes';
+
+export function MapView({ page, renderHeader }: ItemViewProps): ReactNode {
+  const { id: itemId, rootId } = page.item;
+  const { colors } = useTheme();
+  const locale = useServices().locale.languageTag;
+  const router = useRouter();
+  const { openItem } = useAppNavigation();
+  const [viewport, setViewport] = useState<Size | null>(null);
+  // No rootId: the other end of a link can change in any list.
+  const { data: graph } = useLocalQuery({
+    queryKey: ['mapGraph', itemId],
+    queryFn: (database) => getMapGraph(database, rootId, itemId),
+  });
+  const layout = graph && computeMapLayout(createMapTree(graph, locale));
+
+  function openNode(node: MapNode): void {
+    const params = { itemId: node.itemId };
+    if (node.kind === 'moreChildren') {
+      openItem(node.itemId, { view: 'outline' });
+    } else if (node.kind === 'top' || node.kind === 'moreLinks') {
+      router.navigate({ pathname: '/sheets/details/[itemId]', params });
+    } else {
+      // Unlike openItem, this also adds a page for an item on the stack, so Back retraces each step.
+      router.navigate({ pathname: '/items/[itemId]', params: { ...params, view: 'map' } });
+    }
+  }
+
+  return (
+    <View style={styles.view} testID="map">
+      <ScrollView alwaysBounceVertical={false} style={styles.header}>
+        {renderHeader()}
+      </ScrollView>
+      <View
+        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+        style={[styles.canvas, { borderColor: colors.separator }]}
+        testID="map.viewport"
+      >
+        {layout && viewport && (
+          <MapCanvas layout={layout} viewport={viewport} onPressNode={openNode} />
+        )}
+        {layout?.nodes.length === 1 && (
+          <Text variant="label" color="secondaryText" style={styles.hint} testID="map.hint">
+            Items inside this one and its links appear here.
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  // A long title or note scrolls, so that the map keeps most of the screen.
+  header: { ...readableColumn, maxHeight: '45%', flexGrow: 0 },
+  canvas: { flex: 1, marginTop: spacing.sm, borderTopWidth: 1 },
+  hint: {
+    position: 'absolute',
+    top: '50%',
+    left: spacing.xxl,
+    right: spacing.xxl,
+    marginTop: spacing.xxl,
+    textAlign: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,63 @@
+import type { Scenario, ScenarioContext } from '../scenario';
+
+function openTotals({ openPath, backend }: ScenarioContext, listTitle: string): Promise<void> {
+  return openPath(`/items/${backend.findItem(listTitle).itemId}?view=totals`);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'workbench',
+    async run(context) {
+      const { page, captureState } = context;
+      await openTotals(context, 'Garage workbench');
+      await captureState('parts', ['small', 'large-text', 'tablet']);
+      await page.getByTestId('totals.part.Screw').click();
+      await captureState('where-used', ['small']);
+      await page.getByTestId('whereUsed.confirm').click();
+      await page.getByTestId('totals.mode.steps').click();
+      await captureState('ready-to-do');
+      await page.getByTestId('totals.mode.stores').click();
+      await page.getByTestId('totals.buildCount.value').fill('3');
+      await page.getByTestId('totals.buildCount.value').blur();
+      await captureState('by-store');
+      await page.getByTestId('totals.shop').click();
+      await captureState('shop');
+    },
+  },
+  {
+    name: 'edge-cases',
+    async run(context) {
+      const { backend, captureState } = context;
+      await backend.addList('sam', { title: 'Bird table', template: 'bom', items: [] });
+      await backend.addList('sam', {
+        title: 'Street lamps',
+        template: 'bom',
+        items: [
+          {
+            title: 'Cord set',
+            values: { quantity: 12_000, 'price-EUR': 6 },
+            children: [
+              { title: 'Plug', values: { 'price-EUR': 2 } },
+              {
+                title: 'Fabric-covered three-core cable, heat resistant, in burnt orange',
+                values: {
+                  quantity: 12.5,
+                  unit: 'm',
+                  'price-EUR': 14.95,
+                  store: 'Electrical wholesaler',
+                },
+              },
+            ],
+          },
+          { title: 'Plug', values: { quantity: 20 } },
+        ],
+      });
+      await openTotals(context, 'Moving day');
+      await captureState('view-only-without-prices');
+      await openTotals(context, 'Bird table');
+      await captureState('empty');
+      await openTotals(context, 'Street lamps');
+      await captureState('long', ['small']);
+    },
+  },
+];
