@@ -1,0 +1,1 @@
+export { GroupNameSheet as default } from '../../../features/groups/group-name-sheet';

@@ -1,0 +1,18 @@
+import type { Group } from '@planner/core/protocol/sharing';
+import { formatMemberCount } from '../sharing/sharing-labels';
+
+export function getOwnerName({ members: [owner] }: Group): string {
+  return owner?.status === 'active' ? owner.displayName : '';
+}
+
+/** Returns a text such as "4 members · 1 invited" or "3 members · from Jo". */
+export function formatGroupSummary(group: Group, currentUserId: string): string {
+  const pendingCount = group.members.filter((member) => member.status === 'pending').length;
+  return [
+    formatMemberCount(group.members.length - pendingCount),
+    pendingCount > 0 && `${pendingCount} invited`,
+    group.ownerId !== currentUserId && `from ${getOwnerName(group)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

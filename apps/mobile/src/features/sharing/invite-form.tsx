@@ -1,0 +1,160 @@
+import { SHARE_ROLES, type ShareRole } from '@planner/core/model/types';
+import type { Group, InviteRequest, Share } from '@planner/core/protocol/sharing';
+import { useMutation } from '@tanstack/react-query';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { getRequestErrorMessage } from '../../forms/request-error';
+import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
+import { useServices } from '../../services/services-context';
+import { useSession } from '../../session/account-context';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Chip } from '../../ui/chip';
+import { InlineError } from '../../ui/inline-error';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { TextInput } from '../../ui/text-input';
+import { size, spacing } from '../../ui/tokens';
+import { getOwnerName } from '../groups/group-labels';
+import { useGroups } from '../groups/use-groups';
+import { getSuggestedGroups, parseRecipient } from './invite-recipient';
+import { ROLE_LABELS } from './sharing-labels';
+import { useStoreListSharing } from './use-list-sharing';
+
+const ROLE_OPTIONS = SHARE_ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
+
+export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[] }): ReactNode {
+  const { sharingApi } = useServices();
+  const { token } = useSession();
+  const { data: groups = [] } = useGroups();
+  const storeListSharing = useStoreListSharing(rootId);
+  const [text, setText] = useState('');
+  const [selectedGroup, setSelectedGroup] = useState<Group | null>(null);
+  const [role, setRole] = useState<ShareRole>('edit');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  useDiscardConfirmation(text.trim() !== '');
+
+  function setRecipient(newText: string, group: Group | null = null): void {
+    setText(newText);
+    setSelectedGroup(group);
+    setErrorMessage(null);
+  }
+
+  const invitation = useMutation({
+    mutationFn: (request: InviteRequest) => sharingApi.createShare(token, rootId, request),
+    onSuccess(sharing) {
+      storeListSharing(sharing);
+      setRecipient('');
+      AccessibilityInfo.announceForAccessibility('Invited');
+    },
+    onError: (error) => setErrorMessage(getRequestErrorMessage(error)),
+  });
+
+  function submitInvite(): void {
+    if (invitation.isPending) return;
+    const { recipient, error } = parseRecipient(text, selectedGroup ? [selectedGroup] : groups);
+    setErrorMessage(error);
+    if (recipient) invitation.mutate({ ...recipient, role });
+  }
+
+  return (
+    <Card>
+      <View>
+        <TextInput
+          label="E-mail address or group"
+          placeholder="E-mail address or group"
+          value={text}
+          onChangeText={(newText) => setRecipient(newText)}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="send"
+          submitBehavior="submit"
+          onSubmitEditing={submitInvite}
+          style={styles.input}
+          testID="share.recipient"
+        />
+        <InlineError message={errorMessage} style={styles.error} testID="share.recipient.error" />
+        <GroupSuggestions
+          groups={getSuggestedGroups(text, groups, shares)}
+          selectedGroupId={selectedGroup?.id}
+          onSelect={(group) => setRecipient(group?.name ?? '', group)}
+        />
+      </View>
+      <View style={styles.controls}>
+        <SegmentedControl
+          label="Role"
+          options={ROLE_OPTIONS}
+          value={role}
+          onChange={setRole}
+          style={styles.roles}
+          testID="share.role"
+        />
+        <Button
+          isCompact
+          label="Invite"
+          isLoading={invitation.isPending}
+          onPress={submitInvite}
+          style={styles.submit}
+          testID="share.invite"
+        />
+      </View>
+    </Card>
+  );
+}
+
+interface GroupSuggestionsProps {
+  groups: Group[];
+  selectedGroupId: string | undefined;
+  /** Receives null when the selected group is pressed again. */
+  onSelect: (group: Group | null) => void;
+}
+
+function GroupSuggestions({ groups, selectedGroupId, onSelect }: GroupSuggestionsProps): ReactNode {
+  const { user } = useSession();
+  if (groups.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.suggestions}
+    >
+      {groups.map((group) => {
+        const isSelected = group.id === selectedGroupId;
+        return (
+          <Chip
+            key={group.id}
+            icon={Users}
+            label={
+              group.ownerId === user.id ? group.name : `${group.name} · ${getOwnerName(group)}`
+            }
+            variant={isSelected ? 'filled' : 'tinted'}
+            aria-selected={isSelected}
+            onPress={() => onSelect(isSelected ? null : group)}
+            testID={`share.suggestion.${group.name}`}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: size.field, paddingHorizontal: spacing.lg },
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  suggestions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  // On one line the roles take the spare width. After a wrap, each control fills its own line.
+  roles: { flexGrow: 100 },
+  submit: { flexGrow: 1 },
+});
