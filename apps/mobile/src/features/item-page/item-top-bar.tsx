@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { IconButton } from '../../ui/icon-button';
 import { TopBar } from '../../ui/screen';
+import { MemberAvatars } from '../sharing/member-avatars';
 import { ItemMenu } from './item-menu';
 
 interface ItemTopBarProps {
@@ -30,6 +31,7 @@ export function ItemTopBar({ page, showsTitle = false, onSelect }: ItemTopBarPro
         backLabel={isAboveHome ? 'Lists' : 'Back'}
         title={showsTitle ? page.item.title : undefined}
       >
+        <MemberAvatars rootId={page.list.rootId} />
         <IconButton
           icon={Search}
           label="Search"
