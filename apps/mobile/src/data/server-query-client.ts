@@ -1,4 +1,8 @@
-import { getPreference, setPreference } from '@planner/client/queries/preferences';
+import {
+  deletePreference,
+  getPreference,
+  setPreference,
+} from '@planner/client/queries/preferences';
 import type { PlannerClient } from '@planner/client/types';
 import { PROTOCOL_VERSION } from '@planner/core/protocol/http';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
@@ -35,6 +39,7 @@ export async function createServerQueryClient(
   // A cache that cannot be read is discarded, and the queries run again.
   await restoration.catch(() => {});
 
+  // The client also emits this after every reconnect, which includes each resume.
   client.events.on('accessChange', () => void queryClient.invalidateQueries());
   client.events.on('notice', (notice) => {
     if (notice.type !== 'listRemoved') return;
@@ -49,7 +54,7 @@ function createDatabasePersister({ database }: PlannerClient): Persister {
     storage: {
       getItem: (key) => getPreference<string>(database, key),
       setItem: (key, value) => setPreference(database, key, value),
-      removeItem: (key) => setPreference(database, key, null),
+      removeItem: (key) => deletePreference(database, key),
     },
   });
 }

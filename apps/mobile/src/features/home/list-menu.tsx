@@ -1,3 +1,7 @@
+import {
+  createDeleteOperations,
+  createUndoDeleteOperations,
+} from '@planner/client/commands/item-batches';
 import type { ListOverview } from '@planner/client/queries/lists';
 import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -25,17 +29,12 @@ export function ListMenu({ list, isOpen, onClose }: ListMenuProps): ReactNode {
   const openSheet = (sheetName: string) => router.push(`/sheets/${sheetName}/${rootId}`);
 
   async function deleteList(): Promise<void> {
-    const itemIds = [rootId];
-    const result = await executeOperations(rootId, [{ name: 'deleteItems', args: { itemIds } }]);
-    const deletionId = result?.operationIds[0];
-    if (!deletionId) return;
+    const result = await executeOperations(rootId, createDeleteOperations([rootId]));
+    if (!result) return;
+    const undoOperations = createUndoDeleteOperations([rootId], result.operationIds);
     showToast({
       message: `Deleted “${title}”`,
-      action: {
-        label: 'Undo',
-        onPress: () =>
-          void executeOperations(rootId, [{ name: 'restoreItems', args: { itemIds, deletionId } }]),
-      },
+      action: { label: 'Undo', onPress: () => void executeOperations(rootId, undoOperations) },
     });
   }
 

@@ -1,0 +1,60 @@
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../demo-data/accounts';
+import type { Scenario } from '../scenario';
+
+const LONG_PRESS_MS = 700;
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'lists',
+    async run({ page, captureState, setOffline }) {
+      await page.getByTestId('home.list.Weekly').waitFor();
+      await captureState('lists', ['small', 'large', 'large-text', 'tablet']);
+
+      await setOffline(true);
+      await page.getByTestId('home.list.Tools').click({ delay: LONG_PRESS_MS });
+      await captureState('list-menu');
+
+      await page.getByTestId('home.list-menu.delete').click();
+      await captureState('offline-after-delete', ['small']);
+    },
+  },
+  {
+    name: 'empty',
+    account: 'kim',
+    async run({ page, backend, captureState }) {
+      await captureState('empty', ['small', 'large-text']);
+
+      await page.getByTestId('home.empty.create').click();
+      await page.getByTestId('new-list.confirm').click();
+      await captureState('new-list-invalid');
+
+      await page.getByTestId('new-list.title').fill('Weekly');
+      await page.getByTestId('new-list.template.shopping').click();
+      await captureState('new-list', ['small', 'large-text']);
+
+      await page.getByTestId('new-list.cancel').click();
+      await page.getByTestId('dialog.confirm').click();
+      await backend.addList('kim', {
+        title:
+          'Everything we still have to sort out before the kitchen fitters arrive on the first Monday in March',
+        template: 'bom',
+        items: ['Worktop'],
+      });
+      await page.getByTestId('home.lists').waitFor();
+      await captureState('long-title', ['small']);
+    },
+  },
+  {
+    name: 'first-download',
+    account: null,
+    async run({ page, captureState }) {
+      // The route handler never answers, so the download stays at its start.
+      await page.route('**/items?*', () => {});
+      await page.getByTestId('sign-in.email').fill(DEMO_ACCOUNTS.sam.email);
+      await page.getByTestId('sign-in.password').fill(DEMO_PASSWORD);
+      await page.getByTestId('sign-in.submit').click();
+      await page.getByTestId('home.download-progress').waitFor();
+      await captureState('first-download');
+    },
+  },
+];
