@@ -1,0 +1,97 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createTestList } from '../../../../../test/support/list-builder';
+import { enterText, pressElement } from '../../../../../test/support/screen-actions';
+import { setUpScreenTest } from '../../../../../test/support/screen-test';
+
+const app = setUpScreenTest();
+
+async function createSharedList(title: string): Promise<void> {
+  const owner = await app.startDevice(await app.server.createTestUser({ displayName: 'Jo' }));
+  const { rootId } = await createTestList(owner, { title, items: ['Boxes', 'Tape'] });
+  await owner.waitUntilSynced();
+  await app.server.grantShare(rootId, app.session.user.id, 'view');
+}
+
+/** Makes queueing an operation fail, as on a full disk. */
+function failOperationWrites(): void {
+  const { databases } = app.services;
+  const { openDatabase } = databases;
+  jest.spyOn(databases, 'openDatabase').mockImplementation(async (userId) => {
+    const connection = await openDatabase(userId);
+    return {
+      ...connection,
+      execute: (sql, parameters) =>
+        sql.startsWith('insert into "pending_op"')
+          ? Promise.reject(new Error('database or disk is full'))
+          : connection.execute(sql, parameters),
+    };
+  });
+  jest.mocked(app.services.crashReporter.reportError).mockImplementation(() => {});
+}
+
+describe('Home', () => {
+  test('shows the count, owner and role of a shared list', async () => {
+    await createSharedList('Moving day');
+
+    await app.renderSignedIn();
+
+    expect(await screen.findByText('2 items · Just now · from Jo · View only')).toBeOnTheScreen();
+    expect(screen.getByText('Shared with me')).toBeOnTheScreen();
+  });
+
+  test('offers a viewer neither editing nor deletion', async () => {
+    await createSharedList('Moving day');
+    await app.renderSignedIn();
+
+    await userEvent.longPress(await screen.findByTestId('home.list.Moving day'));
+
+    await screen.findByTestId('home.list-menu.export');
+    expect(screen.queryByTestId('home.list-menu.details')).not.toBeOnTheScreen();
+    expect(screen.queryByTestId('home.list-menu.delete')).not.toBeOnTheScreen();
+  });
+
+  test('restores a deleted list on Undo', async () => {
+    await createTestList(app.device, { title: 'Weekly' });
+    await app.renderSignedIn();
+    await userEvent.longPress(await screen.findByTestId('home.list.Weekly'));
+    await pressElement('home.list-menu.delete');
+    await screen.findByText('No lists yet');
+
+    await pressElement('toast.action');
+
+    expect(await screen.findByTestId('home.list.Weekly')).toBeOnTheScreen();
+  });
+});
+
+describe('New list', () => {
+  test('names the limit for a title of 121 characters', async () => {
+    await app.renderSignedIn('/sheets/new-list');
+    await enterText('new-list.title', 'a'.repeat(121));
+
+    await pressElement('new-list.confirm');
+
+    expect(await screen.findByTestId('new-list.title.error')).toHaveTextContent(/120/);
+  });
+
+  test('keeps the typed title when the discard confirmation is declined', async () => {
+    jest.mocked(app.services.dialogs.requestConfirmation).mockResolvedValue(false);
+    await app.renderSignedIn('/sheets/new-list');
+    await enterText('new-list.title', 'Weekly');
+
+    await pressElement('new-list.cancel');
+
+    expect(app.services.dialogs.requestConfirmation).toHaveBeenCalled();
+    expect(screen.getByTestId('new-list.title')).toHaveDisplayValue('Weekly');
+  });
+
+  test('keeps the typed title and tells the user when the local write fails', async () => {
+    failOperationWrites();
+    await app.renderSignedIn('/sheets/new-list');
+    await enterText('new-list.title', 'Weekly');
+
+    await pressElement('new-list.confirm');
+
+    expect(await screen.findByTestId('toast.message')).toHaveTextContent(/free space/);
+    expect(screen.getByTestId('new-list.title')).toHaveDisplayValue('Weekly');
+  });
+});

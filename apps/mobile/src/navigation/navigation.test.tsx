@@ -1,0 +1,78 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { createTestList, executeOperation } from '../../../../test/support/list-builder';
+import { pressElement, signInAs } from '../../../../test/support/screen-actions';
+import { setUpScreenTest } from '../../../../test/support/screen-test';
+
+const app = setUpScreenTest();
+
+function createWeeklyList() {
+  return createTestList(app.device, {
+    title: 'Weekly',
+    items: [{ title: 'Dairy', children: ['Milk'] }],
+  });
+}
+
+test('a deep link opens its item with Home beneath it', async () => {
+  const { ids } = await createWeeklyList();
+  await app.renderSignedIn(`/items/${ids.Dairy}`);
+  await screen.findByText('Milk');
+
+  router.back();
+
+  expect(await screen.findByTestId('home.list.Weekly')).toBeOnTheScreen();
+});
+
+test('a deep link that arrives while signed out opens after sign-in', async () => {
+  const { ids } = await createWeeklyList();
+  await app.device.waitUntilSynced();
+  await app.launch(`/items/${ids.Dairy}`);
+
+  await signInAs(app.server, app.session.user);
+
+  expect(await screen.findByText('Milk')).toBeOnTheScreen();
+});
+
+test('the app reopens on the item last viewed', async () => {
+  const { ids } = await createWeeklyList();
+  await app.renderSignedIn(`/items/${ids.Dairy}`);
+  await screen.findByText('Milk');
+
+  await app.launch();
+
+  expect(await screen.findByText('Milk')).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(true);
+});
+
+test('the app reopens on Home after the user returned to it', async () => {
+  const { ids } = await createWeeklyList();
+  await app.renderSignedIn(`/items/${ids.Dairy}`);
+  await screen.findByText('Milk');
+  router.back();
+  await screen.findByTestId('home.list.Weekly');
+
+  await app.launch();
+
+  expect(await screen.findByTestId('home.list.Weekly')).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('Home shows a change that arrived while it was covered', async () => {
+  const { rootId } = await createWeeklyList();
+  await app.renderSignedIn();
+  await pressElement('home.list.Weekly');
+  await executeOperation(app.device, rootId, 'updateItem', { itemId: rootId, title: 'Monthly' });
+  await waitFor(() => expect(screen.queryByText('Weekly')).not.toBeOnTheScreen());
+
+  router.back();
+
+  expect(await screen.findByTestId('home.list.Monthly')).toBeOnTheScreen();
+});
+
+test('an unknown path offers a way to Home', async () => {
+  await app.renderSignedIn('/unknown-path');
+
+  await pressElement('not-found.home');
+
+  expect(await screen.findByTestId('home')).toBeOnTheScreen();
+});

@@ -1,0 +1,30 @@
+import type { User } from '@planner/core/model/types';
+import { hashSecret } from '@planner/server/auth/secrets';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import type { TestServer } from './test-server';
+
+export const TEST_PASSWORD = 'lantern-orchard-57';
+
+export async function pressElement(testID: string): Promise<void> {
+  await userEvent.press(await screen.findByTestId(testID));
+}
+
+export async function enterText(testID: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByTestId(testID), text);
+}
+
+export async function setTestPassword(server: TestServer, user: User): Promise<void> {
+  await server.database
+    .updateTable('userAccount')
+    .set({ passwordHash: await hashSecret(TEST_PASSWORD) })
+    .where('id', '=', user.id)
+    .execute();
+}
+
+/** Gives `user` a password and submits it on the sign-in screen. */
+export async function signInAs(server: TestServer, user: User): Promise<void> {
+  await setTestPassword(server, user);
+  await enterText('sign-in.email', user.email);
+  await enterText('sign-in.password', TEST_PASSWORD);
+  await pressElement('sign-in.submit');
+}
