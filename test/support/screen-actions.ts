@@ -1,9 +1,8 @@
 import type { User } from '@planner/core/model/types';
 import { hashSecret } from '@planner/server/auth/secrets';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { TEST_PASSWORD } from './test-apis';
 import type { TestServer } from './test-server';
-
-export const TEST_PASSWORD = 'lantern-orchard-57';
 
 export async function pressElement(testID: string): Promise<void> {
   await userEvent.press(await screen.findByTestId(testID));

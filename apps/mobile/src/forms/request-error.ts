@@ -6,6 +6,7 @@ export function getRequestErrorMessage(error: unknown): string {
   if (error instanceof NetworkError) {
     return "Couldn't reach the server. Check your connection and try again.";
   }
+  if (error instanceof ApiError && error.code === 'mailUnavailable') return error.message;
   if (!(error instanceof ApiError) || error.status >= 500) {
     return 'Something went wrong on our side. Try again in a moment.';
   }

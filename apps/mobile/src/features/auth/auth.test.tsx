@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { createTestList } from '../../../../../test/support/list-builder';
-import { enterText, pressElement, TEST_PASSWORD } from '../../../../../test/support/screen-actions';
+import { enterText, pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
+import { TEST_PASSWORD } from '../../../../../test/support/test-apis';
 import { getMailedCode, getMailedLinkToken } from '../../../../../test/support/test-mailbox';
 
 const app = setUpScreenTest();

@@ -3,9 +3,9 @@ import {
   enterText,
   pressElement,
   setTestPassword,
-  TEST_PASSWORD,
 } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
+import { TEST_PASSWORD } from '../../../../../test/support/test-apis';
 
 const app = setUpScreenTest();
 
