@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useDeviceSettings } from '../device-settings/device-settings-context';
 import { StorageFailureScreen } from '../features/errors/storage-failure-screen';
 import { useSessionState } from '../session/session-context';
@@ -33,20 +34,22 @@ export function RootLayout(): ReactNode {
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      {sessionState.status === 'storageFailed' ? (
-        <StorageFailureScreen failure={sessionState.failure} />
-      ) : (
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={isSignedIn} redirectTo="(auth)">
-            <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn || sessionState.isExpired} redirectTo="(app)">
-            <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
-          </Stack.Protected>
-        </Stack>
-      )}
-      <ToastHost />
+      <SafeAreaProvider>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        {sessionState.status === 'storageFailed' ? (
+          <StorageFailureScreen failure={sessionState.failure} />
+        ) : (
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn} redirectTo="(auth)">
+              <Stack.Screen name="(app)" options={{ animation: 'fade' }} />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn || sessionState.isExpired} redirectTo="(app)">
+              <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
+            </Stack.Protected>
+          </Stack>
+        )}
+        <ToastHost />
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }
