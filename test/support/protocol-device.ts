@@ -10,6 +10,7 @@ import {
   type SyncedTables,
 } from '@planner/core/model/tables';
 import { getTemplateAttributeDefs } from '@planner/core/model/templates';
+import type { LinkKind } from '@planner/core/model/types';
 import type { Operation } from '@planner/core/operations/operation';
 import type { Session } from '@planner/core/protocol/auth';
 import type {
@@ -65,6 +66,11 @@ export function buildRename(itemId: string, title: string): Operation {
 
 export function buildDelete(...itemIds: string[]): Operation {
   return { name: 'deleteItems', args: { itemIds } };
+}
+
+/** Links `fromId` to the root item of `toRootId`. */
+export function buildLink(fromId: string, toRootId: string, kind: LinkKind = 'related'): Operation {
+  return { name: 'createLink', args: { fromId, toId: toRootId, toRootId, kind } };
 }
 
 /** Returns "accepted" or the rejection code of each result. */

@@ -75,6 +75,9 @@ export async function registerPlugins(
   // The WebSocket plugin closes a refused upgrade only if its own hook ran before the refusal.
   await registerRealtimeRoute(app, dependencies);
   app.addHook('onRequest', checkProtocolVersion);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
 
   await app.register(registerHealthRoute, dependencies);
   await app.register(registerSyncRoutes, dependencies);
