@@ -17,6 +17,7 @@ import { registerSyncRoutes } from './sync/sync-routes';
 
 /** The time to receive a whole request, long enough for a full batch on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 const CORS_MAX_AGE_SECONDS = 7_200;
 /** A smaller body fits in a few packets, so compressing it costs more than it saves. */
 const COMPRESSION_THRESHOLD_BYTES = 4_096;
@@ -31,6 +32,8 @@ export function createApp(config: ServerConfig, logStream?: LogStream): FastifyI
     bodyLimit: MAX_REQUEST_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    // Fastify's own 503 body is not an ErrorResponse, and a request that has arrived can finish.
+    return503OnClosing: false,
     frameworkErrors: handleError,
     logger: {
       level: config.logLevel,
@@ -38,6 +41,7 @@ export function createApp(config: ServerConfig, logStream?: LogStream): FastifyI
       serializers: { req: serializeRequest, err: serializeError },
     },
   });
+  closeIdleConnectionsOnShutdown(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request) => {
     throw new HttpError(404, {
@@ -46,6 +50,15 @@ export function createApp(config: ServerConfig, logStream?: LogStream): FastifyI
     });
   });
   return app;
+}
+
+/** A connection that is busy when the shutdown starts would stay open for its keep-alive timeout. */
+function closeIdleConnectionsOnShutdown(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    timer.unref();
+    app.server.once('close', () => clearInterval(timer));
+  });
 }
 
 export async function registerPlugins(
