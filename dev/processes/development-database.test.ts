@@ -20,7 +20,9 @@ test('names the address of a PostgreSQL that does not answer', async () => {
   await once(server, 'listening');
   const address = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
-  const result = ensureDatabaseExists(`postgres://postgres@${address}/planner`).finally(() => server.close());
+  const result = ensureDatabaseExists(`postgres://postgres@${address}/planner`).finally(() =>
+    server.close(),
+  );
 
   await expect(result).rejects.toThrow(`PostgreSQL is not reachable at ${address}.`);
 });
@@ -28,6 +30,8 @@ test('names the address of a PostgreSQL that does not answer', async () => {
 test.each(['localhost', 'mysql://localhost/planner', 'postgres://localhost'])(
   'rejects the databaseUrl %s',
   async (databaseUrl) => {
-    await expect(ensureDatabaseExists(databaseUrl)).rejects.toThrow('DATABASE_URL must have the form');
+    await expect(ensureDatabaseExists(databaseUrl)).rejects.toThrow(
+      'DATABASE_URL must have the form',
+    );
   },
 );
