@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { Card, CardRow } from '../../ui/card';
+import { ExportAllRow } from '../import-export/export-all-row';
 import { AccountCard } from './account-card';
 import { AppearanceCard, CrashReportsCard } from './device-cards';
 import { SettingsPage } from './settings-page';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/trash')}
           testID="settings.trash"
         />
+        <ExportAllRow />
       </Card>
       <CrashReportsCard />
       <Card>

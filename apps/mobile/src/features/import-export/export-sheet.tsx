@@ -1,0 +1,128 @@
+import type { Item } from '@planner/core/model/types';
+import { formatCount } from '@planner/core/text/format-count';
+import { useLocalSearchParams } from 'expo-router';
+import Calculator from 'lucide-react-native/icons/calculator';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Share from 'lucide-react-native/icons/share';
+import Table from 'lucide-react-native/icons/table';
+import { useState, type ReactNode } from 'react';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card, CardRow } from '../../ui/card';
+import { EmptyState } from '../../ui/empty-state';
+import { Sheet } from '../../ui/sheet';
+import { TintProvider } from '../../ui/theme';
+import { createItemFile, type ExportFormat } from './create-export-file';
+import { IconTile } from './icon-tile';
+import { useAvailableItemPage } from './use-available-item-page';
+import { useShareFile } from './use-share-file';
+
+const FORMATS = [
+  { format: 'md', icon: FileText, title: 'Markdown', subtitle: 'A checklist for notes apps' },
+  { format: 'opml', icon: ListTree, title: 'OPML', subtitle: 'For Workflowy and other outliners' },
+  {
+    format: 'csv',
+    icon: Table,
+    title: 'CSV',
+    subtitle: 'Every item and its level, as a spreadsheet',
+  },
+  {
+    format: 'totals',
+    icon: Calculator,
+    title: 'Totals as CSV',
+    subtitle: 'Parts with summed quantities and costs',
+  },
+] as const;
+
+interface ExportFormProps {
+  item: Item;
+  initialFormat: ExportFormat;
+  buildCount: number;
+}
+
+function ExportForm({ item, initialFormat, buildCount }: ExportFormProps): ReactNode {
+  const { haptics, locale } = useServices();
+  const { isBusy, shareFile } = useShareFile();
+  const [selectedFormat, setSelectedFormat] = useState(initialFormat);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function selectFormat(format: ExportFormat): void {
+    haptics.playEffect('selection');
+    setSelectedFormat(format);
+    setErrorMessage(null);
+  }
+
+  async function shareItem(): Promise<void> {
+    const options = { format: selectedFormat, buildCount };
+    setErrorMessage(await shareFile((database) => createItemFile(database, item, options)));
+  }
+
+  const footer =
+    selectedFormat === 'totals'
+      ? `Quantities and costs are for ${formatCount(buildCount, 'build', locale.languageTag)}.`
+      : 'Includes notes, ticks and attributes. To keep links too, use “Export all my data” in Settings.';
+  return (
+    <>
+      <Card footer={footer} testID="export.formats">
+        {FORMATS.map(({ format, icon, title, subtitle }) => (
+          <CardRow
+            key={format}
+            leading={<IconTile icon={icon} />}
+            title={title}
+            subtitle={subtitle}
+            isSelected={format === selectedFormat}
+            onPress={() => selectFormat(format)}
+            testID={`export.format.${format}`}
+          />
+        ))}
+      </Card>
+      {errorMessage !== null && (
+        <Banner color="danger" icon={CircleAlert} message={errorMessage} testID="export.error" />
+      )}
+      <Button
+        label="Share file"
+        icon={Share}
+        isLoading={isBusy}
+        onPress={() => void shareItem()}
+        testID="export.share"
+      />
+    </>
+  );
+}
+
+export function ExportSheet(): ReactNode {
+  const params = useLocalSearchParams<{ itemId: string; format?: string; buildCount?: string }>();
+  const { goBack } = useAppNavigation();
+  const page = useAvailableItemPage(params.itemId);
+  const buildCount = Number(params.buildCount);
+  return (
+    <TintProvider template={page?.list.template}>
+      <Sheet
+        title={page ? `Export ${page.item.title}` : 'Export'}
+        confirm={{ label: 'Done', onPress: goBack }}
+        testID="export"
+      >
+        {page && (
+          <ExportForm
+            item={page.item}
+            initialFormat={params.format === 'totals' ? 'totals' : 'md'}
+            buildCount={Number.isFinite(buildCount) && buildCount > 0 ? buildCount : 1}
+          />
+        )}
+        {page === null && (
+          <EmptyState
+            icon={FileX}
+            title="Nothing to export"
+            message="This item was deleted, or is no longer shared with you."
+            testID="export.unavailable"
+          />
+        )}
+      </Sheet>
+    </TintProvider>
+  );
+}

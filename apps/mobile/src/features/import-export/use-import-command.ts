@@ -1,0 +1,78 @@
+import {
+  importAsNewLists,
+  importUnderItem,
+  undoImport,
+  type ImportReceipt,
+} from '@planner/client/commands/import-lists';
+import type { ImportedList } from '@planner/core/import/types';
+import type { Item } from '@planner/core/model/types';
+import { formatCount } from '@planner/core/text/format-count';
+import { useEffect, useRef, useState } from 'react';
+import { useExecute } from '../../data/use-execute';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
+import { showToast } from '../../ui/toast';
+import { countItems } from './count-items';
+
+export interface ImportCommand {
+  /** From 0 to 1, or null while no import runs. */
+  progress: number | null;
+  /** Creates new lists if `parent` is null. It continues after the sheet is dismissed. */
+  startImport(lists: ImportedList[], parent: Item | null): Promise<void>;
+}
+
+export function useImportCommand(): ImportCommand {
+  const { haptics, locale } = useServices();
+  const { executeCommand } = useExecute();
+  const { openItem, openHome } = useAppNavigation();
+  const [progress, setProgress] = useState<number | null>(null);
+  const isRunning = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  function showUndoToast(lists: ImportedList[], receipt: ImportReceipt): void {
+    const format = (count: number, noun: string) => formatCount(count, noun, locale.languageTag);
+    const { skippedLinkCount } = receipt;
+    const listText = lists.length > 1 ? ` in ${format(lists.length, 'list')}` : '';
+    const linkText = skippedLinkCount > 0 ? `, without ${format(skippedLinkCount, 'link')}` : '';
+    showToast({
+      message: `Imported ${format(countItems(lists), 'item')}${listText}${linkText}`,
+      action: {
+        label: 'Undo',
+        onPress: () => void executeCommand((client) => undoImport(client, receipt)),
+      },
+    });
+  }
+
+  async function startImport(lists: ImportedList[], parent: Item | null): Promise<void> {
+    const [firstList] = lists;
+    if (!firstList || isRunning.current) return;
+    isRunning.current = true;
+    setProgress(0);
+    const receipt = await executeCommand((client) =>
+      parent
+        ? importUnderItem(client, firstList, parent, setProgress)
+        : importAsNewLists(client, lists, setProgress),
+    );
+    if (!receipt) {
+      isRunning.current = false;
+      setProgress(null);
+      return;
+    }
+
+    haptics.playEffect('success');
+    showUndoToast(lists, receipt);
+    if (!isMounted.current) return;
+    const itemId = parent?.id ?? receipt.insertions[0]?.rootId;
+    if (itemId && lists.length === 1) openItem(itemId);
+    else openHome();
+  }
+
+  return { progress, startImport };
+}
