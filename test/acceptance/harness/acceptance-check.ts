@@ -14,6 +14,9 @@ export interface AcceptanceCheck extends TestBackend {
   signIn(): Promise<void>;
   /** Signs in and opens a list from Home. */
   openList(title: string): Promise<void>;
+  /** Adds a child to the open item and waits for its row. */
+  addItem(title: string): Promise<void>;
+  expectOpenItem(title: string): Promise<void>;
 }
 
 // apps/mobile/e2e/jest.config.js defines this global.
@@ -50,6 +53,14 @@ export function setUpAcceptanceCheck(): AcceptanceCheck {
     await check.signIn();
     await driver.tap(`home.list.${title}`);
   };
+
+  check.addItem = async (title) => {
+    await driver.typeText('quick-add.input', title);
+    await driver.submitText('quick-add.input');
+    await driver.expectText(title, { within: 'outline.list' });
+  };
+
+  check.expectOpenItem = (title) => driver.expectText(title, { within: 'item.title-button' });
 
   return check;
 }

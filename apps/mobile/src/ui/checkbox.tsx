@@ -11,6 +11,7 @@ interface CheckMarkProps {
   /** A circle marks a selection, a square marks an item as checked. */
   shape?: 'square' | 'circle';
   isMuted?: boolean;
+  testID?: string;
 }
 
 /** The drawing of a checkbox, for a row that handles the press itself. */
@@ -18,12 +19,13 @@ export function CheckMark({
   checked,
   shape = 'square',
   isMuted = false,
+  testID,
 }: CheckMarkProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const borderRadius = shape === 'square' ? radius.checkbox : size.checkbox / 2;
   return (
-    <View style={styles.mark}>
+    <View style={styles.mark} testID={testID}>
       <View
         style={[
           styles.border,
@@ -71,7 +73,11 @@ export function Checkbox({
       onPress={() => onChange(!checked)}
       style={[styles.target, style]}
     >
-      <CheckMark checked={checked} isMuted={pressableProps.disabled === true} />
+      <CheckMark
+        checked={checked}
+        isMuted={pressableProps.disabled === true}
+        testID={`${pressableProps.testID}.${checked ? 'checked' : 'unchecked'}`}
+      />
     </Pressable>
   );
 }
