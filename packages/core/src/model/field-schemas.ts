@@ -30,6 +30,11 @@ export function createRequiredTextSchema(
   return createTextSchema(label, maxLength).matches(/\S/, blankMessage);
 }
 
+/** A yup transform. yup's own `trim()` throws a TypeError for a value that is not a string. */
+export function trimIfString(value: unknown): unknown {
+  return typeof value === 'string' ? value.trim() : value;
+}
+
 export const listTitleSchema = createRequiredTextSchema(
   'A list title',
   MAX_LIST_TITLE_LENGTH,

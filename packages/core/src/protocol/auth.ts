@@ -5,7 +5,7 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../limits';
-import { createRequiredTextSchema, createTextSchema } from '../model/field-schemas';
+import { createRequiredTextSchema, createTextSchema, trimIfString } from '../model/field-schemas';
 import type { User } from '../model/types';
 import { countCodePoints, normalizeEmail } from '../text/clean-text';
 
@@ -32,7 +32,7 @@ export const displayNameSchema = createRequiredTextSchema(
   'A name',
   MAX_DISPLAY_NAME_LENGTH,
   'Enter your name.',
-).trim();
+).transform(trimIfString);
 
 export const codeSchema = yup
   .string()

@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import { MAX_GROUP_NAME_LENGTH } from '../limits';
-import { createRequiredTextSchema } from '../model/field-schemas';
+import { createRequiredTextSchema, trimIfString } from '../model/field-schemas';
 import { SHARE_ROLES, type Role, type ShareRole } from '../model/types';
 import { emailSchema } from './auth';
 
@@ -16,7 +16,7 @@ export const groupNameSchema = createRequiredTextSchema(
   'A group name',
   MAX_GROUP_NAME_LENGTH,
   'Enter a name.',
-).trim();
+).transform(trimIfString);
 
 export const groupRequestSchema = yup.object({ name: groupNameSchema });
 export const groupMemberRequestSchema = yup.object({ email: emailSchema });
