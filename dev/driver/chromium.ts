@@ -6,9 +6,13 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 // The argument replaces Playwright's own list, so its first entries repeat the ones that matter.
 const DISABLED_FEATURES = [
+  'AimEnabled',
   'DestroyProfileOnBrowserClose',
   'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
   'PaintHolding',
+  'PreconnectToSearch',
   // Even headless, each window would start renderer processes for its toolbar and address bar.
   'InitialWebUI',
   'PreloadTopChromeWebUI',
