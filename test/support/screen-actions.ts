@@ -1,6 +1,7 @@
 import type { User } from '@planner/core/model/types';
 import { hashSecret } from '@planner/server/auth/secrets';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import type { Services } from '../../apps/mobile/src/services/types';
 import { TEST_PASSWORD } from './test-apis';
 import type { TestServer } from './test-server';
 
@@ -26,4 +27,20 @@ export async function signInAs(server: TestServer, user: User): Promise<void> {
   await enterText('sign-in.email', user.email);
   await enterText('sign-in.password', TEST_PASSWORD);
   await pressElement('sign-in.submit');
+}
+
+/** From the next launch, SQLite rejects each statement that contains `sqlFragment`. */
+export function failStatements({ databases, crashReporter }: Services, sqlFragment: string): void {
+  const { openDatabase } = databases;
+  jest.spyOn(databases, 'openDatabase').mockImplementation(async (userId) => {
+    const connection = await openDatabase(userId);
+    return {
+      ...connection,
+      execute: (sql, parameters) =>
+        sql.includes(sqlFragment)
+          ? Promise.reject(new Error('database or disk is full'))
+          : connection.execute(sql, parameters),
+    };
+  });
+  jest.mocked(crashReporter.reportError).mockImplementation(() => {});
 }

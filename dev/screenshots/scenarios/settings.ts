@@ -25,4 +25,27 @@ export const scenarios: Scenario[] = [
       await captureState('delete-account-offline');
     },
   },
+  {
+    name: 'unsynced',
+    async run({ page, backend, captureState, openItem, openPath, setOffline }) {
+      await setOffline(true);
+      await openItem('Treehouse');
+      await page.getByTestId('quick-add.input').fill('Rope ladder, the one with wooden rungs');
+      await page.getByTestId('quick-add.input').press('Enter');
+      await openPath('/settings');
+      await captureState('settings-offline');
+
+      await page.getByTestId('settings.sign-out').click();
+      await captureState('sign-out-unsynced');
+      await page.getByTestId('dialog.cancel').click();
+
+      await backend.server.database.updateTable('share').set({ role: 'view' }).execute();
+      await setOffline(false);
+      await page.getByTestId('settings.sync.unsynced').click();
+      await captureState('unsynced', ['small']);
+
+      await page.getByTestId('unsynced.0.dismiss').click();
+      await captureState('unsynced-empty');
+    },
+  },
 ];

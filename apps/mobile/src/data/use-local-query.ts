@@ -43,7 +43,8 @@ export function useLocalQuery<Data>({
       queryKey,
       queryFn: ({ signal }) => queryFn(client.database, signal),
       meta: { rootId, ignoresDataChanges },
-      enabled: enabled && isScreenVisible,
+      // A screen that mounts covered reads once, since a back swipe reveals it before it is visible.
+      enabled: (query) => enabled && (isScreenVisible || query.state.data === undefined),
       placeholderData: keepPreviousData ? getPreviousData : undefined,
       structuralSharing,
       throwOnError: true,

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createTestList, executeOperation } from '../../../../test/support/list-builder';
-import { pressElement, signInAs } from '../../../../test/support/screen-actions';
+import { failStatements, pressElement, signInAs } from '../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../test/support/screen-test';
 
 const app = setUpScreenTest();
@@ -75,4 +75,17 @@ test('an unknown path offers a way to Home', async () => {
   await pressElement('not-found.home');
 
   expect(await screen.findByTestId('home')).toBeOnTheScreen();
+});
+
+test('a screen whose query fails shows the error screen with a way to Home', async () => {
+  const reportError = app.services.crashReporter.reportError;
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  failStatements(app.services, 'from "unsynced_text"');
+  await app.renderSignedIn('/settings');
+
+  await pressElement('error.home');
+
+  expect(await screen.findByTestId('home')).toBeOnTheScreen();
+  expect(reportError).toHaveBeenCalled();
+  consoleError.mockRestore();
 });

@@ -1,5 +1,6 @@
 import { generateId } from '@planner/core/model/ids';
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { startTestDevice } from '../../../../test/support/test-device';
 import { createTestList, executeOperation } from '../../../../test/support/list-builder';
 import { pressElement, signInAs } from '../../../../test/support/screen-actions';
@@ -100,7 +101,7 @@ describe('expired session', () => {
   test('sends all 20 pending operations after sign-in', async () => {
     await storePendingLists(Array.from({ length: 20 }, (_, index) => `List ${index}`));
     await launchWithExpiredSession();
-    await screen.findByText('Your session has ended. Sign in to sync 20 changes.');
+    await screen.findByText('Your session has ended. 20 changes will sync once you sign in.');
 
     await pressElement('sync-banner.session-expired.action');
     await signInAs(app.server, app.session.user);
@@ -110,6 +111,17 @@ describe('expired session', () => {
       async () => (await countServerLists(app.session.user.id)) === 20,
     );
     expect(await screen.findByTestId('home')).toBeOnTheScreen();
+  });
+
+  test('leaves no screen beneath Home after sign-in', async () => {
+    await storePendingLists(['Weekly']);
+    await launchWithExpiredSession();
+
+    await pressElement('sync-banner.session-expired.action');
+    await signInAs(app.server, app.session.user);
+
+    await screen.findByTestId('home.list.Weekly');
+    expect(router.canGoBack()).toBe(false);
   });
 
   test('keeps pending operations for their account when another user signs in', async () => {

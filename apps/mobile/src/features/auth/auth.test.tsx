@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createTestList } from '../../../../../test/support/list-builder';
 import { enterText, pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
@@ -86,6 +87,19 @@ describe('magic link', () => {
     await app.launch(await requestMagicLinkPath(app.session.user.email));
 
     expect(await screen.findByText('Weekly')).toBeOnTheScreen();
+  });
+
+  test('signs in from the code screen and leaves no screen beneath Home', async () => {
+    await app.launch();
+    await enterText('sign-in.email', app.session.user.email);
+    await pressElement('sign-in.magic-link');
+    const mail = await app.server.mailbox.takeMail(app.session.user.email);
+    await screen.findByTestId('verify-code');
+
+    router.navigate(`/magic-link?token=${getMailedLinkToken(mail)}`);
+
+    await screen.findByText('No lists yet');
+    expect(router.canGoBack()).toBe(false);
   });
 
   test('is refused the second time', async () => {

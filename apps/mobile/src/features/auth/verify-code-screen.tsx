@@ -2,6 +2,7 @@ import { NetworkError } from '@planner/client/api/errors';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@planner/core/protocol/auth';
 import { Redirect, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { getRequestErrorMessage } from '../../forms/request-error';
 import { useServices } from '../../services/services-context';
 import { useSessionActions } from '../../session/session-context';
@@ -64,15 +65,13 @@ function VerifyCodeForm({ mailedCode }: { mailedCode: MailedCode }): ReactNode {
     }
   }
 
-  const canResend = resendDelay.remainingSeconds === 0;
   return (
     <AuthScreen
       title="Check your e-mail"
       subtitle={
         <>
           {mailedCode.purpose === 'signIn' ? 'Tap the link or enter the code' : 'Enter the code'} we
-          sent to <Text weight="semibold">{mailedCode.email}</Text>. It works for{' '}
-          {CODE_LIFETIME_MINUTES} minutes.
+          sent to <Text weight="semibold">{mailedCode.email}</Text>
         </>
       }
       onBack={() => router.back()}
@@ -92,16 +91,23 @@ function VerifyCodeForm({ mailedCode }: { mailedCode: MailedCode }): ReactNode {
         onPress={() => void verifyCode(code)}
         testID="verify-code.submit"
       />
-      <Button
-        variant="plain"
-        isCompact
-        label={
-          canResend ? 'Send a new code' : `Send a new code in ${resendDelay.remainingSeconds} s`
-        }
-        disabled={!canResend || isVerifying}
-        onPress={() => void resendCode()}
-        testID="verify-code.resend"
-      />
+      {resendDelay.remainingSeconds > 0 ? (
+        <Text variant="label" color="secondaryText" isTabular style={styles.resendDelay}>
+          The code works for {CODE_LIFETIME_MINUTES} minutes.{'\n'}You can ask for another in{' '}
+          {resendDelay.remainingSeconds} s.
+        </Text>
+      ) : (
+        <Button
+          variant="plain"
+          isCompact
+          label="Send a new code"
+          disabled={isVerifying}
+          onPress={() => void resendCode()}
+          testID="verify-code.resend"
+        />
+      )}
     </AuthScreen>
   );
 }
+
+const styles = StyleSheet.create({ resendDelay: { textAlign: 'center' } });

@@ -6,7 +6,7 @@ import { ServerQueryFallback } from '../../forms/server-query-fallback';
 import { useSession } from '../../session/account-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { SettingsPage } from '../settings/settings-page';
+import { FormPage } from '../../navigation/form-page';
 import { AddMemberForm } from './add-member-form';
 import { GroupActionsCard } from './group-actions-card';
 import { GroupMembersCard } from './group-members-card';
@@ -20,24 +20,24 @@ export function GroupScreen(): ReactNode {
 
   if (!group) {
     return (
-      <SettingsPage title="Group" backLabel="Back" testID="group">
+      <FormPage title="Group" backLabel="Back" testID="group">
         {query.data ? (
           <UnavailableGroup />
         ) : (
           <ServerQueryFallback query={query} subject="this group" testID="group" />
         )}
-      </SettingsPage>
+      </FormPage>
     );
   }
 
   const isOwner = group.ownerId === user.id;
   return (
-    <SettingsPage title={group.name} backLabel="Back" testID="group">
+    <FormPage title={group.name} backLabel="Back" testID="group">
       <NeedsConnectionBanner action={isOwner ? 'Changing a group' : 'Leaving a group'} />
       {isOwner && <AddMemberForm groupId={group.id} />}
       <GroupMembersCard group={group} isOwner={isOwner} />
       <GroupActionsCard group={group} isOwner={isOwner} />
-    </SettingsPage>
+    </FormPage>
   );
 }
 

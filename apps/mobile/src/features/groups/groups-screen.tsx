@@ -8,16 +8,16 @@ import { useSession } from '../../session/account-context';
 import { Button } from '../../ui/button';
 import { Card, CardRow } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
-import { SettingsPage } from '../settings/settings-page';
+import { FormPage } from '../../navigation/form-page';
 import { GroupRow } from '../sharing/member-rows';
 import { formatGroupSummary } from './group-labels';
 import { useGroups } from './use-groups';
 
 export function GroupsScreen(): ReactNode {
   return (
-    <SettingsPage title="Groups" backLabel="Lists" testID="groups">
+    <FormPage title="Groups" backLabel="Lists" testID="groups">
       <GroupsContent />
-    </SettingsPage>
+    </FormPage>
   );
 }
 

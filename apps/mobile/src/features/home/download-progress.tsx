@@ -15,7 +15,7 @@ export function DownloadProgress(): ReactNode {
     <View style={styles.container} testID="home.download-progress">
       <ProgressBar fraction={downloadProgress} label={LABEL} />
       <Text variant="caption" color="secondaryText" isTabular style={styles.text}>
-        {LABEL} · {Math.round(downloadProgress * 100)}%
+        Downloading · {Math.round(downloadProgress * 100)}%
       </Text>
     </View>
   );

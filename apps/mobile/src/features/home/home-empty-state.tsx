@@ -31,7 +31,7 @@ export function HomeEmptyState(): ReactNode {
       message={
         isWaitingForLists
           ? 'Your lists will arrive with the next sync. You can start a new one now.'
-          : 'Start with the shopping, a trip or your next build.'
+          : 'Start with the shopping, a trip or\u00A0your\u00A0next\u00A0build.'
       }
       testID="home.empty"
     >

@@ -21,14 +21,14 @@ import { HomeShortcuts } from './home-shortcuts';
 import { ListMenu } from './list-menu';
 import { ListRow } from './list-row';
 import { NEW_LIST_BUTTON_SIZE, NewListButton } from './new-list-button';
-import { useCurrentTime } from './use-current-time';
+import { useCurrentTime } from '../../data/use-current-time';
 
 const SHARED_HEADER = 'sharedHeader';
 
 export function HomeScreen(): ReactNode {
   const router = useRouter();
   const insets = useSafeAreaInsets();
-  const { data: lists } = useLocalQuery({ queryKey: ['homeLists'], queryFn: getLists });
+  const { data: lists } = useLocalQuery({ queryKey: ['lists'], queryFn: getLists });
 
   return (
     <Screen testID="home">

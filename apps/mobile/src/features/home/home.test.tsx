@@ -1,6 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { createTestList } from '../../../../../test/support/list-builder';
-import { enterText, pressElement } from '../../../../../test/support/screen-actions';
+import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
+import {
+  enterText,
+  failStatements,
+  pressElement,
+} from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 
 const app = setUpScreenTest();
@@ -12,23 +16,6 @@ async function createSharedList(title: string): Promise<void> {
   await app.server.grantShare(rootId, app.session.user.id, 'view');
 }
 
-/** Makes queueing an operation fail, as on a full disk. */
-function failOperationWrites(): void {
-  const { databases } = app.services;
-  const { openDatabase } = databases;
-  jest.spyOn(databases, 'openDatabase').mockImplementation(async (userId) => {
-    const connection = await openDatabase(userId);
-    return {
-      ...connection,
-      execute: (sql, parameters) =>
-        sql.startsWith('insert into "pending_op"')
-          ? Promise.reject(new Error('database or disk is full'))
-          : connection.execute(sql, parameters),
-    };
-  });
-  jest.mocked(app.services.crashReporter.reportError).mockImplementation(() => {});
-}
-
 describe('Home', () => {
   test('shows the count, owner and role of a shared list', async () => {
     await createSharedList('Moving day');
@@ -37,6 +24,19 @@ describe('Home', () => {
 
     expect(await screen.findByText('2 items · Just now · from Jo · View only')).toBeOnTheScreen();
     expect(screen.getByText('Shared with me')).toBeOnTheScreen();
+  });
+
+  test('highlights a list that another device changes', async () => {
+    const { rootId, ids } = await createTestList(app.device, { title: 'Weekly', items: ['Milk'] });
+    await app.renderSignedIn();
+    await screen.findByText('Weekly');
+
+    await executeOperation(app.device, rootId, 'setChecked', {
+      itemIds: [ids.Milk!],
+      checked: true,
+    });
+
+    expect(await screen.findByTestId('home.remote-highlight')).toBeOnTheScreen();
   });
 
   test('offers a viewer neither editing nor deletion', async () => {
@@ -85,7 +85,7 @@ describe('New list', () => {
   });
 
   test('keeps the typed title and tells the user when the local write fails', async () => {
-    failOperationWrites();
+    failStatements(app.services, 'insert into "pending_op"');
     await app.renderSignedIn('/sheets/new-list');
     await enterText('new-list.title', 'Weekly');
 

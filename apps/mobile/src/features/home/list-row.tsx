@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Avatar } from '../../ui/avatar';
+import { FadingHighlight } from '../../ui/fading-highlight';
 import { Pressable } from '../../ui/pressable';
 import { ProgressRing } from '../../ui/progress';
 import { TemplateIcon } from '../../ui/template-icon';
 import { Text } from '../../ui/text';
 import { TintProvider } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { HIGHLIGHT_DURATION_MS, useRemoteHighlights } from '../outline/use-remote-highlights';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'showActions', label: 'Show actions' }];
 const AVATAR_SIZE = 28;
@@ -38,6 +40,8 @@ export function ListRow({ list, currentTime, onOpen, onShowActions }: ListRowPro
       style={styles.row}
       testID={`home.list.${list.title}`}
     >
+      {/* The key keeps a recycled row from inheriting another list's highlight. */}
+      <RemoteHighlight key={list.rootId} list={list} />
       <TemplateIcon template={list.template} />
       <View style={styles.texts}>
         <Text weight="semibold" numberOfLines={2}>
@@ -56,6 +60,15 @@ export function ListRow({ list, currentTime, onOpen, onShowActions }: ListRowPro
         </View>
       )}
     </Pressable>
+  );
+}
+
+function RemoteHighlight({ list }: { list: ListOverview }): ReactNode {
+  if (useRemoteHighlights(list.rootId).size === 0) return null;
+  return (
+    <TintProvider template={list.template}>
+      <FadingHighlight durationMs={HIGHLIGHT_DURATION_MS} testID="home.remote-highlight" />
+    </TintProvider>
   );
 }
 

@@ -14,13 +14,13 @@ import { Button } from '../../ui/button';
 import { Card, CardRow } from '../../ui/card';
 import { InlineError } from '../../ui/inline-error';
 import { showToast } from '../../ui/toast';
-import { SettingsPage } from './settings-page';
+import { FormPage } from '../../navigation/form-page';
 
 export function DeleteAccountScreen(): ReactNode {
   const { accountApi, dialogs } = useServices();
   const { token, user } = useSession();
   const { signOut } = useSessionActions();
-  const { data: lists = [] } = useLocalQuery({ queryKey: ['homeLists'], queryFn: getLists });
+  const { data: lists = [] } = useLocalQuery({ queryKey: ['lists'], queryFn: getLists });
   const ownedListCount = lists.filter((list) => list.role === 'owner').length;
 
   const deletion = useMutation({
@@ -42,7 +42,7 @@ export function DeleteAccountScreen(): ReactNode {
   }
 
   return (
-    <SettingsPage title="Delete account" testID="delete-account">
+    <FormPage backLabel="Settings" title="Delete account" testID="delete-account">
       <NeedsConnectionBanner action="Deleting your account" />
       <Card
         title="What goes"
@@ -51,7 +51,7 @@ export function DeleteAccountScreen(): ReactNode {
         <CardRow
           icon={ListTree}
           title={ownedListCount > 1 ? `Your ${ownedListCount} lists` : 'Your lists'}
-          subtitle="Also for everyone you shared them with, and Trash too"
+          subtitle="Including Trash and the lists you share"
         />
         <CardRow
           icon={Users}
@@ -75,6 +75,6 @@ export function DeleteAccountScreen(): ReactNode {
         onPress={() => void confirmDeletion()}
         testID="delete-account.submit"
       />
-    </SettingsPage>
+    </FormPage>
   );
 }

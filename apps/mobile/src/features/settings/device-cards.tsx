@@ -41,7 +41,7 @@ export function CrashReportsCard(): ReactNode {
   return (
     <Card
       title="Privacy"
-      footer="A report says where the app crashed or a sync failed. It never includes your lists or your e-mail address."
+      footer="A report says what failed. It never includes your lists or your e-mail address."
     >
       <CardRow
         icon={Bug}

@@ -6,14 +6,14 @@ import { Card, CardRow } from '../../ui/card';
 import { ExportAllRow } from '../import-export/export-all-row';
 import { AccountCard } from './account-card';
 import { AppearanceCard, CrashReportsCard } from './device-cards';
-import { SettingsPage } from './settings-page';
+import { FormPage } from '../../navigation/form-page';
 import { SignOutRow } from './sign-out-row';
 import { SyncCard } from './sync-card';
 
 export function SettingsScreen(): ReactNode {
   const router = useRouter();
   return (
-    <SettingsPage title="Settings" backLabel="Lists" testID="settings">
+    <FormPage title="Settings" backLabel="Lists" testID="settings">
       <AccountCard />
       <SyncCard />
       <AppearanceCard />
@@ -38,6 +38,6 @@ export function SettingsScreen(): ReactNode {
           testID="settings.delete-account"
         />
       </Card>
-    </SettingsPage>
+    </FormPage>
   );
 }

@@ -13,7 +13,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
-import { SettingsPage } from './settings-page';
+import { FormPage } from '../../navigation/form-page';
 import { useUnsyncedTexts } from './use-unsynced-texts';
 
 const MAX_PREVIEW_LINE_COUNT = 8;
@@ -41,7 +41,7 @@ export function UnsyncedTextsScreen(): ReactNode {
   }
 
   return (
-    <SettingsPage title="Couldn't sync" testID="unsynced">
+    <FormPage backLabel="Settings" title="Couldn't sync" testID="unsynced">
       {unsyncedTexts?.length === 0 ? (
         <EmptyState
           icon={CloudCheck}
@@ -63,7 +63,7 @@ export function UnsyncedTextsScreen(): ReactNode {
           testID={`unsynced.${index}`}
         />
       ))}
-    </SettingsPage>
+    </FormPage>
   );
 }
 

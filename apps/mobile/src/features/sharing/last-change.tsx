@@ -7,7 +7,7 @@ import { useSession } from '../../session/account-context';
 import { Avatar } from '../../ui/avatar';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { useCurrentTime } from '../home/use-current-time';
+import { useCurrentTime } from '../../data/use-current-time';
 import { useListSharing } from './use-list-sharing';
 
 const AVATAR_SIZE = 20;

@@ -33,7 +33,7 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNo
       return (
         <Banner
           icon={KeyRound}
-          message={`Your session has ended. Sign in to sync ${changes ?? 'again'}.`}
+          message={`Your session has ended. ${changes ?? 'Changes'} will sync once you sign in.`}
           action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
           style={style}
           testID="sync-banner.session-expired"

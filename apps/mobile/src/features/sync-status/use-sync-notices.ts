@@ -1,10 +1,8 @@
 import type { SyncNotice } from '@planner/client/types';
 import { createRevertOperation } from '@planner/core/operations/conflicts';
 import { REJECTION_MESSAGES, WARNING_MESSAGES } from '@planner/core/operations/outcome';
-import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useExecute } from '../../data/use-execute';
-import { useConnection } from '../../data/use-sync-status';
 import { useServices } from '../../services/services-context';
 import { useClient } from '../../session/account-context';
 import { showToast } from '../../ui/toast';
@@ -14,8 +12,6 @@ export function useSyncNotices(): void {
   const { events } = useClient();
   const { crashReporter } = useServices();
   const { executeOperations } = useExecute();
-  const router = useRouter();
-  const isSessionExpired = useConnection() === 'sessionExpired';
 
   const handleNotice = useEffectEvent((notice: SyncNotice) => {
     switch (notice.type) {
@@ -49,12 +45,4 @@ export function useSyncNotices(): void {
       events.off('syncError', crashReporter.reportError);
     };
   }, [crashReporter, events]);
-
-  useEffect(() => {
-    if (!isSessionExpired) return;
-    showToast({
-      message: 'Sign in again to keep syncing',
-      action: { label: 'Sign in', onPress: () => router.push('/sign-in') },
-    });
-  }, [isSessionExpired, router]);
 }

@@ -1,0 +1,59 @@
+import { PROTOCOL_VERSION_HEADER } from '@planner/core/protocol/http';
+import type { Page } from 'playwright-core';
+import type { Scenario } from '../scenario';
+
+/** Reloads the page with a SQLite worker that replaces `originalSql` in every statement. */
+async function reloadWithReplacedSql(
+  page: Page,
+  originalSql: string,
+  replacementSql: string,
+): Promise<void> {
+  await page.addInitScript(`{
+    const postMessage = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      const { request } = message;
+      request.sql &&= request.sql.replace(${JSON.stringify(originalSql)}, ${JSON.stringify(replacementSql)});
+      postMessage.call(this, message);
+    };
+  }`);
+  await page.reload();
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'update-required',
+    async run({ page, captureState }) {
+      await page.route('**/lists', (route) =>
+        route.continue({
+          headers: { ...route.request().headers(), [PROTOCOL_VERSION_HEADER]: '0' },
+        }),
+      );
+      await page.reload();
+      await page.getByTestId('sync-banner.update-required').waitFor();
+      await captureState('update-required');
+    },
+  },
+  {
+    name: 'storage',
+    async run({ page, captureState }) {
+      await reloadWithReplacedSql(page, 'pragma user_version', 'select 999 as user_version');
+      await page.getByTestId('storage-failure').waitFor();
+      await captureState('newer-database');
+
+      await reloadWithReplacedSql(page, 'pragma user_version', 'invalid');
+      await page.getByTestId('storage-failure').waitFor();
+      await captureState('unreadable-database', ['small']);
+    },
+  },
+  {
+    name: 'crash',
+    async run({ page, captureState, errors }) {
+      await reloadWithReplacedSql(page, 'from "unsynced_text"', 'invalid');
+      await page.getByTestId('home.settings').click();
+      await page.getByTestId('error').waitFor();
+      await captureState('crashed-screen');
+      // React logs the error that this scenario causes.
+      errors.length = 0;
+    },
+  },
+];
