@@ -85,6 +85,20 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'unsynced',
+    account: 'kim',
+    async run({ page, captureState }) {
+      await page.route('**/operations', () => {});
+      await page.getByTestId('home.empty.create').click();
+      await page.getByTestId('new-list.title').fill('Camping');
+      await page.getByTestId('new-list.confirm').click();
+      await page.getByTestId('item.menu').click();
+      await page.getByRole('button', { name: 'Share', exact: true }).click();
+      await page.getByTestId('share.unsynced').waitFor();
+      await captureState('unsynced');
+    },
+  },
+  {
     name: 'not-loaded',
     async run(context) {
       const { page, captureState } = context;

@@ -81,7 +81,7 @@ export function TopBar({ onBack, backLabel = 'Back', title, children }: TopBarPr
 /** The large title of a screen. It includes the page margin. */
 export function ScreenTitle({ children }: { children: string }): ReactNode {
   return (
-    <Text role="heading" variant="title" style={styles.screenTitle}>
+    <Text role="heading" variant="title" numberOfLines={2} style={styles.screenTitle}>
       {children}
     </Text>
   );

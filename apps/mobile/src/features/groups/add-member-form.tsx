@@ -1,13 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { groupMemberRequestSchema } from '@planner/core/protocol/sharing';
 import type { ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
-import { FormEmailField } from '../../forms/form-email-field';
+import { useController, useForm } from 'react-hook-form';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { getRequestErrorMessage } from '../../forms/request-error';
 import { useServices } from '../../services/services-context';
 import { useSession } from '../../session/account-context';
 import { BarButton } from '../../ui/bar-button';
+import { Card } from '../../ui/card';
+import { InlineError } from '../../ui/inline-error';
+import { TextInput } from '../../ui/text-input';
+import { size, spacing } from '../../ui/tokens';
 import { useGroupCache } from './use-groups';
 
 export function AddMemberForm({ groupId }: { groupId: string }): ReactNode {
@@ -20,7 +23,7 @@ export function AddMemberForm({ groupId }: { groupId: string }): ReactNode {
     // The form stays open for the next address, which must not be validated while it is typed.
     reValidateMode: 'onSubmit',
   });
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { field, fieldState, formState } = useController({ control: form.control, name: 'email' });
 
   const addMember = form.handleSubmit(async ({ email }) => {
     try {
@@ -33,31 +36,51 @@ export function AddMemberForm({ groupId }: { groupId: string }): ReactNode {
   });
 
   function submitForm(): void {
-    if (!isSubmitting) void addMember();
+    if (!formState.isSubmitting) void addMember();
   }
 
   return (
-    <FormEmailField
-      control={form.control}
-      name="email"
-      label="Add a member"
-      placeholder="E-mail address"
-      hint="They get a mail. Someone without an account joins when they sign up."
-      autoComplete="off"
-      onChange={() => form.clearErrors()}
-      returnKeyType="send"
-      submitBehavior="submit"
-      onSubmitEditing={submitForm}
-      trailing={
-        <BarButton
-          isPrimary
-          label="Add"
-          isLoading={isSubmitting}
-          onPress={submitForm}
-          testID="group.add"
+    <Card title="Add a member" footer="Someone without an account joins when they sign up.">
+      <View>
+        <View style={styles.row}>
+          <TextInput
+            label="E-mail address"
+            placeholder="E-mail address"
+            value={field.value}
+            onChangeText={(text) => {
+              field.onChange(text);
+              form.clearErrors();
+            }}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="send"
+            submitBehavior="submit"
+            onSubmitEditing={submitForm}
+            style={styles.input}
+            testID="group.email"
+          />
+          <BarButton
+            isPrimary
+            label="Add"
+            isLoading={formState.isSubmitting}
+            onPress={submitForm}
+            testID="group.add"
+          />
+        </View>
+        <InlineError
+          message={fieldState.error?.message}
+          style={styles.error}
+          testID="group.email.error"
         />
-      }
-      testID="group.email"
-    />
+      </View>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  input: { flex: 1, minHeight: size.field, paddingLeft: spacing.lg },
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -38,7 +38,7 @@ export function GroupMembersCard({
         userId={userId}
         displayName={displayName}
         email={email}
-        value={isGroupOwner ? ROLE_LABELS.owner : undefined}
+        roleLabel={isGroupOwner ? ROLE_LABELS.owner : undefined}
         trailing={!isGroupOwner && removeButton}
         testID={testID}
       />
@@ -99,4 +99,6 @@ function getMemberName(member: GroupMember): string {
   return member.status === 'active' ? member.displayName : member.email;
 }
 
-const styles = StyleSheet.create({ removeButton: { marginRight: -spacing.md } });
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -spacing.md, marginVertical: -spacing.xs },
+});

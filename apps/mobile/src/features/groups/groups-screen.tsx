@@ -51,7 +51,6 @@ function GroupsContent(): ReactNode {
             key={group.id}
             name={group.name}
             subtitle={formatGroupSummary(group, user.id)}
-            hasChevron
             onPress={() => router.navigate(`/groups/${group.id}`)}
             testID={`groups.group.${group.name}`}
           />

@@ -41,7 +41,7 @@ export function GranteeCards({
             key={userId}
             userId={userId}
             displayName={displayName}
-            value={ROLE_LABELS[role]}
+            roleLabel={ROLE_LABELS[role]}
             testID={`share.member.${displayName}`}
           />
         ))}
@@ -51,7 +51,7 @@ export function GranteeCards({
       ) : (
         <Card title="You have it through" footer="To leave this list, leave the group.">
           {groupShares.map(({ share, groupId }) => (
-            <ShareRow key={share.id} share={share} hasChevron onPress={() => openGroup(groupId)} />
+            <ShareRow key={share.id} share={share} onPress={() => openGroup(groupId)} />
           ))}
         </Card>
       )}

@@ -1,44 +1,145 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Mail from 'lucide-react-native/icons/mail';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSession } from '../../session/account-context';
 import { Avatar } from '../../ui/avatar';
-import { CardRow, type CardRowProps } from '../../ui/card';
+import { Pressable } from '../../ui/pressable';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { size, spacing } from '../../ui/tokens';
 import { formatMemberName } from './sharing-labels';
 
-export type MemberRowProps = Pick<
-  CardRowProps,
-  'trailing' | 'value' | 'hasChevron' | 'onPress' | 'disabled' | 'testID'
->;
+/** With less room than this for the name, the role wraps to a line of its own. */
+const MIN_NAME_WIDTH = 148;
+
+export interface MemberRowProps {
+  /** A pressable row with a role opens the role menu. Without a role it navigates. */
+  roleLabel?: string;
+  /** A third line, in the warning color. */
+  warning?: string;
+  isBusy?: boolean;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  testID?: string;
+}
 
 type UserRowProps = MemberRowProps & { userId: string; displayName: string; email?: string | null };
 
 export function UserRow({ userId, displayName, email, ...rowProps }: UserRowProps): ReactNode {
   const { user } = useSession();
   return (
-    <CardRow
+    <MemberRow
       {...rowProps}
-      leading={<Avatar name={displayName} />}
+      avatar={<Avatar name={displayName} />}
       title={formatMemberName(displayName, userId === user.id)}
-      subtitle={email ?? undefined}
+      subtitle={email}
     />
   );
 }
 
 export function PendingRow({ email, ...rowProps }: MemberRowProps & { email: string }): ReactNode {
-  return (
-    <CardRow
-      {...rowProps}
-      leading={<Avatar name={email} icon={Mail} isPending />}
-      title={email}
-      subtitle="Invite pending"
-      subtitleColor="warning"
-    />
-  );
+  const avatar = <Avatar name={email} icon={Mail} isPending />;
+  return <MemberRow {...rowProps} avatar={avatar} title={email} warning="Invite pending" />;
 }
 
 type GroupRowProps = MemberRowProps & { name: string; subtitle: string };
 
 export function GroupRow({ name, ...rowProps }: GroupRowProps): ReactNode {
-  return <CardRow {...rowProps} leading={<Avatar name={name} icon={Users} />} title={name} />;
+  return <MemberRow {...rowProps} avatar={<Avatar name={name} icon={Users} />} title={name} />;
 }
+
+function MemberRow(
+  props: MemberRowProps & { avatar: ReactNode; title: string; subtitle?: string | null },
+): ReactNode {
+  const { title, subtitle, warning, roleLabel, isBusy = false, onPress, testID } = props;
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {props.avatar}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text numberOfLines={1} ellipsizeMode="middle">
+            {title}
+          </Text>
+          {subtitle != null && (
+            <Text variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
+              {subtitle}
+            </Text>
+          )}
+          {warning !== undefined && (
+            <Text variant="caption" color="warning">
+              {warning}
+            </Text>
+          )}
+        </View>
+        {roleLabel !== undefined && (
+          <RoleLabel label={roleLabel} isChangeable={onPress !== undefined} isBusy={isBusy} />
+        )}
+      </View>
+      {props.trailing}
+      {onPress && roleLabel === undefined && (
+        <ChevronRight size={18} color={colors.controlBorder} />
+      )}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={styles.row} testID={testID}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      label={[title, subtitle, warning, roleLabel].filter(Boolean).join(', ')}
+      feedback="highlight"
+      aria-busy={isBusy}
+      disabled={isBusy}
+      dimsWhenDisabled={false}
+      onPress={onPress}
+      style={styles.row}
+      testID={testID}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+function RoleLabel(props: { label: string; isChangeable: boolean; isBusy: boolean }): ReactNode {
+  const color = useTheme().colors.secondaryText;
+  return (
+    <View style={styles.role}>
+      <Text variant="label" color="secondaryText">
+        {props.label}
+      </Text>
+      {props.isBusy && <ActivityIndicator color={color} style={styles.spinner} />}
+      {!props.isBusy && props.isChangeable && (
+        <ChevronsUpDown size={size.smallIcon} color={color} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH },
+  role: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  spinner: { width: size.smallIcon, height: size.smallIcon },
+});

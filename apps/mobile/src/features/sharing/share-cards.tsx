@@ -1,16 +1,13 @@
 import type { ListOverview } from '@planner/client/queries/lists';
 import type { ShareRole } from '@planner/core/model/types';
-import type { Share } from '@planner/core/protocol/sharing';
+import type { ListMember, ListSharing, Share } from '@planner/core/protocol/sharing';
 import { useMutation } from '@tanstack/react-query';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { showRequestError } from '../../forms/show-request-error';
 import { useServices } from '../../services/services-context';
 import { useSession } from '../../session/account-context';
 import { Card } from '../../ui/card';
-import { useTheme } from '../../ui/theme';
-import { size } from '../../ui/tokens';
 import { UserRow } from './member-rows';
 import { ShareMenu } from './share-menu';
 import { ShareRow } from './share-row';
@@ -18,8 +15,13 @@ import { getGranteeName, ROLE_LABELS } from './sharing-labels';
 import { useStoreListSharing } from './use-list-sharing';
 
 /** The owner's view of a list's shares. Pressing one opens its role menu. */
-export function ShareCards({ list, shares }: { list: ListOverview; shares: Share[] }): ReactNode {
-  const { colors } = useTheme();
+export function ShareCards({
+  list,
+  sharing: { shares, members },
+}: {
+  list: ListOverview;
+  sharing: ListSharing;
+}): ReactNode {
   const { dialogs, sharingApi } = useServices();
   const { token, user } = useSession();
   const storeListSharing = useStoreListSharing(list.rootId);
@@ -49,20 +51,13 @@ export function ShareCards({ list, shares }: { list: ListOverview; shares: Share
   }
 
   function renderShare(share: Share): ReactNode {
-    const isChanging = change.isPending && change.variables.shareId === share.id;
     return (
       <ShareRow
         key={share.id}
         share={share}
-        value={ROLE_LABELS[share.role]}
-        trailing={
-          isChanging ? (
-            <ActivityIndicator color={colors.secondaryText} />
-          ) : (
-            <ChevronsUpDown size={size.smallIcon} color={colors.secondaryText} />
-          )
-        }
-        disabled={isChanging}
+        roleLabel={ROLE_LABELS[share.role]}
+        warning={isOverriddenByGroup(share, members) ? 'Can edit through a group' : undefined}
+        isBusy={change.isPending && change.variables.shareId === share.id}
         onPress={() => {
           Keyboard.dismiss();
           setMenu({ share, isOpen: true });
@@ -86,7 +81,7 @@ export function ShareCards({ list, shares }: { list: ListOverview; shares: Share
           userId={user.id}
           displayName={user.displayName}
           email={user.email}
-          value={ROLE_LABELS.owner}
+          roleLabel={ROLE_LABELS.owner}
           testID="share.owner"
         />
         {shares.filter((share) => share.grantee.type !== 'group').map(renderShare)}
@@ -101,5 +96,14 @@ export function ShareCards({ list, shares }: { list: ListOverview; shares: Share
         />
       )}
     </>
+  );
+}
+
+/** The highest role wins, so a group can give a user more than their own share does. */
+function isOverriddenByGroup({ grantee, role }: Share, members: ListMember[]): boolean {
+  return (
+    grantee.type === 'user' &&
+    role === 'view' &&
+    members.some((member) => member.userId === grantee.userId && member.role === 'edit')
   );
 }

@@ -55,7 +55,8 @@ function ShareSheetContent({ list }: { list: ListOverview }): ReactNode {
 
   if (!query.data) {
     const isUnsynced = isOwner && query.error instanceof ApiError && query.error.status === 404;
-    if (!isUnsynced) return <ServerQueryFallback query={query} subject="sharing" testID="share" />;
+    if (!isUnsynced)
+      return <ServerQueryFallback query={query} subject="the members" testID="share" />;
     return (
       <EmptyState
         icon={CloudUpload}
@@ -78,7 +79,7 @@ function ShareSheetContent({ list }: { list: ListOverview }): ReactNode {
     <>
       <NeedsConnectionBanner action="Sharing" />
       <InviteForm rootId={list.rootId} shares={query.data.shares} />
-      <ShareCards list={list} shares={query.data.shares} />
+      <ShareCards list={list} sharing={query.data} />
     </>
   );
 }
