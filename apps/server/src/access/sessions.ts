@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { PREPARED } from '../database/prepared-statements';
 import type { ServerDatabase } from '../database/schema';
 import { HttpError } from '../http/errors';
 
@@ -57,6 +58,7 @@ export async function authenticateToken(
     .selectFrom('session')
     .select(['id', 'userId', 'expiresAt'])
     .where('tokenHash', '=', hashToken(token))
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!session) return null;
 

@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { enablePreparedStatements } from './prepared-statements';
 import type { ServerDatabase } from './schema';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -41,7 +42,7 @@ export function openDatabase(options: DatabaseOptions): ServerDatabase {
   pool.on('error', () => {});
 
   return new Kysely({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

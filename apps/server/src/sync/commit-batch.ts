@@ -3,6 +3,7 @@ import { canCreateDependencyCycle } from '@planner/core/operations/operation';
 import type { Commit, OperationResult, PushResponse } from '@planner/core/protocol/sync';
 import { sql } from 'kysely';
 import { getListUserIds, getRole, selectAccess } from '../access/roles';
+import { PREPARED } from '../database/prepared-statements';
 import type { ServerDatabase } from '../database/schema';
 import { filterCommit, getLinkedRootId, isSmallCommit, type UnfilteredCommit } from './commit';
 import { createAndLockList, lockDependencyGraph, lockList, type ListState } from './list-lock';
@@ -75,6 +76,7 @@ async function readBatchContext(
   transaction: ServerDatabase,
   { rootId, author: { userId }, operations }: Batch,
 ): Promise<{ syncEpoch: string; role: Role | null; storedResults: OperationResult[] }> {
+  const operationIdsJson = JSON.stringify(operations.map(({ id }) => id));
   const { syncEpoch, role, resultRows } = await transaction
     .selectFrom('syncState')
     .select([
@@ -86,10 +88,12 @@ async function readBatchContext(
         select json_agg(json_build_object(
           'operationId', operation_id, 'changeSequence', change_sequence,
           'rejectionCode', rejection_code, 'warningCode', warning_code))
-        from operation_result
-        where operation_id = any(${operations.map(({ id }) => id)}) and user_id = ${userId}
+        from json_array_elements_text(${operationIdsJson}) as id, lateral (
+          select * from operation_result where user_id = ${userId} and operation_id = id limit 1
+        ) as result
       )`.as('resultRows'),
     ])
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   return { syncEpoch, role, storedResults: (resultRows ?? []).map(decodeResult) };
 }

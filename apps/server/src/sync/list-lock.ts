@@ -1,4 +1,5 @@
 import { sql, type Selectable } from 'kysely';
+import { PREPARED } from '../database/prepared-statements';
 import type { ListRow, ServerDatabase } from '../database/schema';
 
 /** Any key that no other advisory lock in the database uses. */
@@ -24,6 +25,7 @@ export function lockList(
     .select(['changeSequence', 'itemCount', 'deleted'])
     .where('rootId', '=', rootId)
     .forNoKeyUpdate()
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 

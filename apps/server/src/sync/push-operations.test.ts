@@ -105,6 +105,35 @@ describe('a batch', () => {
 });
 
 describe('stored rows', () => {
+  test('hold every field that consecutive operations changed', async () => {
+    const { owner, rootId, itemId } = fixture;
+
+    await owner.push(
+      rootId,
+      buildRename(itemId, 'A'),
+      { name: 'setChecked', args: { itemIds: [itemId, itemId], checked: true } },
+      { name: 'updateItem', args: { itemId, notes: 'B' } },
+    );
+
+    expect(await getStoredItem(itemId)).toMatchObject({ title: 'A', checked: true, notes: 'B' });
+  });
+
+  test('are visible to the next operation of the batch, whatever its kind', async () => {
+    const { owner, rootId } = fixture;
+    const itemId = generateId();
+
+    await owner.push(
+      rootId,
+      buildCreateItem(itemId, rootId),
+      { name: 'setAttributeValue', args: { itemIds: [itemId], defId: 'quantity', value: 5 } },
+      { name: 'changeCheckedQuantity', args: { itemId, delta: 2 } },
+      { name: 'setChecked', args: { itemIds: [itemId], checked: false } },
+      { name: 'changeCheckedQuantity', args: { itemId, delta: 1 } },
+    );
+
+    expect(await getStoredItem(itemId)).toMatchObject({ checkedQuantity: 1 });
+  });
+
   test('equal the rows of the commit', async () => {
     const { owner, rootId } = fixture;
     const id = generateId();

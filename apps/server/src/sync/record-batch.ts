@@ -1,5 +1,6 @@
 import type { Conflict } from '@planner/core/protocol/sync';
 import { sql } from 'kysely';
+import { PREPARED } from '../database/prepared-statements';
 import type { ServerDatabase } from '../database/schema';
 import type { AddressedConflict, Device } from './commit';
 import { encodeResult } from './operation-results';
@@ -8,7 +9,7 @@ import type { Batch, BatchEffects } from './run-batch';
 /**
  * Stores the list's new state, the results, the field writes and the conflicts in one round trip,
  * and returns the conflicts. All parts of a statement read one snapshot, so the conflict check sees
- * `field_write` as it was before this batch.
+ * `field_write` as it was before this batch. `limit 1` makes each check one primary key lookup.
  */
 export async function recordBatch(
   transaction: ServerDatabase,
@@ -19,6 +20,7 @@ export async function recordBatch(
   const fieldWritesJson = JSON.stringify([...fieldWrites.values()]);
 
   const { rows } = await sql<Device & Conflict>`
+    ${PREPARED}
     with updated_list as (
       update list
       set change_sequence = ${list.changeSequence},
@@ -48,9 +50,13 @@ export async function recordBatch(
       (root_id, user_id, device_id, change_sequence, item_id, field, replaced_value)
     select root_id, user_id, device_id, ${list.changeSequence}, item_id, field,
       coalesce(replaced_value, 'null')
-    from new_write join field_write using (item_id, field)
+    from new_write, lateral (
+      select root_id, version, user_id, device_id from field_write
+      where item_id = new_write.item_id and field = new_write.field
+      limit 1
+    ) as last_write
     where base_version < ${list.changeSequence - 1}
-      and field_write.version > base_version
+      and last_write.version > base_version
       and (user_id, device_id) <> (${userId}, ${deviceId})
     returning user_id, device_id, change_sequence, item_id, field, replaced_value
   `.execute(transaction);

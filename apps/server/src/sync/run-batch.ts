@@ -8,6 +8,7 @@ import type { OperationResult, QueuedOperation } from '@planner/core/protocol/sy
 import { getRole } from '../access/roles';
 import type { ServerDatabase } from '../database/schema';
 import type { Device } from './commit';
+import { groupOperations, loadItemBuffer, type ItemBuffer } from './item-buffer';
 import type { ListState } from './list-lock';
 import type { ValidatedOperation } from './push-request';
 import { storeChanges } from './store-changes';
@@ -43,7 +44,10 @@ export async function runBatch(
     fieldWrites: new Map(),
   };
 
-  async function getOutcome(operation: QueuedOperation): Promise<OperationOutcome> {
+  async function getOutcome(
+    operation: QueuedOperation,
+    buffer: ItemBuffer | null,
+  ): Promise<OperationOutcome> {
     const hasRootItem = effects.list.changeSequence > 0;
     if (role === null || (!hasRootItem && operation.name !== 'createList')) {
       return rejectOperation('listNotFound');
@@ -58,6 +62,7 @@ export async function runBatch(
         role,
         timestamp,
         itemCount: effects.list.itemCount,
+        preloadedItems: buffer?.items,
         canViewList: async (otherRootId) =>
           (await getRole(transaction, author.userId, otherRootId)) !== null,
       },
@@ -79,23 +84,31 @@ export async function runBatch(
     }
   }
 
-  async function applyOperation(operation: QueuedOperation): Promise<OperationResult> {
-    const outcome = await getOutcome(operation);
+  async function applyOperation(
+    operation: QueuedOperation,
+    buffer: ItemBuffer | null,
+  ): Promise<OperationResult> {
+    const outcome = await getOutcome(operation, buffer);
     if (outcome.status === 'rejected') return { operationId: operation.id, ...outcome };
 
     const { changes, ...acceptance } = outcome;
     if (changes.length === 0) {
       return { operationId: operation.id, ...acceptance, changeSequence: null };
     }
-    await storeChanges(transaction, changes, version);
+    if (buffer) buffer.applyChanges(changes);
+    else await storeChanges(transaction, changes, version);
     recordChanges(operation, changes);
     return { operationId: operation.id, ...acceptance, changeSequence: version };
   }
 
-  for (const { id, operation, rejection } of operations) {
-    effects.results.push(
-      operation ? await applyOperation(operation) : { operationId: id, ...rejection },
-    );
+  for (const group of groupOperations(operations)) {
+    const buffer = group.itemIds && (await loadItemBuffer(transaction, group.itemIds));
+    for (const { id, operation, rejection } of group.operations) {
+      effects.results.push(
+        operation ? await applyOperation(operation, buffer) : { operationId: id, ...rejection },
+      );
+    }
+    if (buffer) await storeChanges(transaction, buffer.getMergedChanges(), version);
   }
   return effects;
 }

@@ -2,7 +2,7 @@ import * as yup from 'yup';
 import { MAX_ITEMS_PER_OPERATION } from '../limits';
 import { idSchema } from '../model/field-schemas';
 import type { SyncedDatabase } from '../model/tables';
-import type { Role } from '../model/types';
+import type { Item, Role } from '../model/types';
 import type { OperationOutcome } from './outcome';
 
 /** Everything that an operation may use besides its arguments. */
@@ -16,6 +16,8 @@ export interface OperationContext {
   timestamp: string;
   /** The number of items in the list that are neither deleted nor the root. */
   itemCount: number;
+  /** If set, `getItems` reads from it. It then holds every existing item that the operation names. */
+  preloadedItems?: ReadonlyMap<string, Item>;
   canViewList(rootId: string): Promise<boolean>;
 }
 

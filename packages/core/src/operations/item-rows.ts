@@ -9,11 +9,14 @@ export async function getItems(
   context: OperationContext,
   itemIds: readonly string[],
 ): Promise<Item[]> {
-  const items = await context.database
-    .selectFrom('item')
-    .select(SYNCED_COLUMNS.item)
-    .where('id', 'in', itemIds)
-    .execute();
+  const { database, preloadedItems } = context;
+  const items = preloadedItems
+    ? [...new Set(itemIds)].flatMap((id) => preloadedItems.get(id) ?? [])
+    : await database
+        .selectFrom('item')
+        .select(SYNCED_COLUMNS.item)
+        .where('id', 'in', itemIds)
+        .execute();
   // With rootId in the query, a planner that has stale statistics scans the whole list.
   return items.filter((item) => item.rootId === context.rootId);
 }

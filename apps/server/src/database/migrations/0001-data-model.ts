@@ -163,7 +163,7 @@ async function createSyncMetadataTables(database: Kysely<unknown>): Promise<void
       change_sequence bigint,
       rejection_code text,
       warning_code text,
-      primary key (operation_id, user_id)
+      primary key (user_id, operation_id)
     );
     create index on operation_result (root_id, device_id, change_sequence);
 
