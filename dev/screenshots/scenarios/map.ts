@@ -10,7 +10,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, backend, captureState } = context;
       await openMap(context, 'Garage workbench');
-      await captureState('workbench', ['small', 'large-text', 'tablet']);
+      await captureState('workbench', ['small', 'tablet']);
       await page.getByTestId('map.fit').click();
       await captureState('fitted');
       const { itemId } = backend.findItem('Garage workbench', 'Top');

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@planner/core/collections';
 import type { ItemDraft, ListContent } from '@planner/core/model/drafts';
 import { findRollupDefs, getRollupDefIds } from '@planner/core/rollup/rollup-defs';
 import { yieldToEventLoop } from '@planner/core/scheduling';
@@ -13,11 +14,11 @@ export interface RollupContent extends Pick<ListContent, 'attributeDefs' | 'item
 }
 
 /**
- * Returns the ids of a subtree in preorder, as JSON arrays of PAGE_ITEM_COUNT ids. Taking the
+ * Returns the ids of a subtree in preorder. Taking the
  * deepest queued row first makes the traversal depth-first. It never re-enters the top item, so it
  * ends even if the parent ids form a cycle.
  */
-async function getSubtreeIdPages(database: LocalDatabase, itemId: string): Promise<string[]> {
+async function getSubtreeIds(database: LocalDatabase, itemId: string): Promise<string[]> {
   const { rows } = await sql<{ idsJson: string }>`
     with recursive subtree(id, depth, sort_key) as (
       select ${itemId}, 0, ''
@@ -26,14 +27,10 @@ async function getSubtreeIdPages(database: LocalDatabase, itemId: string): Promi
       from subtree cross join item
       where item.parent_id = subtree.id and item.deleted = false and item.id <> ${itemId}
       order by 2 desc, 3, 1
-    ),
-    numbered as (select id, row_number() over () - 1 as item_index from subtree)
-    select json_group_array(id order by item_index) as ids_json
-    from numbered
-    group by item_index / ${sql.lit(PAGE_ITEM_COUNT)}
-    order by min(item_index)
+    )
+    select json_group_array(id) as ids_json from subtree
   `.execute(database);
-  return rows.map((row) => row.idsJson);
+  return JSON.parse(rows[0]?.idsJson ?? '[]') as string[];
 }
 
 /**
@@ -43,7 +40,7 @@ async function getSubtreeIdPages(database: LocalDatabase, itemId: string): Promi
  */
 async function getItemPage(
   database: LocalDatabase,
-  idsJson: string,
+  itemIds: readonly string[],
   defIds: readonly string[],
 ): Promise<ItemDraft[]> {
   const { rows } = await sql<{ itemsJson: string | null }>`
@@ -59,7 +56,7 @@ async function getItemPage(
         where item_id = item.id and +def_id in (${sql.join(defIds)})
       ), '}}'
     )) || ']' as items_json
-    from json_each(${idsJson}) as page cross join item on item.id = page.value
+    from json_each(${JSON.stringify(itemIds)}) as page cross join item on item.id = page.value
   `.execute(database);
   return JSON.parse(rows[0]?.itemsJson ?? '[]') as ItemDraft[];
 }
@@ -81,10 +78,10 @@ export async function getRollupContent(
   const attributeDefs = await getAttributeDefs(database, topItem.rootId);
   const defIds = getRollupDefIds(findRollupDefs(attributeDefs));
   const items: ItemDraft[] = [];
-  for (const idsJson of await getSubtreeIdPages(database, itemId)) {
+  for (const itemIds of splitIntoChunks(await getSubtreeIds(database, itemId), PAGE_ITEM_COUNT)) {
     if (items.length > 0) await yieldToEventLoop();
     if (signal?.aborted) throw new Error(`Reading the subtree of itemId "${itemId}" was aborted`);
-    items.push(...(await getItemPage(database, idsJson, defIds)));
+    items.push(...(await getItemPage(database, itemIds, defIds)));
   }
   return { rootId: topItem.rootId, attributeDefs, items };
 }

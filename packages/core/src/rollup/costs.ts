@@ -11,6 +11,9 @@ import {
 } from '../numbers/decimal';
 import type { Cost, Occurrence, UnitPrice } from './types';
 
+// While nothing is checked, a remaining value is the same object as its total, which halves the
+// arithmetic.
+
 /** A cost whose amounts are still to be divided by `divisor`, so that it is rounded only once. */
 export interface ExactCost extends Cost {
   divisor: Decimal;
@@ -18,10 +21,13 @@ export interface ExactCost extends Cost {
 
 export function getExactCost(occurrence: Occurrence, price: UnitPrice): ExactCost {
   const packPrice = toDecimal(price.amount);
+  const { totalQuantity, remainingQuantity } = occurrence;
+  const amount = multiplyDecimals(totalQuantity, packPrice);
   return {
     currencyCode: price.currencyCode,
-    amount: multiplyDecimals(occurrence.totalQuantity, packPrice),
-    remainingAmount: multiplyDecimals(occurrence.remainingQuantity, packPrice),
+    amount,
+    remainingAmount:
+      remainingQuantity === totalQuantity ? amount : multiplyDecimals(remainingQuantity, packPrice),
     divisor: toDecimal(price.packSize),
   };
 }
@@ -31,8 +37,11 @@ function isSameDivisor(first: Decimal, second: Decimal): boolean {
 }
 
 function addAmounts(sum: Cost, cost: Cost): void {
+  const isUnchecked = sum.remainingAmount === sum.amount && cost.remainingAmount === cost.amount;
   sum.amount = addDecimals(sum.amount, cost.amount);
-  sum.remainingAmount = addDecimals(sum.remainingAmount, cost.remainingAmount);
+  sum.remainingAmount = isUnchecked
+    ? sum.amount
+    : addDecimals(sum.remainingAmount, cost.remainingAmount);
 }
 
 /** Adds `cost` to `sums`, which holds one entry per currency and divisor. Takes over `cost`. */
@@ -73,11 +82,15 @@ export function roundExactCosts(exactCosts: readonly ExactCost[]): Cost[] {
     if (sum) sums[sums.indexOf(sum)] = addFractions(sum, cost);
     else sums.push(cost);
   }
-  return sums.map(({ currencyCode, amount, remainingAmount, divisor }) => ({
-    currencyCode,
-    amount: roundAmount(amount, divisor),
-    remainingAmount: roundAmount(remainingAmount, divisor),
-  }));
+  return sums.map(({ currencyCode, amount, remainingAmount, divisor }) => {
+    const roundedAmount = roundAmount(amount, divisor);
+    return {
+      currencyCode,
+      amount: roundedAmount,
+      remainingAmount:
+        remainingAmount === amount ? roundedAmount : roundAmount(remainingAmount, divisor),
+    };
+  });
 }
 
 /** Adds `cost` to `totals`, which holds one entry per currency. */

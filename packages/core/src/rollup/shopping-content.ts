@@ -54,7 +54,14 @@ export async function createShoppingContent(
   rollup: Rollup,
   parentId: string,
 ): Promise<ListContent> {
-  const defsById = new Map<string, AttributeDefDraft>();
+  // Defining these first keeps the currencies in the order of the totals.
+  const leadingDefs = [
+    createSemanticDefDraft('quantity', ''),
+    ...rollup.totals
+      .filter((total) => !isZero(total.remainingAmount))
+      .map((total) => createSemanticDefDraft('price', total.currencyCode)),
+  ];
+  const defsById = new Map(leadingDefs.map((def) => [def.id, def]));
   const items: ItemDraft[] = [];
 
   function createValues(unit: string | null, purchase: Purchase): ValuesByDefId {

@@ -73,7 +73,8 @@ const styles = StyleSheet.create({
   map: { position: 'absolute', left: 0, top: 0, transformOrigin: 'top left' },
   fitButton: {
     position: 'absolute',
-    right: spacing.page,
+    // The first column has a single node, so this corner is usually free.
+    left: spacing.page,
     zIndex: 1,
     width: size.row,
     height: size.row,

@@ -4,17 +4,19 @@ import { hierarchy, type HierarchyPointNode, tree } from 'd3-hierarchy';
 import { getRelationText } from '../links/link-wording';
 import { createCenteredFrame, type Frame, getCenter, type Point, type Size } from './geometry';
 import {
-  COLUMN_GAP,
   createExternalLinkEdge,
   createInternalLinkEdge,
   createNestingEdge,
   type MapEdge,
+  MIN_COLUMN_GAP,
 } from './map-edges';
 import { getColumnWidth, getLabelSize, getNodeHeight, LABEL_HEIGHT } from './map-metrics';
 import type { MapNode } from './map-nodes';
 
 const SIBLING_GAP = 10;
-const COUSIN_GAP = 24;
+const COUSIN_GAP = 20;
+/** The column gap of a map with two columns, which has width to spare. */
+const WIDE_COLUMN_GAP = 64;
 const LABEL_GAP = 12;
 const LABEL_PITCH = LABEL_HEIGHT + LABEL_GAP;
 const MAP_MARGIN = 16;
@@ -67,6 +69,14 @@ interface LayoutNode {
   extent: number;
 }
 
+function getGap(first: HierarchyPointNode<LayoutNode>, second: HierarchyPointNode<LayoutNode>) {
+  const hasArrowBetween = [first, second].some(
+    ({ data: { node } }) =>
+      node.anchor?.itemId === first.data.node.key || node.anchor?.itemId === second.data.node.key,
+  );
+  return first.parent === second.parent && !hasArrowBetween ? SIBLING_GAP : COUSIN_GAP;
+}
+
 function createLayoutTree(topNode: MapNode): HierarchyPointNode<LayoutNode> {
   const preorderKeys: string[] = [];
   hierarchy(topNode).eachBefore(({ data }) => preorderKeys.push(data.key));
@@ -83,12 +93,9 @@ function createLayoutTree(topNode: MapNode): HierarchyPointNode<LayoutNode> {
   // With a node size of 1, the separation is the distance in points between two centres.
   return tree<LayoutNode>()
     .nodeSize([1, 1])
-    .separation(
-      (first, second) =>
-        first.data.extent +
-        second.data.extent +
-        (first.parent === second.parent ? SIBLING_GAP : COUSIN_GAP),
-    )(root);
+    .separation((first, second) => first.data.extent + second.data.extent + getGap(first, second))(
+    root,
+  );
 }
 
 function positionNodes(points: HierarchyPointNode<LayoutNode>[]): Map<string, Frame> {
@@ -96,14 +103,15 @@ function positionNodes(points: HierarchyPointNode<LayoutNode>[]): Map<string, Fr
   const framesByKey = new Map<string, Frame>();
   let columnX = MAP_MARGIN;
   // In preorder, the depths first appear in increasing order.
-  for (const columnPoints of groupByKey(points, (point) => point.depth).values()) {
+  const columns = [...groupByKey(points, (point) => point.depth).values()];
+  for (const columnPoints of columns) {
     const width = getColumnWidth(columnPoints.map((point) => point.data.node));
     for (const { x, data } of columnPoints) {
       const center = { x: columnX + width / 2, y: x - top + MAP_MARGIN };
       const size = { width, height: getNodeHeight(data.node) };
       framesByKey.set(data.node.key, createCenteredFrame(center, size));
     }
-    columnX += width + COLUMN_GAP;
+    columnX += width + (columns.length > 2 ? MIN_COLUMN_GAP : WIDE_COLUMN_GAP);
   }
   return framesByKey;
 }
@@ -120,13 +128,6 @@ function positionLabels({ node, bundles }: LayoutNode, source: Frame) {
   );
 }
 
-function createParentEdge(node: MapNode, parent: Frame, child: Frame): MapEdge {
-  if (node.kind !== 'link' && node.kind !== 'moreLinks') {
-    return createNestingEdge(node.key, parent, child);
-  }
-  return createExternalLinkEdge(node.key, parent, child, node.link?.direction !== 'incoming');
-}
-
 /** Lays the tree out from left to right. Each node reserves the space that its labels need. */
 export function computeMapLayout(topNode: MapNode): MapLayout {
   const points: HierarchyPointNode<LayoutNode>[] = [];
@@ -141,22 +142,29 @@ export function computeMapLayout(topNode: MapNode): MapLayout {
   const nodes = points.map(({ data: { node } }) => ({ node, frame: getFrame(node.key) }));
   const labels = points.flatMap(({ data }) => positionLabels(data, getFrame(data.node.key)));
   const frames = [...nodes, ...labels].map(({ frame }) => frame);
-  const parentEdges = points.flatMap(({ data: { node }, parent }) =>
-    parent ? [createParentEdge(node, getFrame(parent.data.node.key), getFrame(node.key))] : [],
-  );
-  const linkEdges = labels.flatMap(({ source, frame: label, links }) =>
-    links.map((link) =>
-      createInternalLinkEdge(link.id, { source, label, target: getFrame(link.otherId) }, frames),
+  const parentEdges = points.flatMap(({ data: { node }, parent }) => {
+    if (!parent) return [];
+    const { key, anchor } = node;
+    if (!anchor) return createNestingEdge(key, getFrame(parent.data.node.key), getFrame(key));
+    const ends = { item: getFrame(anchor.itemId), linkNode: getFrame(key) };
+    return createExternalLinkEdge(key, { ...ends, isIncoming: anchor.isIncoming }, frames);
+  });
+  const linkEdges = labels.flatMap(({ source, frame: label, links }, laneIndex) =>
+    links.map(({ id, otherId }) =>
+      createInternalLinkEdge(id, { source, label, target: getFrame(otherId), laneIndex }, frames),
     ),
   );
   const edges = [...parentEdges, ...linkEdges];
-  const allFrames = [...frames, ...edges.map(({ frame }) => frame)];
+  const getRight = (frame: Frame) => frame.x + frame.width;
   return {
     nodes,
     labels,
     edges,
     topCenter: getCenter(getFrame(topNode.key)),
-    width: Math.max(...allFrames.map((frame) => frame.x + frame.width)) + MAP_MARGIN,
-    height: Math.max(...allFrames.map((frame) => frame.y + frame.height)) + MAP_MARGIN,
+    width: Math.max(
+      ...frames.map((frame) => getRight(frame) + MAP_MARGIN),
+      ...edges.map(({ frame }) => getRight(frame)),
+    ),
+    height: Math.max(...frames.map((frame) => frame.y + frame.height)) + MAP_MARGIN,
   };
 }

@@ -11,6 +11,8 @@ export const NODE_ADORNMENT_GAP = 4;
 export const CHECK_ICON_SIZE = 13;
 
 const NODE_VERTICAL_PADDING = 9;
+const TOP_NODE_VERTICAL_PADDING = 13;
+const LINK_NODE_VERTICAL_PADDING = 5;
 const MIN_NODE_WIDTH = 80;
 const MAX_NODE_WIDTH = 124;
 const MAX_LINE_COUNT = 2;
@@ -20,8 +22,8 @@ const NARROW_CHARACTER_PATTERN = /[ fijlrtI.,:;'!·]/;
 
 function estimateCharacterEms(character: string): number {
   if (WIDE_CHARACTER_PATTERN.test(character)) return 1;
-  if (NARROW_CHARACTER_PATTERN.test(character)) return 0.36;
-  return character === character.toLowerCase() ? 0.62 : 0.74;
+  if (NARROW_CHARACTER_PATTERN.test(character)) return 0.33;
+  return character === character.toLowerCase() ? 0.59 : 0.74;
 }
 
 /** An upper estimate. Text that turns out wider is truncated, so it never leaves its node. */
@@ -50,9 +52,14 @@ export function getLineCount(node: MapNode): number {
 }
 
 export function getNodeHeight(node: MapNode): number {
-  const captionHeight = node.caption === undefined ? 0 : LABEL_HEIGHT;
-  const padding = NODE_VERTICAL_PADDING + (node.kind === 'top' ? 4 : 0) - captionHeight / 4;
-  return getLineCount(node) * NODE_LINE_HEIGHT + captionHeight + 2 * padding;
+  const smallLineCount = [node.caption, node.footnote].filter(Boolean).length;
+  const padding =
+    node.kind === 'top'
+      ? TOP_NODE_VERTICAL_PADDING
+      : smallLineCount > 0
+        ? LINK_NODE_VERTICAL_PADDING
+        : NODE_VERTICAL_PADDING;
+  return getLineCount(node) * NODE_LINE_HEIGHT + smallLineCount * LABEL_HEIGHT + 2 * padding;
 }
 
 export function getLabelSize(text: string): Size {

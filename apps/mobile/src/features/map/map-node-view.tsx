@@ -67,7 +67,13 @@ export function MapNodeView({ node, frame, onPress }: MapNodeViewProps): ReactNo
     >
       <View style={[styles.node, styles.surface, getSurfaceStyle(node.kind, colors)]}>
         {node.caption !== undefined && (
-          <Text color={color} weight="semibold" allowFontScaling={false} style={styles.smallText}>
+          <Text
+            color={color}
+            weight="semibold"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.smallText}
+          >
             {node.caption}
           </Text>
         )}
@@ -88,6 +94,16 @@ export function MapNodeView({ node, frame, onPress }: MapNodeViewProps): ReactNo
             </Text>
           )}
         </View>
+        {node.footnote !== undefined && (
+          <Text
+            color="secondaryText"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.smallText}
+          >
+            {node.footnote}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

@@ -16,12 +16,14 @@ export interface MapNode {
   text: string;
   /** A smaller line above `text`. */
   caption?: string;
+  /** A smaller line below `text`. */
+  footnote?: string;
   accessibilityLabel: string;
   checked?: boolean;
   /** The number of children of a leaf, which are beyond the depth of the map. */
   hiddenChildCount?: number;
-  /** The link that a `link` node stands for. Its other end is outside the tree. */
-  link?: ItemLink;
+  /** Joins a `link` or `moreLinks` node with an item of the tree, in place of a nesting edge. */
+  anchor?: { itemId: string; isIncoming: boolean };
   /** Outgoing links to other items in the tree. */
   internalLinks: ItemLink[];
   children: MapNode[];
@@ -51,10 +53,11 @@ function createLinkNode(link: ItemLink, item: MapItem, rootId: string): MapNode 
     key: `${link.direction}.${link.id}`,
     kind: 'link',
     itemId: link.otherId,
-    text: isCrossList ? `${link.otherTitle} · ${link.otherListTitle}` : link.otherTitle,
+    text: link.otherTitle,
+    footnote: isCrossList ? link.otherListTitle : undefined,
     caption: getRelationText(link).toLowerCase(),
     accessibilityLabel: `${item.title} ${describeLink(link)}, in ${link.otherListTitle}`,
-    link,
+    anchor: { itemId: item.id, isIncoming: link.direction === 'incoming' },
     internalLinks: [],
     children: [],
   };
@@ -76,6 +79,7 @@ function createMoreNodes(
       itemId: item.id,
       text: isLinks ? `+${countText} links` : `+${countText} more`,
       accessibilityLabel: `${countText} more ${isLinks ? 'links of' : 'items in'} ${item.title}`,
+      anchor: isLinks ? { itemId: item.id, isIncoming: false } : undefined,
       internalLinks: [],
       children: [],
     },
@@ -99,7 +103,7 @@ function createItemNode(
   const shownLinks =
     externalLinks.length > maxLinkCount ? externalLinks.slice(0, maxLinkCount - 1) : externalLinks;
   const isExpanded = childNodes.length > 0;
-  const hiddenChildCount = item.childCount - childNodes.length;
+  const hiddenChildCount = item.childCount - item.children.length;
   const text = getItemText(item, locale);
   const descriptions = [
     text,
@@ -126,7 +130,10 @@ function createItemNode(
   };
 }
 
-/** Returns the tree to draw. An item outside the tree appears as a child of the item it links to. */
+/**
+ * Returns the tree to draw. An item outside the tree appears as a child of the item that it is linked
+ * with. On the last level it follows that item instead, so the map has three columns at most.
+ */
 export function createMapTree({ rootId, topItem, links }: MapGraph, locale: string): MapNode {
   const items = [topItem, ...topItem.children.flatMap((child) => [child, ...child.children])];
   const context: NodeContext = {
@@ -136,7 +143,9 @@ export function createMapTree({ rootId, topItem, links }: MapGraph, locale: stri
     linksByItemId: groupByKey(links, (link) => link.itemId),
   };
   const childNodes = topItem.children.map((child) => {
-    const leafNodes = child.children.map((leaf) => createItemNode(context, leaf, child, 2, []));
+    const leafNodes = child.children
+      .map((leaf) => createItemNode(context, leaf, child, 2, []))
+      .flatMap((node) => [{ ...node, children: [] }, ...node.children]);
     return createItemNode(context, child, topItem, 1, leafNodes);
   });
   return createItemNode(context, topItem, null, 0, childNodes);

@@ -51,11 +51,17 @@ export function MapView({ page, renderHeader }: ItemViewProps): ReactNode {
         testID="map.viewport"
       >
         {layout && viewport && (
-          <MapCanvas layout={layout} viewport={viewport} onPressNode={openNode} />
+          <MapCanvas
+            // A rotation or a resized window starts with a new camera.
+            key={viewport.width}
+            layout={layout}
+            viewport={viewport}
+            onPressNode={openNode}
+          />
         )}
         {layout?.nodes.length === 1 && (
           <Text variant="label" color="secondaryText" style={styles.hint} testID="map.hint">
-            Items inside this one and its links appear here.
+            Nested items and links appear here.
           </Text>
         )}
       </View>

@@ -1,11 +1,13 @@
 import { parseNumberText } from '@planner/core/numbers/parse-number';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Stepper } from '../../ui/stepper';
+import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
-import { fontWeight, size } from '../../ui/tokens';
+import { fontWeight, size, spacing } from '../../ui/tokens';
 
+const DIGIT_WIDTH = 10;
 const MAX_DIGIT_COUNT = 4;
 const MAX_BUILD_COUNT = 10 ** MAX_DIGIT_COUNT - 1;
 
@@ -20,9 +22,11 @@ export function BuildCountStepper({ buildCount, onChange }: BuildCountStepperPro
   // Holds text such as "" or "0" while it is being typed, when it is not a valid count yet.
   const [draftText, setDraftText] = useState<string | null>(null);
 
-  function changeText(text: string): void {
-    const count = parseNumberText(text, locale);
-    setDraftText(text);
+  const text = draftText ?? String(buildCount);
+
+  function changeText(newText: string): void {
+    const count = parseNumberText(newText, locale);
+    setDraftText(newText);
     if (count !== null && count >= 1 && Number.isInteger(count)) onChange(count);
   }
 
@@ -41,22 +45,32 @@ export function BuildCountStepper({ buildCount, onChange }: BuildCountStepperPro
       isRaised
       testID="totals.buildCount"
     >
-      <TextInput
-        label="Number to build"
-        value={draftText ?? String(buildCount)}
-        onChangeText={changeText}
-        onBlur={() => setDraftText(null)}
-        inputMode="numeric"
-        returnKeyType="done"
-        maxLength={MAX_DIGIT_COUNT}
-        selectTextOnFocus
-        style={[styles.input, { width: size.touchTarget * fontScale }]}
-        testID="totals.buildCount.value"
-      />
+      <View style={styles.value}>
+        <Text variant="label" color="secondaryText" aria-hidden>
+          Build
+        </Text>
+        <TextInput
+          label="Number to build"
+          value={text}
+          onChangeText={changeText}
+          onBlur={() => setDraftText(null)}
+          inputMode="numeric"
+          returnKeyType="done"
+          maxLength={MAX_DIGIT_COUNT}
+          selectTextOnFocus
+          hitSlop={{ left: size.touchTarget }}
+          style={[
+            styles.input,
+            { width: (Math.max(text.length, 1) + 1) * DIGIT_WIDTH * fontScale },
+          ]}
+          testID="totals.buildCount.value"
+        />
+      </View>
     </Stepper>
   );
 }
 
 const styles = StyleSheet.create({
+  value: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.xs },
   input: { minHeight: size.touchTarget, fontWeight: fontWeight.semibold, textAlign: 'center' },
 });

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   figures: { maxWidth: '62%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedFigures: { maxWidth: '100%', justifyContent: 'space-between' },
   quantity: { flexShrink: 1 },
-  cost: { minWidth: 68, textAlign: 'right' },
+  cost: { minWidth: 76, textAlign: 'right' },
 });

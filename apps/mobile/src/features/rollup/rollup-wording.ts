@@ -1,5 +1,6 @@
-import { isZero, subtractDecimals } from '@planner/core/numbers/decimal';
+import { type Decimal, isZero, subtractDecimals } from '@planner/core/numbers/decimal';
 import { formatMoney, formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
+import { getSpentAmount } from '@planner/core/rollup/costs';
 import { getOccurrencePath } from '@planner/core/rollup/occurrences';
 import type { Cost, Occurrence, Part, UnitPrice } from '@planner/core/rollup/types';
 import type { WorkStep } from '@planner/core/rollup/work-plan';
@@ -20,6 +21,27 @@ function joinNames(names: readonly string[]): string {
 
 export function formatCosts(costs: readonly Cost[], locale: string): string[] {
   return costs.map((cost) => formatMoney(cost.amount, cost.currencyCode, locale));
+}
+
+/** Returns "€5.00 + $2.00". Currencies with nothing to report are left out. */
+function formatNonZeroAmounts(
+  costs: readonly Cost[],
+  getAmount: (cost: Cost) => Decimal,
+  locale: string,
+): string {
+  const amounts = costs.map((cost) => ({ ...cost, amount: getAmount(cost) }));
+  const nonZeroAmounts = amounts.filter(({ amount }) => !isZero(amount));
+  return formatCosts(nonZeroAmounts.length > 0 ? nonZeroAmounts : amounts.slice(0, 1), locale).join(
+    ' + ',
+  );
+}
+
+export function formatSpentCost(costs: readonly Cost[], locale: string): string {
+  return formatNonZeroAmounts(costs, getSpentAmount, locale);
+}
+
+export function formatRemainingCost(costs: readonly Cost[], locale: string): string {
+  return formatNonZeroAmounts(costs, (cost) => cost.remainingAmount, locale);
 }
 
 export function formatPartCount(count: number, locale: string): string {

@@ -1,7 +1,4 @@
 import { getRunningTotals } from '@planner/client/queries/rollup';
-import { isZero } from '@planner/core/numbers/decimal';
-import { formatMoney } from '@planner/core/numbers/format-number';
-import { getSpentAmount } from '@planner/core/rollup/costs';
 import type { Cost } from '@planner/core/rollup/types';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +7,7 @@ import { useLocalQuery } from '../../data/use-local-query';
 import { useServices } from '../../services/services-context';
 import { Text } from '../../ui/text';
 import { useDebouncedCallback } from '../outline/use-debounced-callback';
-import { formatCosts } from './rollup-wording';
+import { formatCosts, formatSpentCost } from './rollup-wording';
 
 const REFRESH_DELAY_MS = 200;
 
@@ -40,14 +37,7 @@ interface RunningTotalProps {
 export function RunningTotal({ rootId, itemId }: RunningTotalProps): ReactNode {
   const locale = useServices().locale.languageTag;
   const totals = useRunningTotals(rootId, itemId);
-  const [firstTotal] = totals;
-  if (!firstTotal) return null;
-
-  const spentTotals = totals
-    .map((total) => ({ ...total, amount: getSpentAmount(total) }))
-    .filter((total) => !isZero(total.amount));
-  const spentText =
-    formatCosts(spentTotals, locale).join(' + ') || formatMoney(0, firstTotal.currencyCode, locale);
+  if (totals.length === 0) return null;
   return (
     <Text
       variant="caption"
@@ -58,7 +48,7 @@ export function RunningTotal({ rootId, itemId }: RunningTotalProps): ReactNode {
       testID="runningTotal"
     >
       <Text variant="caption" weight="semibold" isTabular>
-        {spentText}
+        {formatSpentCost(totals, locale)}
       </Text>
       {` of ${formatCosts(totals, locale).join(' + ')}`}
     </Text>

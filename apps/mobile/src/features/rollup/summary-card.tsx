@@ -1,9 +1,6 @@
-import type { Decimal } from '@planner/core/numbers/decimal';
-import { formatMoney } from '@planner/core/numbers/format-number';
-import { getSpentAmount } from '@planner/core/rollup/costs';
 import type { Cost, Rollup } from '@planner/core/rollup/types';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -14,20 +11,28 @@ import {
   describeUnpricedParts,
   formatCosts,
   formatPartCount,
+  formatRemainingCost,
+  formatSpentCost,
   joinDetails,
 } from './rollup-wording';
 
-function Figure({ label, amounts, testID }: { label: string; amounts: string[]; testID: string }) {
-  return (
-    <View accessible aria-label={`${label}, ${amounts.join(' and ')}`}>
-      <Text variant="caption" color="secondaryText">
-        {label}
+/** A longer headline, in characters at the default text size, has the Shop button below it. */
+const MAX_INLINE_HEADLINE_LENGTH = 10;
+const MIN_PROGRESS_WIDTH = 96;
+
+function CostProgress({ totals, locale }: { totals: Cost[]; locale: string }) {
+  const figures = [
+    { id: 'spent', amount: formatSpentCost(totals, locale), suffix: 'so far' },
+    { id: 'remaining', amount: formatRemainingCost(totals, locale), suffix: 'left' },
+  ];
+  return figures.map(({ id, amount, suffix }) => (
+    <Text key={id} variant="caption" color="secondaryText" testID={`totals.${id}`}>
+      <Text variant="caption" weight="semibold">
+        {amount}
       </Text>
-      <Text variant="label" weight="semibold" isTabular testID={testID}>
-        {amounts.join('\n')}
-      </Text>
-    </View>
-  );
+      {` ${suffix}`}
+    </Text>
+  ));
 }
 
 interface SummaryCardProps {
@@ -40,60 +45,49 @@ interface SummaryCardProps {
 export function SummaryCard(props: SummaryCardProps): ReactNode {
   const { parts, totals, unpricedPartCount, excludedAssemblies } = props.rollup;
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const locale = useServices().locale.languageTag;
-  const [mainTotal, ...otherTotals] = formatCosts(totals, locale);
-  const details =
-    mainTotal === undefined
-      ? 'Add prices to see the cost'
-      : joinDetails([
-          otherTotals.length > 0 && `and ${otherTotals.join(', ')}`,
-          unpricedPartCount > 0 && describeUnpricedParts(unpricedPartCount, locale),
-        ]);
-  const formatAmounts = (getAmount: (total: Cost) => Decimal) =>
-    totals.map((total) => formatMoney(getAmount(total), total.currencyCode, locale));
+  const isPriced = totals.length > 0;
+  const [headline = formatPartCount(parts.length, locale), ...otherTotals] = formatCosts(
+    totals,
+    locale,
+  );
+  const isStacked = headline.length * fontScale > MAX_INLINE_HEADLINE_LENGTH;
+  const details = joinDetails([
+    otherTotals.length > 0 && `and ${otherTotals.join(', ')}`,
+    isPriced && unpricedPartCount > 0 && describeUnpricedParts(unpricedPartCount, locale),
+  ]);
 
   return (
     <View style={styles.container}>
       <View style={[styles.card, { backgroundColor: colors.tintBackground }]}>
-        <View>
-          <View style={styles.wrappingRow}>
-            <View accessible style={styles.total}>
-              <Text variant="caption" color="secondaryText">
-                {mainTotal === undefined ? 'In total' : 'Total cost'}
-              </Text>
-              <Text variant="title" testID="totals.total">
-                {mainTotal ?? formatPartCount(parts.length, locale)}
-              </Text>
-            </View>
-            {props.shopButton}
-          </View>
-          {details !== '' && (
-            <Text variant="caption" color="secondaryText" testID="totals.details">
-              {details}
-            </Text>
-          )}
-        </View>
-        <View style={[styles.wrappingRow, styles.footer, { borderColor: colors.tintBackground }]}>
-          {totals.length > 0 && (
-            <View style={styles.figures}>
-              <Figure
-                label="So far"
-                amounts={formatAmounts(getSpentAmount)}
-                testID="totals.spent"
-              />
-              <Figure
-                label="Remaining"
-                amounts={formatAmounts((total) => total.remainingAmount)}
-                testID="totals.remaining"
-              />
-            </View>
-          )}
-          <View style={styles.build}>
+        <View style={[styles.main, !isStacked && styles.inlineMain]}>
+          <View accessible style={!isStacked && styles.inlineTotal}>
             <Text variant="caption" color="secondaryText">
-              Build
+              {isPriced ? 'Total cost' : 'In total'}
             </Text>
-            <BuildCountStepper buildCount={props.buildCount} onChange={props.onChangeBuildCount} />
+            <Text variant="title" testID="totals.total">
+              {headline}
+            </Text>
+            {details !== '' && (
+              <Text variant="caption" color="secondaryText" testID="totals.details">
+                {details}
+              </Text>
+            )}
           </View>
+          {props.shopButton}
+        </View>
+        <View style={[styles.footer, { borderColor: colors.tintBackground }]}>
+          <View style={[styles.progress, { minWidth: MIN_PROGRESS_WIDTH * fontScale }]}>
+            {isPriced ? (
+              <CostProgress totals={totals} locale={locale} />
+            ) : (
+              <Text variant="caption" color="secondaryText">
+                Add prices to see the cost
+              </Text>
+            )}
+          </View>
+          <BuildCountStepper buildCount={props.buildCount} onChange={props.onChangeBuildCount} />
         </View>
       </View>
       {excludedAssemblies.length > 0 && (
@@ -107,16 +101,17 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, marginHorizontal: spacing.page, marginTop: spacing.sm },
-  card: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md, borderRadius: 20 },
-  wrappingRow: {
+  card: { paddingHorizontal: spacing.lg, borderRadius: 20 },
+  main: { gap: spacing.sm, paddingTop: 14, paddingBottom: spacing.md },
+  inlineMain: { flexDirection: 'row', alignItems: 'center' },
+  inlineTotal: { flex: 1 },
+  footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
   },
-  total: { flexShrink: 1 },
-  footer: { rowGap: spacing.xs, paddingTop: spacing.sm, borderTopWidth: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  build: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  progress: { flex: 1 },
 });

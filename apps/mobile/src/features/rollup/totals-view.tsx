@@ -2,18 +2,18 @@ import { formatNumber } from '@planner/core/numbers/format-number';
 import type { Part } from '@planner/core/rollup/types';
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { readableColumn, spacing } from '../../ui/tokens';
 import type { ItemViewProps } from '../item-page/item-view-props';
+import { ExportButton } from './export-button';
+import { ModeChips } from './mode-chips';
 import { PartRow } from './part-row';
 import { ShopButton } from './shop-button';
 import { StepRow } from './step-row';
@@ -24,30 +24,6 @@ import { useTotals } from './use-totals';
 import { WhereUsedPanel } from './where-used-panel';
 
 const PAGE_ROW_COUNT = 200;
-
-const MODES: { mode: TotalsMode; label: string }[] = [
-  { mode: 'parts', label: 'All parts' },
-  { mode: 'stores', label: 'By store' },
-  { mode: 'steps', label: 'Ready to do' },
-];
-
-function ModeChips(props: { mode: TotalsMode; onChange: (mode: TotalsMode) => void }) {
-  return (
-    <View role="tablist" style={styles.modes}>
-      {MODES.map(({ mode, label }) => (
-        <Chip
-          key={mode}
-          role="tab"
-          label={label}
-          aria-selected={mode === props.mode}
-          variant={mode === props.mode ? 'tinted' : 'neutral'}
-          onPress={() => props.onChange(mode)}
-          testID={`totals.mode.${mode}`}
-        />
-      ))}
-    </View>
-  );
-}
 
 export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
   const { id: itemId, rootId, title } = page.item;
@@ -113,20 +89,6 @@ export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
     }
   }
 
-  const exportChip = rollup && (
-    <Chip
-      label="Export"
-      icon={Share}
-      onPress={() =>
-        router.navigate({
-          pathname: '/sheets/export/[itemId]',
-          params: { itemId, format: 'totals', buildCount },
-        })
-      }
-      testID="totals.export"
-    />
-  );
-
   return (
     <View style={styles.view} testID="totals">
       <FlashList
@@ -143,7 +105,7 @@ export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
         ListHeaderComponent={
           <>
-            {renderHeader(exportChip)}
+            {renderHeader(rollup && <ExportButton itemId={itemId} buildCount={buildCount} />)}
             {rollup && (
               <>
                 <SummaryCard
@@ -178,14 +140,6 @@ export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   view: { ...readableColumn, flex: 1 },
-  modes: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginHorizontal: spacing.page,
-    marginTop: spacing.sm,
-    marginBottom: -spacing.sm,
-  },
   showAll: { alignSelf: 'flex-start', paddingHorizontal: spacing.page },
   note: { paddingHorizontal: spacing.page, paddingVertical: spacing.md },
 });
