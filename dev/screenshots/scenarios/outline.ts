@@ -1,0 +1,111 @@
+import type { DemoItem } from '../../demo-data/types';
+import { dragBy, getRowControl, longPressRow, swipeRow } from '../../driver/outline-driver';
+import type { Scenario } from '../scenario';
+
+const LONG_TITLE =
+  'Ask the timber yard whether they can cut the birch plywood to size and deliver it on a Saturday morning';
+
+function createNestedItem(level: number, lastLevel: number): DemoItem {
+  const children = level < lastLevel ? [createNestedItem(level + 1, lastLevel)] : [];
+  return { title: `Level ${level}`, children };
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'shopping',
+    async run({ page, openItem, captureState, setOffline }) {
+      await openItem('Weekly');
+      await captureState('ungrouped');
+      await page.getByTestId('group-by.open').click();
+      await page.getByTestId('group-by.attribute.aisle').click();
+      await captureState('grouped', ['small', 'large-text', 'tablet']);
+      await page.getByTestId('outline.group.4.add').click();
+      await page.getByTestId('quick-add.input').fill('Butter');
+      await captureState('add-to-group');
+      await page.getByTestId('quick-add.input').press('Enter');
+      await page.getByTestId('quick-add.target').click();
+      await page.getByTestId('group-by.open').click();
+      await captureState('group-by');
+      await page.getByTestId('group-by.reorder').click();
+      await captureState('reorder-groups');
+      await page.getByTestId('group-by.confirm').click();
+      await page.getByTestId('item.menu').click();
+      await captureState('menu', ['small']);
+      await page.getByTestId('item-menu.rename').click();
+      await captureState('rename');
+      await page.getByTestId('rename.confirm').click();
+      await setOffline(true);
+      await getRowControl(page, 'Basil', 'checkbox').click();
+      await captureState('offline');
+    },
+  },
+  {
+    name: 'restructure',
+    async run({ page, openItem, captureState }) {
+      await openItem('Lisbon in May', 'Saturday');
+      await getRowControl(page, 'Sintra', 'expand').click();
+      await getRowControl(page, 'Pena Palace', 'expand').click();
+      await captureState('expanded', ['small', 'large-text']);
+      await swipeRow(page, 'Tram 28', -130);
+      await captureState('swipe-to-delete');
+      await page.mouse.up();
+      await captureState('undo');
+      await page.getByTestId('toast').waitFor({ state: 'detached' });
+      await getRowControl(page, 'Pena Palace', 'expand').click();
+      await dragBy(page, getRowControl(page, 'Fado in Alfama', 'open'), { x: 20, y: -88 });
+      await captureState('drag');
+      await page.mouse.up();
+      await longPressRow(page, 'Pena Palace');
+      await captureState('selected', ['small']);
+      await page.getByTestId('selection.more').click();
+      await captureState('selection-menu');
+      await page.getByTestId('selection-menu.confirm').click();
+      await getRowControl(page, 'Lunch in the old town', 'open').click();
+      await captureState('multi-select');
+    },
+  },
+  {
+    name: 'pages',
+    async run({ page, openItem, openPath, captureState, backend }) {
+      await openItem('Weekly', 'Tomatoes');
+      await captureState('leaf');
+      await openItem('Moving day');
+      await captureState('view-only');
+      await openPath('/items/aaaaaaaaaaaaaaaaaaaaa');
+      await captureState('unavailable');
+
+      await backend.addList('sam', { title: 'Garden', template: 'blank', items: [] });
+      await openItem('Garden');
+      await captureState('empty', ['small']);
+
+      const items = [{ title: 'Renew the passport', checked: true }];
+      await backend.addList('sam', { title: 'Errands', template: 'brain', items });
+      await openItem('Errands');
+      await page.getByTestId('item.menu').filter({ visible: true }).click();
+      await page.getByTestId('item-menu.hide-checked').click();
+      await captureState('all-done');
+    },
+  },
+  {
+    name: 'long',
+    async run({ page, openItem, captureState, backend }) {
+      await backend.addList('sam', {
+        title: 'Everything that the workshop needs before the winter comes',
+        template: 'bom',
+        items: [
+          { title: LONG_TITLE, notes: LONG_TITLE, values: { quantity: 1250.5, unit: 'millimetres' } },
+          createNestedItem(1, 40),
+        ],
+      });
+      await openItem('Everything that the workshop needs before the winter comes');
+      for (let level = 1; level <= 7; level++) {
+        await getRowControl(page, `Level ${level}`, 'expand').click();
+      }
+      await captureState('long', ['small']);
+      await openItem('Everything that the workshop needs before the winter comes', 'Level 40');
+      await captureState('deep');
+      await page.getByTestId('breadcrumb.all').click();
+      await captureState('all-levels');
+    },
+  },
+];
