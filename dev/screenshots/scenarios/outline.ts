@@ -93,7 +93,11 @@ export const scenarios: Scenario[] = [
         title: 'Everything that the workshop needs before the winter comes',
         template: 'bom',
         items: [
-          { title: LONG_TITLE, notes: LONG_TITLE, values: { quantity: 1250.5, unit: 'millimetres' } },
+          {
+            title: LONG_TITLE,
+            notes: LONG_TITLE,
+            values: { quantity: 1250.5, unit: 'millimetres' },
+          },
           createNestedItem(1, 40),
         ],
       });

@@ -82,7 +82,7 @@ export function GroupByControl({
         <Card>
           <CardRow
             title="Include nested items"
-            subtitle="Shop every recipe as one list"
+            subtitle="One flat list, from every level"
             trailing={
               <Switch
                 aria-label="Include nested items"

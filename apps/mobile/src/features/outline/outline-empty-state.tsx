@@ -52,7 +52,7 @@ export function OutlineEmptyState({ page, settings, onAdd }: OutlineEmptyStatePr
         message={
           parentId === null
             ? 'Type it below. Any item can hold more items.'
-            : 'Break this down into steps, parts or notes.'
+            : 'Break this down into smaller steps or parts.'
         }
         testID="outline.empty"
       />

@@ -2,7 +2,7 @@ import type { ItemPage } from '@planner/client/queries/item-page';
 import type { Outline } from '@planner/client/queries/outline-reader';
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
 import type { GroupEntry, OutlineEntry } from '@planner/client/queries/outline-structure';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   StyleSheet,
@@ -12,7 +12,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { AnimatedRef } from 'react-native-reanimated';
+import type { AnimatedRef, SharedValue } from 'react-native-reanimated';
 import { useServices } from '../../services/services-context';
 import { Text } from '../../ui/text';
 import { size, spacing } from '../../ui/tokens';
@@ -20,6 +20,7 @@ import { getMaxIndentDepth, LIST_BOTTOM_PADDING } from './drag-geometry';
 import { DragOverlay } from './drag-overlay';
 import { getGroupTitle, GroupHeader } from './group-header';
 import { ItemRow } from './item-row';
+import type { OutlineListHandle } from './list-layout';
 import type { RowAction } from './row-actions';
 import { RowPreview } from './row-content';
 import { getRowSummary, type RowFormat } from './row-summary';
@@ -34,7 +35,8 @@ import type { Selection } from './use-selection';
 const TITLE_SCROLL_OFFSET = 64;
 
 interface OutlineListProps {
-  listRef: AnimatedRef<FlashListRef<OutlineEntry>>;
+  listRef: AnimatedRef<OutlineListHandle>;
+  scrollOffset: SharedValue<number>;
   page: ItemPage;
   outline: Outline;
   data: OutlineData;
@@ -66,6 +68,7 @@ export function OutlineList(props: OutlineListProps): ReactNode {
   const [liftedRow, setLiftedRow] = useState<OutlineRow>();
   const drag = useRowDrag({
     listRef,
+    scrollOffset: props.scrollOffset,
     entries: outline.entries,
     isEnabled: page.canEdit && selection.mode !== 'multiple',
     canNest: restructure.canNest,
@@ -117,9 +120,18 @@ export function OutlineList(props: OutlineListProps): ReactNode {
     );
   }
 
+  function updateReadRange(): void {
+    data.setFirstVisibleIndex(Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0));
+  }
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     props.onTitleVisibilityChange(nativeEvent.contentOffset.y < TITLE_SCROLL_OFFSET);
-    data.setFirstVisibleIndex(Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0));
+    updateReadRange();
+  }
+
+  function handleLayoutCommit(): void {
+    updateReadRange();
+    drag.updateGaps();
   }
 
   return (
@@ -137,7 +149,7 @@ export function OutlineList(props: OutlineListProps): ReactNode {
           onScroll={handleScroll}
           onEndReached={data.loadMore}
           onEndReachedThreshold={4}
-          onCommitLayoutEffect={drag.updateGaps}
+          onCommitLayoutEffect={handleLayoutCommit}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           testID="outline.list"

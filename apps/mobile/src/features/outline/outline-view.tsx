@@ -1,10 +1,9 @@
 import type { Outline } from '@planner/client/queries/outline-reader';
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
-import type { GroupEntry, OutlineEntry } from '@planner/client/queries/outline-structure';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { GroupEntry } from '@planner/client/queries/outline-structure';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { TextInputHandle } from '../../ui/text-input';
 import { spacing } from '../../ui/tokens';
@@ -15,6 +14,7 @@ import { QuickAddBar } from '../quick-add/quick-add-bar';
 import { SyncBanner } from '../sync-status/sync-banner';
 import { GroupByControl } from './group-by-control';
 import { KeyboardSpacer } from './keyboard-spacer';
+import type { OutlineListHandle } from './list-layout';
 import { OutlineEmptyState } from './outline-empty-state';
 import { OutlineList } from './outline-list';
 import type { RowAction } from './row-actions';
@@ -24,6 +24,7 @@ import { useAddTarget } from './use-add-target';
 import { useOutline, type OutlineData } from './use-outline';
 import { useOutlineSettings, type OutlineSettings } from './use-outline-settings';
 import { useRestructure } from './use-restructure';
+import { useScrollAnchoring } from './use-scroll-anchoring';
 import { useScrollToItem } from './use-scroll-to-item';
 import { useSelection } from './use-selection';
 import { useStableCallback } from './use-stable-callback';
@@ -52,14 +53,16 @@ interface LoadedOutlineProps extends ItemViewProps {
 
 function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOutlineProps) {
   const { openItem } = useAppNavigation();
-  const listRef = useAnimatedRef<FlashListRef<OutlineEntry>>();
+  const listRef = useAnimatedRef<OutlineListHandle>();
+  const scrollOffset = useScrollOffset(listRef);
+  const prepareForMove = useScrollAnchoring(listRef, scrollOffset, outline.entries);
   const inputRef = useRef<TextInputHandle>(null);
   const [isTitleVisible, setIsTitleVisible] = useState(true);
   const actions = useItemActions(page);
   const selection = useSelection(outline.entries);
-  const restructure = useRestructure(page, outline, settings);
+  const restructure = useRestructure(page, outline, settings, prepareForMove);
   const adding = useAddTarget(page, outline, settings, inputRef);
-  const scrollToItem = useScrollToItem(listRef, outline, data);
+  const scrollToItem = useScrollToItem(listRef, scrollOffset, outline, data);
 
   const handleRowAction = useStableCallback((action: RowAction, row: OutlineRow) => {
     switch (action) {
@@ -109,6 +112,7 @@ function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOu
       )}
       <OutlineList
         listRef={listRef}
+        scrollOffset={scrollOffset}
         page={page}
         outline={outline}
         data={data}

@@ -37,6 +37,7 @@ export function useRestructure(
   { item: pageItem }: ItemPage,
   outline: Outline,
   { groupDef, includesAllLeaves, setExpanded }: OutlineSettings,
+  prepareForMove: () => void,
 ): Restructure {
   const { rootId } = pageItem;
   const { executeOperations, executeCommand } = useExecute();
@@ -56,6 +57,7 @@ export function useRestructure(
     const destination = findDestination(itemId, direction);
     if (!destination) return AccessibilityInfo.announceForAccessibility("Can't move further");
     haptics.playEffect('selection');
+    prepareForMove();
     expandParent(destination);
     const args = { itemId, ...destination };
     if (!(await executeOperations(rootId, [{ name: 'moveItem', args }]))) return;
@@ -72,6 +74,7 @@ export function useRestructure(
   }
 
   async function dropEntry(source: DragSource, slot: DropSlot): Promise<void> {
+    prepareForMove();
     const entry = source.entries[source.startIndex];
     if (entry?.type !== 'item') {
       return reorderGroups(resolveGroupDrop(source, slot, outline.groups));

@@ -1,5 +1,4 @@
 import type { OutlineEntry } from '@planner/client/queries/outline-structure';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -10,6 +9,7 @@ import {
   useSharedValue,
   type AnimatedRef,
   type DerivedValue,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../services/services-context';
@@ -23,6 +23,7 @@ import {
   type DropGap,
   type DropTarget,
 } from './drag-geometry';
+import { findRowIndex, getRowTop, type OutlineListHandle } from './list-layout';
 import { getSubtreeEndIndex, type DragSource, type DropSlot } from './outline-moves';
 import { useStableCallback } from './use-stable-callback';
 
@@ -32,7 +33,8 @@ const MIN_DRAG_DISTANCE = 10;
 const GAP_OVERSCAN_COUNT = 12;
 
 interface RowDragOptions {
-  listRef: AnimatedRef<FlashListRef<OutlineEntry>>;
+  listRef: AnimatedRef<OutlineListHandle>;
+  scrollOffset: SharedValue<number>;
   entries: readonly OutlineEntry[];
   isEnabled: boolean;
   /** False keeps every drop at depth 0. */
@@ -72,32 +74,18 @@ function createDragSource(entries: readonly OutlineEntry[], entryId: string | nu
   return { entries, startIndex, endIndex: getSubtreeEndIndex(entries, startIndex) };
 }
 
-/** Returns the content offset of `entries[index]`, or of the end of the rows past the last. */
-function getRowTop(list: FlashListRef<OutlineEntry>, index: number): number {
-  const isPastEnd = index >= (list.props.data?.length ?? 0);
-  const top = isPastEnd ? list.getChildContainerDimensions().height : list.getLayout(index)?.y;
-  return list.getFirstItemOffset() + (top ?? 0);
-}
-
-function findRowIndex(list: FlashListRef<OutlineEntry>, contentY: number): number {
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  for (let index = Math.max(0, startIndex); index <= endIndex; index++) {
-    if (contentY >= getRowTop(list, index) && contentY < getRowTop(list, index + 1)) return index;
-  }
-  return -1;
-}
-
 /**
  * One gesture on the whole list, because FlashList recycles the lifted row's view once it scrolls
  * away. Rows keep their positions until the drop. Tracking and auto-scroll run on the UI thread.
  */
 export function useRowDrag(options: RowDragOptions): RowDrag {
-  const { listRef, entries, isEnabled, canNest, onLift, onDrop } = options;
+  const { listRef, scrollOffset, entries, isEnabled, canNest, onLift, onDrop } = options;
   const { haptics } = useServices();
   const [draggedId, setDraggedId] = useState<string | null>(null);
   const source = createDragSource(entries, draggedId);
 
-  const scrollOffset = useSharedValue(0);
+  // `scrollOffset` lags a frame behind and is rounded, so auto-scroll accumulates its own.
+  const autoScrollOffset = useSharedValue(0);
   const liftedRow = useSharedValue<LiftedRow | null>(null);
   const pointer = useSharedValue({ y: 0, translationX: 0, translationY: 0, hasMoved: false });
 
@@ -111,9 +99,10 @@ export function useRowDrag(options: RowDragOptions): RowDrag {
     return { rowTop, translationX, target, indicatorTop: (target?.top ?? 0) - scrollOffset.get() };
   });
 
-  function measureList(list: FlashListRef<OutlineEntry>, dragSource: DragSource) {
-    const { startIndex, endIndex } = list.computeVisibleIndices();
+  function measureList(list: OutlineListHandle, dragSource: DragSource) {
     const viewportHeight = list.getWindowSize().height;
+    const startIndex = findRowIndex(list, scrollOffset.get());
+    const endIndex = findRowIndex(list, scrollOffset.get() + viewportHeight);
     const indexRange = {
       firstIndex: Math.max(0, startIndex - GAP_OVERSCAN_COUNT),
       lastIndex: Math.min(entries.length, endIndex + GAP_OVERSCAN_COUNT),
@@ -129,13 +118,13 @@ export function useRowDrag(options: RowDragOptions): RowDrag {
   const liftRow = useStableCallback((pointerY: number) => {
     const list = listRef.current;
     if (!list) return;
-    const offset = list.getAbsoluteLastScrollOffset();
+    const offset = scrollOffset.get();
     const index = findRowIndex(list, pointerY + offset);
     const entry = entries[index];
     const dragSource = createDragSource(entries, entry?.id ?? null);
     if (!entry || !dragSource || (entry.type === 'group' && entry.value === null)) return;
 
-    scrollOffset.set(offset);
+    autoScrollOffset.set(offset);
     liftedRow.set({
       top: getRowTop(list, index) - offset,
       depth: entry.type === 'item' ? entry.depth : 0,
@@ -181,9 +170,9 @@ export function useRowDrag(options: RowDragOptions): RowDrag {
     if (!row || !pointer.get().hasMoved) return;
     const speed = getAutoScrollSpeed(pointer.get().y, row.viewportHeight);
     if (speed === 0) return;
-    const offset = scrollOffset.get() + speed * (timeSincePreviousFrame ?? 0);
-    scrollOffset.set(Math.min(Math.max(offset, 0), row.maxScrollOffset));
-    scrollTo(listRef, 0, scrollOffset.get(), false);
+    const offset = autoScrollOffset.get() + speed * (timeSincePreviousFrame ?? 0);
+    autoScrollOffset.set(Math.min(Math.max(offset, 0), row.maxScrollOffset));
+    scrollTo(listRef, 0, autoScrollOffset.get(), false);
   }, false);
   useEffect(() => autoScroll.setActive(draggedId !== null), [autoScroll, draggedId]);
 
