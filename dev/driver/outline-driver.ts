@@ -1,6 +1,9 @@
 import type { Locator, Page } from 'playwright-core';
 
 const ROW_TEST_ID = /^outline\.row\.[\w-]+$/;
+const LINE_TEST_ID = /^outline\.(row\.[\w-]+\.title|group\.[^.]+)$/;
+const TOP_LEVEL_TITLE_LEFT = 54;
+const INDENT = 28;
 
 export function getRow(page: Page, title: string): Locator {
   return page
@@ -48,4 +51,24 @@ export async function swipeRow(page: Page, title: string, distance: number): Pro
   // The first move is long enough to cancel the long press on a slow machine.
   await page.mouse.move(start.x + Math.sign(distance) * 30, start.y);
   await page.mouse.move(start.x + Math.sign(distance) * 30 + distance, start.y, { steps: 4 });
+}
+
+/** Lists the rendered rows from the top: `[key]` for a group, one dash per level before a title. */
+export async function readOutlineLines(page: Page): Promise<string[]> {
+  const elements = page.getByTestId(LINE_TEST_ID).filter({ visible: true });
+  const lines = await elements.evaluateAll((nodes) =>
+    nodes.map((node) => ({
+      top: node.getBoundingClientRect().top,
+      left: node.getBoundingClientRect().left,
+      testID: node.getAttribute('data-testid') ?? '',
+      text: node.textContent ?? '',
+    })),
+  );
+  return lines
+    .sort((first, second) => first.top - second.top)
+    .map(({ left, testID, text }) =>
+      testID.startsWith('outline.group.')
+        ? `[${testID.slice('outline.group.'.length)}]`
+        : '-'.repeat(Math.round((left - TOP_LEVEL_TITLE_LEFT) / INDENT)) + text,
+    );
 }

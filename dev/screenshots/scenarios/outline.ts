@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'restructure',
-    async run({ page, openItem, captureState }) {
+    async run({ page, openItem, captureState, waitUntilIdle }) {
       await openItem('Lisbon in May', 'Saturday');
       await getRowControl(page, 'Sintra', 'expand').click();
       await getRowControl(page, 'Pena Palace', 'expand').click();
@@ -52,9 +52,11 @@ export const scenarios: Scenario[] = [
       await captureState('undo');
       await page.getByTestId('toast').waitFor({ state: 'detached' });
       await getRowControl(page, 'Pena Palace', 'expand').click();
+      await waitUntilIdle();
       await dragBy(page, getRowControl(page, 'Fado in Alfama', 'open'), { x: 20, y: -88 });
       await captureState('drag');
       await page.mouse.up();
+      await waitUntilIdle();
       await longPressRow(page, 'Pena Palace');
       await captureState('selected', ['small']);
       await page.getByTestId('selection.more').click();

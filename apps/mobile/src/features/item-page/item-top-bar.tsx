@@ -1,5 +1,6 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
-import { useNavigation, useRoute, useRouter } from 'expo-router';
+import { useRoute, useRouter } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -60,7 +61,8 @@ export function ItemTopBar({ page, showsTitle = false, onSelect }: ItemTopBarPro
 
 function useIsAboveHome(): boolean {
   const { key } = useRoute();
-  const routes = useNavigation().getState()?.routes ?? [];
-  const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
-  return previousRoute === undefined || previousRoute.name === 'index';
+  return useNavigationState(({ routes }) => {
+    const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
+    return previousRoute === undefined || previousRoute.name === 'index';
+  });
 }

@@ -27,7 +27,7 @@ export const GroupHeader = memo(function GroupHeader(props: GroupHeaderProps) {
   const testID = `outline.group.${group.value === null ? 'ungrouped' : group.groupKey}`;
   const remainingText = uncheckedCount === 0 ? 'All done' : `${uncheckedCount} left`;
   return (
-    <View style={props.isDragged && styles.dragged}>
+    <View style={props.isDragged && styles.dragged} testID={testID}>
       <SectionHeader
         title={title}
         detail={uncheckedCount === undefined ? undefined : remainingText}
@@ -42,7 +42,6 @@ export const GroupHeader = memo(function GroupHeader(props: GroupHeaderProps) {
             testID={`${testID}.add`}
           />
         }
-        testID={testID}
       />
     </View>
   );

@@ -1,0 +1,218 @@
+import {
+  createTestList,
+  executeOperation,
+  type TestListOptions,
+} from '../../../../test/support/list-builder';
+import { createOfflineClient } from '../../../../test/support/offline-client';
+import { openSqliteConnection } from '../../../../test/support/sqlite-connection';
+import type { PlannerClient } from '../types';
+import { createOutlineReader, type Outline, type OutlineRequest } from './outline-reader';
+import { getUncheckedCountsByGroup, type Grouping } from './outline-structure';
+
+const BY_AISLE: Grouping = {
+  def: { id: 'aisle', type: 'text', options: [], groupOrder: [] },
+  includesAllLeaves: false,
+  locale: 'en-US',
+};
+
+let client: PlannerClient;
+let readRowCount = 0;
+
+beforeEach(async () => {
+  const connection = openSqliteConnection();
+  client = await createOfflineClient({
+    ...connection,
+    async execute(sql, parameters) {
+      const rows = await connection.execute(sql, parameters);
+      readRowCount += rows.length;
+      return rows;
+    },
+  });
+});
+
+afterEach(() => client.close());
+
+async function openOutline(items: TestListOptions['items']) {
+  const { rootId, ids } = await createTestList(client, { template: 'shopping', items });
+  const readOutline = createOutlineReader();
+  const read = (overrides: Partial<OutlineRequest> = {}) =>
+    readOutline(client.database, {
+      rootId,
+      itemId: rootId,
+      expandedIds: [],
+      hidesChecked: false,
+      grouping: null,
+      limit: 200,
+      filterVersion: 0,
+      range: { startIndex: 0, endIndex: 100 },
+      ...overrides,
+    });
+  const checkItem = (title: string) =>
+    executeOperation(client, rootId, 'setChecked', { itemIds: [ids[title]!], checked: true });
+  return { rootId, ids, read, checkItem };
+}
+
+/** A group is `[value]`, and an item its title after one dash per level of depth. */
+function getLines({ entries, rowsById }: Outline): string[] {
+  return entries.map((entry) =>
+    entry.type === 'group'
+      ? `[${entry.value}]`
+      : '-'.repeat(entry.depth) + rowsById.get(entry.id)?.title,
+  );
+}
+
+function createTitles(count: number): string[] {
+  return Array.from({ length: count }, (_, index) => `Item ${index}`);
+}
+
+describe('structure', () => {
+  const TREE = [{ title: 'A', children: [{ title: 'B', children: ['C'] }, 'D'] }, 'E'];
+
+  test('lists the children of expanded items in preorder', async () => {
+    const { ids, read } = await openOutline(TREE);
+
+    const outline = await read({ expandedIds: [ids.B!, ids.A!] });
+
+    expect(getLines(outline)).toEqual(['A', '-B', '--C', '-D', 'E']);
+  });
+
+  test('omits an expanded item whose parent is collapsed', async () => {
+    const { ids, read } = await openOutline(TREE);
+
+    expect(getLines(await read({ expandedIds: [ids.B!] }))).toEqual(['A', 'E']);
+  });
+
+  test('reads only limit children and reports the rest', async () => {
+    const { read } = await openOutline(['A', 'B', 'C']);
+
+    const outline = await read({ limit: 2 });
+
+    expect([getLines(outline), outline.hasMore]).toEqual([['A', 'B'], true]);
+  });
+
+  test('reflects a move in the next read', async () => {
+    const { rootId, ids, read } = await openOutline(['A', 'B']);
+    await read();
+
+    const args = { itemId: ids.B!, parentId: rootId, position: 'first' } as const;
+    await executeOperation(client, rootId, 'moveItem', args);
+
+    expect(getLines(await read())).toEqual(['B', 'A']);
+  });
+
+  test('reads the last rows when range lies beyond them', async () => {
+    const { read } = await openOutline(['A', 'B']);
+
+    const outline = await read({ range: { startIndex: 500, endIndex: 600 } });
+
+    expect(getLines(outline)).toEqual(['A', 'B']);
+  });
+});
+
+describe('checking an item', () => {
+  async function countRowsReadAfterCheck(itemCount: number): Promise<number> {
+    const { read, checkItem } = await openOutline(createTitles(itemCount));
+    await read({ limit: itemCount });
+    readRowCount = 0;
+    await checkItem('Item 5');
+    await read({ limit: itemCount });
+    return readRowCount;
+  }
+
+  test('reads as many rows in a list of 10,000 as in a list of 100', async () => {
+    expect(await countRowsReadAfterCheck(10_000)).toBe(await countRowsReadAfterCheck(100));
+  });
+
+  test('changes the identity of that row only', async () => {
+    const { read, checkItem } = await openOutline(['A', 'B', 'C']);
+    const previousRows = [...(await read()).rowsById.values()];
+
+    await checkItem('B');
+
+    const newRows = [...(await read()).rowsById.values()].filter(
+      (row) => !previousRows.includes(row),
+    );
+    expect(newRows.map((row) => row.title)).toEqual(['B']);
+  });
+
+  test.each([
+    [0, ['A', 'B']],
+    [1, ['B']],
+  ])('with hidesChecked and filterVersion %d lists %j', async (filterVersion, expectedLines) => {
+    const { read, checkItem } = await openOutline(['A', 'B']);
+    await read({ hidesChecked: true });
+
+    await checkItem('A');
+
+    expect(getLines(await read({ hidesChecked: true, filterVersion }))).toEqual(expectedLines);
+  });
+});
+
+describe('grouping', () => {
+  const ITEMS = [
+    'Candles',
+    { title: 'Rice', values: { aisle: '10' } },
+    {
+      title: 'Pizza',
+      values: { aisle: '2' },
+      children: [
+        { title: 'Flour', values: { aisle: '10' }, checked: true },
+        { title: 'Sauce', children: [{ title: 'Basil', values: { aisle: '2' } }] },
+      ],
+    },
+    { title: 'Lemons', values: { aisle: '2' } },
+  ];
+
+  test('groups the children and keeps their order within a group', async () => {
+    const { read } = await openOutline(ITEMS);
+
+    const lines = getLines(await read({ grouping: BY_AISLE }));
+
+    expect(lines).toEqual(['[2]', 'Pizza', 'Lemons', '[10]', 'Rice', '[null]', 'Candles']);
+  });
+
+  test('with includesAllLeaves groups the leaves in outline order', async () => {
+    const { read } = await openOutline(ITEMS);
+
+    const lines = getLines(await read({ grouping: { ...BY_AISLE, includesAllLeaves: true } }));
+
+    expect(lines).toEqual(['[2]', 'Basil', 'Lemons', '[10]', 'Rice', 'Flour', '[null]', 'Candles']);
+  });
+
+  test('regroups an item when its value changes', async () => {
+    const { rootId, ids, read } = await openOutline(['Salt']);
+    await read({ grouping: BY_AISLE });
+
+    const args = { itemIds: [ids.Salt!], defId: 'aisle', value: '3' };
+    await executeOperation(client, rootId, 'setAttributeValue', args);
+
+    expect(getLines(await read({ grouping: BY_AISLE }))).toEqual(['[3]', 'Salt']);
+  });
+
+  test('counts the unchecked members of each group', async () => {
+    const { rootId } = await openOutline(ITEMS);
+
+    const grouping = { ...BY_AISLE, includesAllLeaves: true };
+    const counts = await getUncheckedCountsByGroup(client.database, rootId, grouping);
+
+    expect(Object.fromEntries(counts)).toEqual({ '2': 2, '10': 1, '': 1 });
+  });
+});
+
+describe('dependencies', () => {
+  test.each([
+    [false, 'Cards'],
+    [true, null],
+  ])('a target with checked %s gives unmetDependencyTitle %s', async (checked, expectedTitle) => {
+    const { rootId, ids, read } = await openOutline(['Bus', { title: 'Cards', checked }]);
+
+    await executeOperation(client, rootId, 'createLink', {
+      fromId: ids.Bus!,
+      toId: ids.Cards!,
+      toRootId: rootId,
+      kind: 'dependsOn',
+    });
+
+    expect((await read()).rowsById.get(ids.Bus!)?.unmetDependencyTitle).toBe(expectedTitle);
+  });
+});
