@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import fastifyStatic from '@fastify/static';
+import sendFile from '@fastify/send';
 import fastifyWebsocket from '@fastify/websocket';
 import fastify from 'fastify';
 import { PREVIEW_DIRECTORY, REPOSITORY_DIRECTORY } from '../paths';
@@ -32,11 +32,15 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   }
 
   const server = fastify({ forceCloseConnections: true });
-  await server.register(fastifyStatic, { root: OUTPUT_DIRECTORY });
   // A development bundle logs an error unless it can connect to these sockets of Metro.
   await server.register(fastifyWebsocket);
   for (const path of ['/hot', '/message']) server.get(path, { websocket: true }, () => {});
-  server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
+  server.get<{ Params: { '*': string } }>('/*', async ({ params, raw }, reply) => {
+    // A path without an extension is one of the app's routes.
+    const path = extname(params['*']) === '' ? 'index.html' : encodeURI(params['*']);
+    const { statusCode, headers, stream } = await sendFile(raw, path, { root: OUTPUT_DIRECTORY });
+    return reply.code(statusCode).headers(headers).send(stream);
+  });
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
   return { url, close: () => server.close() };
 }
