@@ -200,6 +200,7 @@ test.each([
   ['a header without rows', 'Item,Qty\n', /no rows/],
   ['an unclosed quote', 'Item,Qty\nTea,1\n"Coffee,2', /Row 3 opens a quotation mark/],
   ['a stray quote', 'Item,Qty\n"Big" screw,1\n"Tea",2', /Row 2 has a stray quotation mark/],
+  ['a row of 2 MB', `Item,Qty\nTea${','.repeat(2e6)}`, /Row 2 is too long/],
   ['too many rows', `Item,Qty\n${'A,1\n'.repeat(251_000)}`, /250,000 items/],
 ])('refuses %s', async (_name, text, expectedMessage) => {
   await expect(importText('a.csv', text)).rejects.toThrow(expectedMessage);

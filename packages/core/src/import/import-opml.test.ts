@@ -82,6 +82,13 @@ test('keeps an untitled parent and skips an empty leaf, with warnings', async ()
   });
 });
 
+test.each([
+  ['a comment', '<!-- <outline text="B"> --><outline text="A"/>', 'A'],
+  ['an attribute', `<outline text='A > "B" </outline>'></outline >`, 'A > "B" </outline>'],
+])('does not read markup in %s as a tag', async (_name, body, expectedTitle) => {
+  expect((await importText('a.opml', createOpml(body))).outline).toEqual([expectedTitle]);
+});
+
 test('detects OPML without a file name', async () => {
   expect((await importText('', createOpml('<outline text="A"/>'))).format).toBe('opml');
 });
@@ -100,6 +107,10 @@ describe('refusals', () => {
 
   test('names the line of a mismatched tag', async () => {
     await expect(importText('a.opml', opml.replace('</outline>', ''))).rejects.toThrow(/line 2/);
+  });
+
+  test('names the line of an unquoted attribute', async () => {
+    await expect(importText('a.opml', opml.replace('"B"', 'B'))).rejects.toThrow(/line 2/);
   });
 
   test('refuses XML that is not OPML', async () => {

@@ -120,6 +120,16 @@ describe('Markdown', () => {
   });
 });
 
+test('keeps a line of deeply nested emphasis verbatim', async () => {
+  const line = `${'*'.repeat(2_000)}a${'*'.repeat(2_000)}`;
+  expect((await importText('a.md', ['- A', `  ${line}`])).items[0]?.notes).toBe(line);
+});
+
+test('does not read one line with column names as a header', async () => {
+  const lines = ['Ask for name, price, quantity', 'Order'];
+  expect((await importText('', lines)).outline).toEqual(lines);
+});
+
 test('reads 2,000 levels of indentation', async () => {
   const lines = Array.from({ length: 2_000 }, (_, index) => `${'\t'.repeat(index)}- A`);
   expect((await importText('a.md', lines)).items.at(-1)?.depth).toBe(2_000);

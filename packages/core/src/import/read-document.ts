@@ -24,10 +24,11 @@ function removeEnclosingFence(text: string): string {
 
 function readTable(text: string, extension: string): Promise<SourceTable> {
   if (extension === 'opml' || XML_START_PATTERN.test(text)) return readOpml(text.trim());
-  const { delimiter, headerCount, isTabular } = guessDelimiter(text);
+  const { delimiter, headerCount, multiCellRowCount, isTabular } = guessDelimiter(text);
   const hasTableExtension = extension === 'csv' || extension === 'tsv';
   // Cells copied from a spreadsheet are separated by tabs.
-  const hasTableContent = headerCount >= 2 || (delimiter === '\t' && isTabular);
+  const hasTableContent =
+    (headerCount >= 2 && multiCellRowCount >= 2) || (delimiter === '\t' && isTabular);
   const isTable = hasTableExtension || (hasTableContent && !isBulletList(text, delimiter));
   return isTable ? readDelimited(text, delimiter) : readTextOutline(text);
 }

@@ -88,7 +88,7 @@ export function ColumnsCard({ columns, isTable, onChooseRole }: ColumnsCardProps
       <ActionMenu
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={menuColumn?.name ?? ''}
+        title={`Use “${menuColumn?.name}” as`}
         sections={menuColumn ? roleSections.map((roles) => getMenuActions(menuColumn, roles)) : []}
         testID="import.role"
       />

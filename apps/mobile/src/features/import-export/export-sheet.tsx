@@ -1,3 +1,4 @@
+import { truncateText } from '@planner/core/import/fit-text';
 import type { Item } from '@planner/core/model/types';
 import { formatCount } from '@planner/core/text/format-count';
 import { useLocalSearchParams } from 'expo-router';
@@ -9,6 +10,7 @@ import ListTree from 'lucide-react-native/icons/list-tree';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
@@ -17,25 +19,28 @@ import { Card, CardRow } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Sheet } from '../../ui/sheet';
 import { TintProvider } from '../../ui/theme';
+import { size } from '../../ui/tokens';
 import { createItemFile, type ExportFormat } from './create-export-file';
 import { IconTile } from './icon-tile';
 import { useAvailableItemPage } from './use-available-item-page';
 import { useShareFile } from './use-share-file';
 
+const MAX_SHOWN_TITLE_LENGTH = 80;
+
 const FORMATS = [
   { format: 'md', icon: FileText, title: 'Markdown', subtitle: 'A checklist for notes apps' },
-  { format: 'opml', icon: ListTree, title: 'OPML', subtitle: 'For Workflowy and other outliners' },
+  { format: 'opml', icon: ListTree, title: 'OPML', subtitle: 'For other outliners' },
   {
     format: 'csv',
     icon: Table,
     title: 'CSV',
-    subtitle: 'Every item and its level, as a spreadsheet',
+    subtitle: 'A spreadsheet with levels',
   },
   {
     format: 'totals',
     icon: Calculator,
     title: 'Totals as CSV',
-    subtitle: 'Parts with summed quantities and costs',
+    subtitle: 'Parts, quantities and costs',
   },
 ] as const;
 
@@ -68,13 +73,18 @@ function ExportForm({ item, initialFormat, buildCount }: ExportFormProps): React
       : 'Includes notes, ticks and attributes. To keep links too, use “Export all my data” in Settings.';
   return (
     <>
-      <Card footer={footer} testID="export.formats">
+      <Card
+        title={truncateText(item.title, MAX_SHOWN_TITLE_LENGTH)}
+        footer={footer}
+        testID="export.formats"
+      >
         {FORMATS.map(({ format, icon, title, subtitle }) => (
           <CardRow
             key={format}
             leading={<IconTile icon={icon} />}
             title={title}
             subtitle={subtitle}
+            trailing={format !== selectedFormat && <View style={styles.checkMarkSpace} />}
             isSelected={format === selectedFormat}
             onPress={() => selectFormat(format)}
             testID={`export.format.${format}`}
@@ -89,6 +99,7 @@ function ExportForm({ item, initialFormat, buildCount }: ExportFormProps): React
         icon={Share}
         isLoading={isBusy}
         onPress={() => void shareItem()}
+        style={styles.button}
         testID="export.share"
       />
     </>
@@ -102,11 +113,7 @@ export function ExportSheet(): ReactNode {
   const buildCount = Number(params.buildCount);
   return (
     <TintProvider template={page?.list.template}>
-      <Sheet
-        title={page ? `Export ${page.item.title}` : 'Export'}
-        confirm={{ label: 'Done', onPress: goBack }}
-        testID="export"
-      >
+      <Sheet title="Export" confirm={{ label: 'Done', onPress: goBack }} testID="export">
         {page && (
           <ExportForm
             item={page.item}
@@ -126,3 +133,9 @@ export function ExportSheet(): ReactNode {
     </TintProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a row's text from wrapping differently once it is selected.
+  checkMarkSpace: { width: size.icon },
+  button: { marginTop: 'auto' },
+});

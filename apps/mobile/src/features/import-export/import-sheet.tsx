@@ -18,9 +18,12 @@ export function ImportSheet(): ReactNode {
   const previewState = useImportPreview(parent?.rootId ?? null);
   const { progress, startImport } = useImportCommand();
   const { loadedImport, isBusy } = previewState;
+  const isNewList = loadedImport?.choices.targetRootId === null;
+  const newList =
+    isNewList && loadedImport.preview.lists.length === 1 ? loadedImport.preview.lists[0] : null;
 
   return (
-    <TintProvider template={page?.list.template}>
+    <TintProvider template={newList?.template ?? page?.list.template}>
       {loadedImport ? (
         <PreviewSheet
           loadedImport={loadedImport}

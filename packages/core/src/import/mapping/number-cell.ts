@@ -42,6 +42,15 @@ function isApproximateFraction(digits: string, value: number): boolean {
   return denominator !== undefined && !Number.isInteger(removeNoise(value * Number(denominator)));
 }
 
+/** A mantissa or a short number has no group separators, so it needs no slow locale lookup. */
+function parseDigits(digits: string, exponent: string | undefined, locale: string): number | null {
+  const pointDigits = digits.replace(',', '.');
+  if (exponent) return Number(`${pointDigits}e${exponent}`);
+  return PLAIN_NUMBER_PATTERN.test(pointDigits)
+    ? Number(pointDigits)
+    : parseNumberText(digits, locale);
+}
+
 export function removeNoise(value: number): number {
   return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
@@ -59,11 +68,8 @@ export function parseNumberCell(text: string): NumberCell | null {
   const [, prefix = '', digits = '', exponent, suffix = ''] = match;
   if (!MULTIPLIER_PATTERN.test(prefix) && !findCurrencyMarker(prefix)) return null;
 
-  // A mantissa has no group separators, so its separator is always decimal.
-  const pointValue = exponent
-    ? Number(`${digits.replace(',', '.')}e${exponent}`)
-    : parseNumberText(digits, 'en');
-  const commaValue = exponent ? pointValue : parseNumberText(digits, 'de');
+  const pointValue = parseDigits(digits, exponent, 'en');
+  const commaValue = parseDigits(digits, exponent, 'de');
   if (pointValue === null || commaValue === null || Number.isNaN(pointValue)) return null;
 
   const currencyMarker = [prefix, suffix].find(findCurrencyMarker) ?? '';

@@ -153,7 +153,7 @@ function decideCurrency(
   return askQuestion(
     {
       id: 'currency',
-      prompt: 'Which currency are the prices in?',
+      prompt: 'What currency are prices in?',
       options: [...codes].map((value) => ({ value, label: value })),
     },
     likelyCode,

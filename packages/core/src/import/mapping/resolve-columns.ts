@@ -46,9 +46,14 @@ export function chooseColumnRole(
   return { ...Object.fromEntries(otherEntries), [index]: role };
 }
 
-function addColumnWarnings(column: ResolvedColumn, warnings: ImportWarning[]): void {
+function addColumnWarnings(
+  column: ResolvedColumn,
+  detectedRole: ColumnRole,
+  warnings: ImportWarning[],
+): void {
   const { name } = column.profile;
-  if (column.role === 'skip') addWarning(warnings, 'skippedColumn', quoteText(name));
+  const skipReason = detectedRole === 'skip' ? ' is worked out in Totals' : '';
+  if (column.role === 'skip') addWarning(warnings, 'skippedColumn', quoteText(name) + skipReason);
   else if (column.isOverLimit) addWarning(warnings, 'tooManyAttributes', quoteText(name));
   else if (column.role === 'attribute' && countCodePoints(name) > MAX_ATTRIBUTE_NAME_LENGTH) {
     addWarning(warnings, 'shortenedText', `The column name ${quoteText(name)}`);
@@ -85,7 +90,7 @@ export async function resolveColumns(
       headerCurrencyCode: findHeaderCurrencyCode(profile.name, options.currencyCode),
       isOverLimit: needsNewDef && freeDefCount < 0,
     };
-    addColumnWarnings(column, warnings);
+    addColumnWarnings(column, detectedRole, warnings);
     return column;
   });
 }

@@ -15,9 +15,10 @@ interface TextSegment {
 
 export type MarkupLanguage = 'markdown' | 'html' | 'none';
 
-// marked recurses on nested emphasis and is quadratic on unmatched delimiters, so longer lines are
-// kept verbatim. The limit covers the longest note with every character escaped.
+// marked recurses on nested emphasis and is quadratic on unmatched delimiters, so a line beyond
+// these limits is kept verbatim. The length covers the longest note with every character escaped.
 const MAX_MARKUP_LENGTH = 10_000;
+const MAX_DELIMITER_COUNT = 200;
 const MARKUP_PATTERN = /[*_~`\\<&]|\]\(/;
 // Other text in angle brackets, such as "<8 mm>" or "List<T>", is content.
 const FORMATTING_TAG_PATTERN =
@@ -82,13 +83,19 @@ class SegmentWriter {
   }
 }
 
+function hasParsableMarkup(line: string): boolean {
+  if (line.length > MAX_MARKUP_LENGTH || !MARKUP_PATTERN.test(line)) return false;
+  const unescapedDelimiters = line.replace(/\\./g, '').match(/[*_~[<]/g) ?? [];
+  return unescapedDelimiters.length <= MAX_DELIMITER_COUNT;
+}
+
 /** Converts one line of inline Markdown or HTML. A link becomes "label (url)". */
 export function convertToPlainText(
   line: string,
   language: MarkupLanguage,
   { extractsLink = false } = {},
 ): PlainText {
-  if (language === 'none' || line.length > MAX_MARKUP_LENGTH || !MARKUP_PATTERN.test(line)) {
+  if (language === 'none' || !hasParsableMarkup(line)) {
     return { text: line, url: null, hadFormatting: false };
   }
   const writer = new SegmentWriter();

@@ -42,14 +42,13 @@ export async function convertOutlineToTable(outline: Outline): Promise<SourceTab
   const columnIndexesByName = new Map<string, number>();
   const rows: SourceRow[] = [];
 
-  function setField(cells: SourceRow['cells'], name: string, text: string): void {
+  /** Returns false if the row already has this field or no column is left for it. */
+  function setField(cells: SourceRow['cells'], name: string, text: string): boolean {
     const index = columnIndexesByName.get(name) ?? FIXED_ROLES.length + columnIndexesByName.size;
-    if (index < MAX_COLUMN_COUNT && !cells[index]) {
-      columnIndexesByName.set(name, index);
-      cells[index] = text.trim();
-    } else {
-      cells[NOTES_COLUMN_INDEX] = `${cells[NOTES_COLUMN_INDEX]}\n${name}: ${text}`.trim();
-    }
+    if (index >= MAX_COLUMN_COUNT || cells[index]) return false;
+    columnIndexesByName.set(name, index);
+    cells[index] = text.trim();
+    return true;
   }
 
   await forEachInSlices(nodes, (node, index) => {
@@ -63,10 +62,13 @@ export async function convertOutlineToTable(outline: Outline): Promise<SourceTab
       const detail = `${describeRow(format, node.rowNumber)}: ${quoteText(title.text)}`;
       addWarning(warnings, 'removedFormatting', detail);
     }
-    const notes = noteLines.map((line) => line.text).join('\n');
-    const cells = [String(node.level), title.text.trim(), notes.trim(), node.checked ? 'yes' : ''];
-    for (const [name, text] of node.fields) setField(cells, name, text);
-    if (title.url) setField(cells, LINK_FIELD_NAME, title.url);
+    const cells = [String(node.level), title.text.trim(), '', node.checked ? 'yes' : ''];
+    const noteTexts = noteLines.map((line) => line.text);
+    const linkFields: OutlineNode['fields'] = title.url ? [[LINK_FIELD_NAME, title.url]] : [];
+    for (const [name, text] of node.fields.concat(linkFields)) {
+      if (!setField(cells, name, text)) noteTexts.push(`${name}: ${text}`);
+    }
+    cells[NOTES_COLUMN_INDEX] = noteTexts.join('\n').trim();
     rows.push({ rowNumber: node.rowNumber, cells });
   });
 

@@ -8,12 +8,16 @@ import type { SourceRow } from '../types';
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 32 * 1024;
 const CHUNK_LENGTH = 128 * 1024;
+/** papaparse parses an incomplete row again with each chunk, which is quadratic in its length. */
+const MAX_CHUNKS_PER_ROW = 8;
 export const MAX_HEADER_SEARCH_ROW_COUNT = 30;
 
 export interface DelimiterGuess {
   delimiter: string;
   /** The number of recognized headers in the row that has the most. */
   headerCount: number;
+  /** The number of sampled rows that have several non-empty cells. */
+  multiCellRowCount: number;
   /** Whether every sampled row has several non-empty cells. */
   isTabular: boolean;
 }
@@ -28,6 +32,7 @@ function evaluateDelimiter(sample: string, delimiter: string): DelimiterGuess {
   return {
     delimiter,
     headerCount: Math.max(0, ...multiCellRows.map(countRecognizedHeaders)),
+    multiCellRowCount: multiCellRows.length,
     isTabular: rows.length > 0 && multiCellRows.length === rows.length,
   };
 }
@@ -58,7 +63,15 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(quotedCellPattern, '$1$2');
 }
 
-function createQuoteError(error: Papa.ParseError, rowNumber: number): ImportError {
+function findQuoteError(
+  errors: Papa.ParseError[],
+  chunkRowCount: number,
+  previousRowCount: number,
+): ImportError | null {
+  // An error beyond the chunk's rows is in its incomplete last row, which is parsed again.
+  const error = errors.find(({ row = 0 }) => row < chunkRowCount);
+  if (!error) return null;
+  const rowNumber = previousRowCount + (error.row ?? 0) + 1;
   return new ImportError(
     error.code === 'MissingQuotes'
       ? `Row ${rowNumber} opens a quotation mark that is never closed. The file may be cut off.`
@@ -70,16 +83,22 @@ function createQuoteError(error: Papa.ParseError, rowNumber: number): ImportErro
 export function parseRows(text: string, delimiter: string): Promise<SourceRow[]> {
   const rows: SourceRow[] = [];
   let rowCount = 0;
+  let incompleteChunkCount = 0;
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
       delimiter,
       newline: '\n',
       chunkSize: CHUNK_LENGTH,
       chunk({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
-        // An error beyond `data` is in the chunk's incomplete last row, which is parsed again.
-        const error = errors.find(({ row = 0 }) => row < data.length);
+        incompleteChunkCount = data.length === 0 ? incompleteChunkCount + 1 : 0;
+        const error =
+          incompleteChunkCount > MAX_CHUNKS_PER_ROW
+            ? new ImportError(
+                `Row ${rowCount + 1} is too long. Look for an unclosed quotation mark.`,
+              )
+            : findQuoteError(errors, data.length, rowCount);
         if (error) {
-          reject(createQuoteError(error, rowCount + (error.row ?? 0) + 1));
+          reject(error);
           parser.abort();
           return;
         }
