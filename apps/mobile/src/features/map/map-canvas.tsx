@@ -25,10 +25,14 @@ export function MapCanvas({ layout, viewport, onPressNode }: MapCanvasProps): Re
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const safeViewport = { width: viewport.width, height: viewport.height - insets.bottom };
-  const { x, y, scale, gesture, fitToScreen } = useCamera(layout, safeViewport);
+  const { x, y, scale, gesture, fitToScreen, isPanRelease } = useCamera(layout, safeViewport);
   const cameraStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
   }));
+
+  function pressNode(node: MapNode): void {
+    if (!isPanRelease()) onPressNode(node);
+  }
 
   return (
     <>
@@ -59,7 +63,7 @@ export function MapCanvas({ layout, viewport, onPressNode }: MapCanvasProps): Re
               <MapLabelView key={key} text={text} frame={frame} />
             ))}
             {layout.nodes.map(({ node, frame }) => (
-              <MapNodeView key={node.key} node={node} frame={frame} onPress={onPressNode} />
+              <MapNodeView key={node.key} node={node} frame={frame} onPress={pressNode} />
             ))}
           </Animated.View>
         </View>

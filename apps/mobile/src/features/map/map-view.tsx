@@ -1,7 +1,7 @@
 import { getMapGraph } from '@planner/client/queries/map';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
@@ -28,6 +28,11 @@ export function MapView({ page, renderHeader }: ItemViewProps): ReactNode {
   });
   const layout = graph && computeMapLayout(createMapTree(graph, locale));
 
+  function measureViewport({ nativeEvent }: LayoutChangeEvent): void {
+    // A covered screen can report no size. Ignoring that keeps the camera for the way back.
+    if (nativeEvent.layout.width > 0) setViewport(nativeEvent.layout);
+  }
+
   function openNode(node: MapNode): void {
     const params = { itemId: node.itemId };
     if (node.kind === 'moreChildren') {
@@ -46,7 +51,7 @@ export function MapView({ page, renderHeader }: ItemViewProps): ReactNode {
         {renderHeader()}
       </ScrollView>
       <View
-        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+        onLayout={measureViewport}
         style={[styles.canvas, { borderColor: colors.separator }]}
         testID="map.viewport"
       >

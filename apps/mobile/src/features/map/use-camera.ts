@@ -27,6 +27,7 @@ import type { Size } from './geometry';
 import type { MapLayout } from './map-layout';
 
 const MIN_SCALE = 0.5;
+const PAN_RELEASE_WINDOW_MS = 150;
 
 interface CameraControl {
   x: SharedValue<number>;
@@ -34,6 +35,8 @@ interface CameraControl {
   scale: SharedValue<number>;
   gesture: ReturnType<typeof useSimultaneousGestures>;
   fitToScreen: () => void;
+  /** A node moves along with the pointer, so the release that ends a pan can arrive as its press. */
+  isPanRelease: () => boolean;
 }
 
 /** Pans and zooms on the UI thread. A change to `layout` leaves the camera where it is. */
@@ -43,6 +46,7 @@ export function useCamera(layout: MapLayout, viewport: Size): CameraControl {
   const x = useSharedValue(initialCamera.x);
   const y = useSharedValue(initialCamera.y);
   const scale = useSharedValue(initialCamera.scale);
+  const panEndTimeMs = useSharedValue(0);
   // The worklets capture only the size, so that the nodes are not copied to the UI thread.
   const map = { width: layout.width, height: layout.height };
 
@@ -70,6 +74,7 @@ export function useCamera(layout: MapLayout, viewport: Size): CameraControl {
     onDeactivate: ({ velocityX, velocityY }) => {
       'worklet';
       const ranges = getRanges();
+      panEndTimeMs.set(Date.now());
       x.set(withDecay({ velocity: velocityX, clamp: ranges.x }));
       y.set(withDecay({ velocity: velocityY, clamp: ranges.y }));
     },
@@ -101,5 +106,6 @@ export function useCamera(layout: MapLayout, viewport: Size): CameraControl {
   }
 
   const gesture = useSimultaneousGestures(panGesture, pinchGesture);
-  return { x, y, scale, gesture, fitToScreen };
+  const isPanRelease = () => Date.now() - panEndTimeMs.get() < PAN_RELEASE_WINDOW_MS;
+  return { x, y, scale, gesture, fitToScreen, isPanRelease };
 }
