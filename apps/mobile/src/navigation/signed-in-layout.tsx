@@ -1,5 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useSearchIndexing } from '../features/search/use-search-indexing';
 import { useSyncNotices } from '../features/sync-status/use-sync-notices';
 import { useSyncTriggers } from '../features/sync-status/use-sync-triggers';
 import { AccountProvider } from '../session/account-context';
@@ -27,6 +28,7 @@ function SignedInStack(): ReactNode {
   useSyncNotices();
   useSyncTriggers();
   useLastViewedItem();
+  useSearchIndexing();
 
   const sheetOptions: NativeStackNavigationOptions = {
     presentation: 'formSheet',

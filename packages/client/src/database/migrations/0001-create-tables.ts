@@ -107,6 +107,22 @@ export const CREATE_TABLES = [
   `create index link_source on link (from_id)`,
   `create index link_target on link (to_id)`,
 
+  // Both tables are keyed by item.rowid, which a VACUUM would renumber. Triggers only queue rows:
+  // folding text needs JavaScript, and indexing would slow a download.
+  `create virtual table search_index using fts5(title, notes, tokenize = 'trigram case_sensitive 1')`,
+  `create table search_queue (item_rowid integer primary key) strict`,
+  `create trigger queue_inserted_item after insert on item begin
+    insert into search_queue values (new.rowid) on conflict do nothing;
+  end`,
+  `create trigger queue_updated_item after update of title, notes on item
+  when (new.title, new.notes) is not (old.title, old.notes) begin
+    insert into search_queue values (new.rowid) on conflict do nothing;
+  end`,
+  `create trigger unindex_removed_item after delete on item begin
+    delete from search_queue where item_rowid = old.rowid;
+    delete from search_index where rowid = old.rowid;
+  end`,
+
   `create table pending_op (
     queue_index integer primary key autoincrement,
     id text not null unique,

@@ -1,0 +1,1 @@
+export { MoveSheet as default } from '../../../features/move/move-sheet';

@@ -1,0 +1,51 @@
+import type { Template } from '@planner/core/model/types';
+import { sql } from 'kysely';
+import type { LocalDatabase } from '../database/schema';
+
+/** The top item of a deleted subtree. For a deleted list, `id` equals `rootId`. */
+export interface TrashEntry {
+  id: string;
+  rootId: string;
+  title: string;
+  listTitle: string;
+  template: Template;
+  deletedAt: string;
+  deletionId: string;
+  /** The items that restoring this one brings back with it. */
+  descendantCount: number;
+}
+
+/** Returns what the user can restore, most recently deleted first. A deleted list hides its own entries. */
+export async function getTrashEntries(
+  database: LocalDatabase,
+  limit: number,
+): Promise<TrashEntry[]> {
+  const { rows } = await sql<TrashEntry>`
+    with editable_list as (
+      select root.* from list cross join item as root on root.id = list.root_id
+      where list.role != 'view' and list.is_downloaded
+    ),
+    entry as materialized (
+      select id, root_id, title, title as list_title, template, deleted_at, deletion_id
+      from editable_list where deleted
+      union all
+      select item.id, item.root_id, item.title, root.title, root.template, item.deleted_at, item.deletion_id
+      from editable_list as root
+      cross join item on item.root_id = root.id and item.deleted_at is not null
+      cross join item as parent on parent.id = item.parent_id
+      where not root.deleted and parent.deletion_id is not item.deletion_id
+      order by deleted_at desc, title limit ${limit}
+    )
+    select *, (
+      with recursive subtree(id) as (
+        select entry.id
+        union all
+        select item.id from subtree cross join item on item.parent_id = subtree.id
+        where item.deletion_id = entry.deletion_id
+      )
+      select count(*) - 1 from subtree
+    ) as descendant_count
+    from entry order by deleted_at desc, title
+  `.execute(database);
+  return rows;
+}
