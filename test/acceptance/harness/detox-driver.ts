@@ -35,7 +35,7 @@ export function createDriver(): AppDriver {
       await device.launchApp({
         delete: true,
         newInstance: true,
-        languageAndLocale: { language: 'en-GB', locale: 'en-DE' },
+        languageAndLocale: { language: 'en-GB', locale: 'en-GB' },
         // Sync requests continue in the background, so Detox must not wait for them to end.
         launchArgs: { detoxURLBlacklistRegex: [`.*:${SERVER_PORT}.*`] },
       });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { installApp, type AppInstallation } from '../../support/app-installation';
 import { DEFAULT_TIMEOUT_MS, type AppDriver, type ExpectOptions } from './driver';
 
@@ -27,7 +27,10 @@ function findEnabledElement(testID: string) {
   });
 }
 
-/** Renders the app in the Jest process. */
+/**
+ * Renders the app in the Jest process. It uses fireEvent because userEvent.press runs on real
+ * timers, where a busy machine turns a tap into a long press.
+ */
 export function createDriver(): AppDriver {
   let installation: AppInstallation;
 
@@ -39,13 +42,13 @@ export function createDriver(): AppDriver {
     },
     terminateApp: () => installation.uninstall(),
     async tap(testID) {
-      await userEvent.press(await findEnabledElement(testID));
+      await fireEvent.press(await findEnabledElement(testID));
     },
     async tapText(text, options) {
-      await userEvent.press(await findText(text, options));
+      await fireEvent.press(await findText(text, options));
     },
     async longPress(testID) {
-      await userEvent.longPress(await findEnabledElement(testID));
+      await fireEvent(await findEnabledElement(testID), 'longPress', { nativeEvent: {} });
     },
     async typeText(testID, text) {
       const field = await findEnabledElement(testID);
