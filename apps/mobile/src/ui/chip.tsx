@@ -13,6 +13,8 @@ interface ChipProps extends Omit<PressableProps, 'children' | 'feedback'> {
   icon?: LucideIcon;
   /** `tinted` marks an active option, `filled` the selected one of several. */
   variant?: 'neutral' | 'tinted' | 'filled';
+  /** Has less padding, for a row of chips that grow to fill it. */
+  isDense?: boolean;
 }
 
 const TEXT_COLORS = { neutral: 'secondaryText', tinted: 'tint', filled: 'textOnTint' } as const;
@@ -21,6 +23,7 @@ export function Chip({
   text,
   icon: Icon,
   variant = 'neutral',
+  isDense = false,
   style,
   ...props
 }: ChipProps): ReactNode {
@@ -33,7 +36,7 @@ export function Chip({
   }[variant];
   return (
     <Pressable {...props} style={[styles.target, style]}>
-      <View style={[styles.chip, { backgroundColor }]}>
+      <View style={[styles.chip, isDense && styles.dense, { backgroundColor }]}>
         {Icon && <Icon size={15} color={colors[TEXT_COLORS[variant]]} />}
         <Text
           variant="label"
@@ -60,5 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
   },
+  dense: { justifyContent: 'center', paddingHorizontal: spacing.sm },
   text: { flexShrink: 1, fontSize: 14 },
 });

@@ -1,0 +1,1 @@
+export { AddLinkSheet as default } from '../../../../features/links/add-link-sheet';

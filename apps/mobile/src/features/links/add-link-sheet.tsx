@@ -1,0 +1,151 @@
+import { getItemPage, type ItemPage } from '@planner/client/queries/item-page';
+import { findLinkTargets } from '@planner/client/queries/link-targets';
+import { getDependencyCycleTitles } from '@planner/client/queries/links';
+import type { SearchResult } from '@planner/client/queries/search';
+import { LINK_KINDS, type LinkKind } from '@planner/core/model/types';
+import { REJECTION_MESSAGES } from '@planner/core/operations/outcome';
+import { useLocalSearchParams } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useExecute } from '../../data/use-execute';
+import { useLocalQuery } from '../../data/use-local-query';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
+import { Banner } from '../../ui/banner';
+import { EmptyState } from '../../ui/empty-state';
+import { SearchField } from '../../ui/search-field';
+import { Sheet } from '../../ui/sheet';
+import { TintProvider } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
+import { SearchResultPicker } from '../search/search-result-picker';
+import { LinkKindChips } from './link-kind-chips';
+import { describeDependencyCycle } from './link-wording';
+
+const SHEET_PROPS = { title: 'Add link', testID: 'add-link' };
+
+function AddLinkForm({ page: { item }, initialKind }: { page: ItemPage; initialKind: LinkKind }) {
+  const { haptics } = useServices();
+  const { goBack } = useAppNavigation();
+  const { executeOperations } = useExecute();
+  const [kind, setKind] = useState(initialKind);
+  const [searchText, setSearchText] = useState('');
+  const [selectedId, setSelectedId] = useState<string>();
+  const [isSaving, setIsSaving] = useState(false);
+
+  const { data: results } = useLocalQuery({
+    queryKey: ['linkTargets', item.id, searchText],
+    queryFn: (database) => findLinkTargets(database, item.id, searchText),
+    keepPreviousData: true,
+  });
+  // Only a visible row counts as selected.
+  const target = results?.find((result) => result.id === selectedId);
+  const dependencyId = kind === 'dependsOn' ? target?.id : undefined;
+  const { data: cycleTitles } = useLocalQuery({
+    queryKey: ['dependencyCycle', item.id, dependencyId],
+    queryFn: async (database) =>
+      dependencyId
+        ? getDependencyCycleTitles(database, { fromId: item.id, toId: dependencyId })
+        : null,
+    keepPreviousData: true,
+  });
+
+  async function saveLink({ id: toId, rootId: toRootId }: SearchResult): Promise<void> {
+    setIsSaving(true);
+    const result = await executeOperations(item.rootId, [
+      { name: 'createLink', args: { fromId: item.id, toId, toRootId, kind } },
+    ]);
+    if (!result) return setIsSaving(false);
+    haptics.playEffect('success');
+    goBack();
+  }
+
+  return (
+    <Sheet
+      {...SHEET_PROPS}
+      isScrollable={false}
+      onCancel={goBack}
+      confirm={{
+        label: 'Save',
+        disabled: !target || Boolean(cycleTitles) || isSaving,
+        onPress: () => target && void saveLink(target),
+      }}
+    >
+      <View style={styles.controls}>
+        <LinkKindChips kind={kind} onChange={setKind} />
+        <SearchField
+          label="Search all lists"
+          autoFocus
+          value={searchText}
+          onChangeText={setSearchText}
+          testID="add-link.search"
+        />
+        {cycleTitles && (
+          <Banner
+            color="danger"
+            icon={Repeat}
+            title={REJECTION_MESSAGES.dependencyCycle}
+            message={describeDependencyCycle(cycleTitles)}
+            testID="add-link.cycle"
+          />
+        )}
+      </View>
+      {results?.length === 0 && searchText.trim() === '' ? (
+        <EmptyState
+          icon={Link}
+          title="Link to anything"
+          message="Type a title to find a tool, a task or a part in any of your lists."
+          testID="add-link.hint"
+        />
+      ) : (
+        <SearchResultPicker
+          results={results}
+          searchText={searchText}
+          selectedId={selectedId}
+          onSelect={(result) => setSelectedId(result.id)}
+          testID="add-link"
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function AddLinkSheet(): ReactNode {
+  const params = useLocalSearchParams<{ itemId: string; kind?: string }>();
+  const { goBack } = useAppNavigation();
+  const { data: page } = useLocalQuery({
+    queryKey: ['itemPage', params.itemId],
+    queryFn: (database) => getItemPage(database, params.itemId),
+  });
+  const initialKind = LINK_KINDS.find((kind) => kind === params.kind) ?? 'uses';
+  const isPresent = page?.item.deleted === false;
+
+  return (
+    <TintProvider template={page?.list.template}>
+      {isPresent && page.canEdit ? (
+        <AddLinkForm page={page} initialKind={initialKind} />
+      ) : (
+        <Sheet {...SHEET_PROPS} onCancel={goBack}>
+          {page !== undefined && (
+            <EmptyState
+              icon={Unlink}
+              title={isPresent ? 'You have view access' : 'This item is gone'}
+              message={
+                isPresent
+                  ? 'Ask the owner for edit rights to add links.'
+                  : 'It was deleted, or its list is no longer shared with you.'
+              }
+              testID="add-link.unavailable"
+            />
+          )}
+        </Sheet>
+      )}
+    </TintProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
