@@ -55,7 +55,7 @@ function formatRemainingDays(deletedAt: string, currentTime: Date): string {
     0,
   );
   const remainingDays = TRASH_RETENTION_DAYS - elapsedDays;
-  return remainingDays > 1 ? `${remainingDays} days left` : 'Last day';
+  return remainingDays > 1 ? `${remainingDays}\u00A0days\u00A0left` : 'Last day';
 }
 
 const styles = StyleSheet.create({

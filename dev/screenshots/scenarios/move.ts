@@ -1,0 +1,28 @@
+import type { Scenario } from '../scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'move',
+    async run({ page, openItem, captureState }) {
+      await openItem('Lisbon in May', 'Sintra');
+      await page.getByTestId('item.menu').last().click();
+      await page.getByTestId('item-menu.move').click();
+      await page.getByTestId('move.node.Daily plans').click();
+      await captureState('tree', ['small', 'large-text']);
+      await page.getByTestId('move.search').fill('pa');
+      await page.getByTestId('move.result.Pena Palace').click();
+      await page.getByTestId('move.confirm').click();
+      await captureState('into-itself');
+      await page.getByTestId('move.cancel').click();
+      await page.getByTestId('toast').waitFor({ state: 'detached' });
+
+      await page.getByTestId('item.menu').last().click();
+      await page.getByTestId('item-menu.copy').click();
+      await page.getByTestId('move.expand.Things to remember').click();
+      await page.getByTestId('move.node.Things to remember').click();
+      await captureState('copy');
+      await page.getByTestId('move.confirm').click();
+      await captureState('copied');
+    },
+  },
+];
