@@ -43,3 +43,18 @@ export function hasSameSemantics(first: AttributeDefDraft, second: AttributeDefD
   if (!first.semanticType || first.semanticType !== second.semanticType) return false;
   return first.semanticType !== 'price' || first.currencyCode === second.currencyCode;
 }
+
+/** Returns the definitions that `defs` lacks. A unit needs a quantity, and a pack size a price. */
+export function getSuggestedSemanticDefs(
+  defs: readonly AttributeDefDraft[],
+  currencyCode: string,
+): AttributeDefDraft[] {
+  const semanticTypes: SemanticType[] = [
+    findSemanticDef(defs, 'quantity') ? 'unit' : 'quantity',
+    findSemanticDef(defs, 'price') ? 'packSize' : 'price',
+  ];
+  return semanticTypes
+    .filter((semanticType) => !findSemanticDef(defs, semanticType))
+    .map((semanticType) => createSemanticDefDraft(semanticType, currencyCode))
+    .filter((draft) => defs.every((def) => def.id !== draft.id));
+}

@@ -1,0 +1,1 @@
+export { SetAttributesSheet as default } from '../../../features/item-detail/set-attributes-sheet';

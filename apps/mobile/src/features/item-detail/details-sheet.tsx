@@ -1,0 +1,48 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Card } from '../../ui/card';
+import { LinksPanel } from '../links/links-panel';
+import { LastChange } from '../sharing/last-change';
+import { AttributeShortcuts } from './attribute-shortcuts';
+import { EditingSheet } from './editing-sheet';
+import { NotesField } from './notes-field';
+import { TitleField } from './title-field';
+import { ValuesCard } from './values-card';
+
+export function DetailsSheet(): ReactNode {
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  return (
+    <EditingSheet
+      title="Details"
+      itemId={itemId}
+      renderContent={(page) => <DetailsForm page={page} />}
+      testID="details"
+    />
+  );
+}
+
+function DetailsForm({ page }: { page: ItemPage }): ReactNode {
+  const { item, defs, canEdit } = page;
+  return (
+    <>
+      <Card>
+        <TitleField page={page} />
+        {(canEdit || item.notes !== '') && <NotesField page={page} />}
+      </Card>
+      <ValuesCard
+        defs={defs}
+        itemIds={[item.id]}
+        values={item.values}
+        mixedDefIds={[]}
+        canEdit={canEdit}
+        // The "1" of "12" would check an item whose checkedQuantity is 1 or more.
+        savesWhileTyping={(def) => def.semanticType !== 'quantity' || item.checkedQuantity === 0}
+        testID="details.values"
+      />
+      {canEdit && <AttributeShortcuts rootId={item.rootId} defs={defs} />}
+      <LinksPanel rootId={item.rootId} itemId={item.id} canEdit={canEdit} />
+      <LastChange item={item} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { getItemPage, type ItemPage } from '@planner/client/queries/item-page';
+import Eye from 'lucide-react-native/icons/eye';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useLocalQuery } from '../../data/use-local-query';
+import { UnsavedTextGuard } from '../../forms/unsaved-text-guard';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { Banner } from '../../ui/banner';
+import { EmptyState } from '../../ui/empty-state';
+import { Sheet } from '../../ui/sheet';
+import { TintProvider } from '../../ui/theme';
+
+interface EditingSheetProps {
+  title: string;
+  itemId: string;
+  /** Called while the item is on this device and not deleted. */
+  renderContent: (page: ItemPage) => ReactNode;
+  testID: string;
+}
+
+/** A sheet that edits an item or its list in place, with the view-only and unavailable states. */
+export function EditingSheet({
+  title,
+  itemId,
+  renderContent,
+  testID,
+}: EditingSheetProps): ReactNode {
+  const { goBack } = useAppNavigation();
+  const { data: page } = useLocalQuery({
+    queryKey: ['itemPage', itemId],
+    queryFn: (database) => getItemPage(database, itemId),
+  });
+
+  function renderBody(): ReactNode {
+    if (page === undefined) return null;
+    if (page === null) {
+      return (
+        <EmptyState
+          icon={SearchX}
+          title="No longer available"
+          message="It was deleted, or its list is no longer shared with you."
+          testID={`${testID}.unavailable`}
+        />
+      );
+    }
+    if (page.item.deleted || page.list.deleted) {
+      return (
+        <EmptyState
+          icon={Trash}
+          title={page.list.deleted ? 'This list was deleted' : 'This item was deleted'}
+          message="It is in Trash, with any changes you made."
+          testID={`${testID}.deleted`}
+        />
+      );
+    }
+    return (
+      <UnsavedTextGuard key={itemId}>
+        {!page.canEdit && (
+          <Banner
+            color="tint"
+            icon={Eye}
+            message={`You have view access. Ask ${page.list.ownerName} if you need to edit.`}
+            testID={`${testID}.view-only`}
+          />
+        )}
+        {renderContent(page)}
+      </UnsavedTextGuard>
+    );
+  }
+
+  return (
+    <TintProvider template={page?.list.template}>
+      <Sheet title={title} confirm={{ label: 'Done', onPress: goBack }} testID={testID}>
+        {renderBody()}
+      </Sheet>
+    </TintProvider>
+  );
+}

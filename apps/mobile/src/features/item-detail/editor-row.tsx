@@ -1,0 +1,89 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/icon-button';
+import { InlineError } from '../../ui/inline-error';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { size, spacing } from '../../ui/tokens';
+import { getAttributeIcon } from '../attributes/attribute-icons';
+import type { EditorProps } from './editor-props';
+
+interface EditorRowProps {
+  editor: EditorProps;
+  /** The control at the end of the row. It moves under a label that leaves it no room. */
+  children: ReactNode;
+  error?: string | null;
+  /** Shows the Clear button, which a mixed value always has. */
+  isClearable?: boolean;
+  /** Suggestions, options or a picker under the row. */
+  accessory?: ReactNode;
+}
+
+export function EditorRow({
+  editor,
+  children,
+  error,
+  isClearable = false,
+  accessory,
+}: EditorRowProps): ReactNode {
+  const { def, label, isMixed, canEdit, saveValue, testID } = editor;
+  const { colors } = useTheme();
+  const icon = { Component: getAttributeIcon(def) };
+  return (
+    <View testID={testID}>
+      <View style={styles.row}>
+        <View aria-hidden style={styles.label}>
+          <icon.Component size={20} color={colors.secondaryText} />
+          <Text style={styles.labelText}>{label}</Text>
+        </View>
+        <View style={styles.control}>
+          {children}
+          {canEdit && (isClearable || isMixed) && (
+            <IconButton
+              icon={CircleX}
+              iconSize={18}
+              color="controlBorder"
+              label={`Clear ${label}`}
+              onPress={() => void saveValue(null)}
+              style={styles.clearButton}
+              testID={`${testID}.clear`}
+            />
+          )}
+        </View>
+      </View>
+      <InlineError message={error} style={styles.error} testID={`${testID}.error`} />
+      {accessory}
+    </View>
+  );
+}
+
+const MIN_CONTROL_WIDTH = 132;
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  label: {
+    maxWidth: '100%',
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  labelText: { flexShrink: 1, paddingVertical: spacing.sm },
+  control: {
+    flexGrow: 1,
+    flexBasis: MIN_CONTROL_WIDTH,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  clearButton: { marginRight: -spacing.md },
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

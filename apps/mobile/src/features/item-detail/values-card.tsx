@@ -1,0 +1,86 @@
+import { createBulkOperations } from '@planner/client/commands/item-batches';
+import type { SharedValues } from '@planner/client/queries/attribute-values';
+import type { AttributeDef, Value } from '@planner/core/model/types';
+import type { ReactNode } from 'react';
+import { useExecute } from '../../data/use-execute';
+import { Card } from '../../ui/card';
+import { BooleanEditor } from './boolean-editor';
+import { ChoiceEditor } from './choice-editor';
+import { DateEditor } from './date-editor';
+import type { EditorProps } from './editor-props';
+import { NumberEditor, QuantityEditor } from './number-editors';
+import { TextEditor } from './text-editor';
+
+interface ValuesCardProps extends SharedValues {
+  defs: AttributeDef[];
+  itemIds: string[];
+  canEdit: boolean;
+  savesWhileTyping: (def: AttributeDef) => boolean;
+  /** Each editor has the testID `${testID}.${def.id}`. */
+  testID: string;
+}
+
+/** One editor per attribute of the list. An edit applies to all of `itemIds`. */
+export function ValuesCard(props: ValuesCardProps): ReactNode {
+  const { defs, itemIds, values, mixedDefIds, canEdit, savesWhileTyping, testID } = props;
+  const { executeOperations } = useExecute();
+  if (defs.length === 0) return null;
+
+  function saveValue({ rootId, id: defId }: AttributeDef, value: Value | null) {
+    const operations = createBulkOperations(itemIds, (ids) => ({
+      name: 'setAttributeValue',
+      args: { itemIds: ids, defId, value },
+    }));
+    return executeOperations(rootId, operations);
+  }
+
+  const hasSeveralPrices = defs.filter((def) => def.semanticType === 'price').length > 1;
+  return (
+    <Card footer={canEdit ? getPriceHint(defs, hasSeveralPrices) : undefined} testID={testID}>
+      {defs.map((def) => (
+        <AttributeEditor
+          key={def.id}
+          def={def}
+          label={
+            hasSeveralPrices && def.semanticType === 'price'
+              ? `${def.name} in ${def.currencyCode}`
+              : def.name
+          }
+          value={values[def.id] ?? null}
+          isMixed={mixedDefIds.includes(def.id)}
+          canEdit={canEdit}
+          savesWhileTyping={savesWhileTyping(def)}
+          saveValue={(value) => saveValue(def, value)}
+          testID={`${testID}.${def.id}`}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function getPriceHint(defs: AttributeDef[], hasSeveralPrices: boolean): string | undefined {
+  const packSizeDef = defs.find((def) => def.semanticType === 'packSize');
+  const hints = [
+    hasSeveralPrices && 'An item has one price, so a new one replaces the other.',
+    packSizeDef &&
+      `“${packSizeDef.name}” is how many the price buys, such as 100 for a box of screws.`,
+  ];
+  return hints.filter(Boolean).join(' ') || undefined;
+}
+
+function AttributeEditor(editor: EditorProps): ReactNode {
+  if (editor.def.semanticType === 'quantity') return <QuantityEditor {...editor} />;
+  switch (editor.def.type) {
+    case 'text':
+      return <TextEditor {...editor} />;
+    case 'number':
+    case 'currency':
+      return <NumberEditor {...editor} />;
+    case 'choice':
+      return <ChoiceEditor {...editor} />;
+    case 'date':
+      return <DateEditor {...editor} />;
+    case 'boolean':
+      return <BooleanEditor {...editor} />;
+  }
+}
