@@ -1,6 +1,7 @@
 import type { AttributeDef, Value, ValuesByDefId } from '@planner/core/model/types';
 import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
+import { selectJsonElements } from './json-elements';
 
 type DefKey = Pick<AttributeDef, 'rootId' | 'id'>;
 
@@ -58,7 +59,7 @@ export async function getSharedValues(
       sql<number>`count(*)`.as('itemCount'),
       sql<number>`count(distinct value)`.as('distinctCount'),
     ])
-    .where('itemId', 'in', sql<string>`(select value from json_each(${JSON.stringify(itemIds)}))`)
+    .where('itemId', 'in', selectJsonElements(itemIds))
     .where('value', 'is not', null)
     .groupBy('defId')
     .execute();
