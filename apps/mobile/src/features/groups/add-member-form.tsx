@@ -40,7 +40,7 @@ export function AddMemberForm({ groupId }: { groupId: string }): ReactNode {
   }
 
   return (
-    <Card title="Add a member" footer="Someone without an account joins when they sign up.">
+    <Card title="Add a member" footer="No account yet? They join when they sign up.">
       <View>
         <View style={styles.row}>
           <TextInput

@@ -35,7 +35,7 @@ export function UserRow({ userId, displayName, email, ...rowProps }: UserRowProp
       {...rowProps}
       avatar={<Avatar name={displayName} />}
       title={formatMemberName(displayName, userId === user.id)}
-      subtitle={email}
+      subtitle={email ?? undefined}
     />
   );
 }
@@ -52,7 +52,7 @@ export function GroupRow({ name, ...rowProps }: GroupRowProps): ReactNode {
 }
 
 function MemberRow(
-  props: MemberRowProps & { avatar: ReactNode; title: string; subtitle?: string | null },
+  props: MemberRowProps & { avatar: ReactNode; title: string; subtitle?: string },
 ): ReactNode {
   const { title, subtitle, warning, roleLabel, isBusy = false, onPress, testID } = props;
   const { colors } = useTheme();
@@ -64,7 +64,7 @@ function MemberRow(
           <Text numberOfLines={1} ellipsizeMode="middle">
             {title}
           </Text>
-          {subtitle != null && (
+          {subtitle !== undefined && (
             <Text variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
               {subtitle}
             </Text>
