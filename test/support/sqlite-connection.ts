@@ -1,11 +1,11 @@
 import type { SqlConnection } from '@planner/client/database/sql-connection';
-import Database from 'better-sqlite3';
+import Database, { type Statement } from 'better-sqlite3';
 
 /** Opens a real SQLite database, in memory unless `filePath` is given. */
 export function openSqliteConnection(filePath = ':memory:'): SqlConnection {
   const database = new Database(filePath);
   database.pragma('journal_mode = wal');
-  const statementsBySql = new Map();
+  const statementsBySql = new Map<string, Statement>();
   return {
     async execute(sql, parameters) {
       const statement = statementsBySql.get(sql) ?? database.prepare(sql);
