@@ -35,7 +35,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'storage',
-    async run({ page, captureState }) {
+    async run({ page, captureState, errors }) {
       await reloadWithReplacedSql(page, 'pragma user_version', 'select 999 as user_version');
       await page.getByTestId('storage-failure').waitFor();
       await captureState('newer-database');
@@ -43,6 +43,8 @@ export const scenarios: Scenario[] = [
       await reloadWithReplacedSql(page, 'pragma user_version', 'invalid');
       await page.getByTestId('storage-failure').waitFor();
       await captureState('unreadable-database', ['small']);
+      // The preview's crash reporter logs the errors that this scenario causes.
+      errors.length = 0;
     },
   },
   {
