@@ -1,12 +1,12 @@
 import type { User } from '@planner/core/model/types';
 import { hashSecret } from '@planner/server/auth/secrets';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { Services } from '../../apps/mobile/src/services/types';
 import { TEST_PASSWORD } from './test-apis';
 import type { TestServer } from './test-server';
 
 export async function pressElement(testID: string): Promise<void> {
-  await userEvent.press(await screen.findByTestId(testID));
+  await fireEvent.press(await screen.findByTestId(testID));
 }
 
 export async function enterText(testID: string, text: string): Promise<void> {

@@ -50,8 +50,8 @@ export const scenarios: Scenario[] = [
   {
     name: 'crash',
     async run({ page, captureState, errors }) {
-      await reloadWithReplacedSql(page, 'from "unsynced_text"', 'invalid');
-      await page.getByTestId('home.settings').click();
+      await reloadWithReplacedSql(page, 'from "attribute_def"', 'invalid');
+      await page.getByTestId('home.list.Weekly').click();
       await page.getByTestId('error').waitFor();
       await captureState('crashed-screen');
       // React logs the error that this scenario causes.

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Clipboard from 'expo-clipboard';
+import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 import type { DeviceServices } from '../services/types';
@@ -37,6 +38,6 @@ export function createDeviceServices({ sentryDsn }: { sentryDsn?: string } = {})
     locale: { languageTag, currencyCode: currencyCode ?? FALLBACK_CURRENCY_CODE },
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
-    crashReporter: createSentryCrashReporter(sentryDsn),
+    crashReporter: createSentryCrashReporter(sentryDsn, Constants.expoConfig?.version),
   };
 }

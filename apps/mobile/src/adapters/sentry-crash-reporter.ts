@@ -4,7 +4,10 @@ import { scrubCrashEvent } from './scrub-crash-event';
 type SentrySdk = typeof import('@sentry/react-native');
 
 /** The SDK is evaluated on the first opt-in. Without `dsn`, the reporter does nothing. */
-export function createSentryCrashReporter(dsn: string | undefined): CrashReporter {
+export function createSentryCrashReporter(
+  dsn: string | undefined,
+  release?: string,
+): CrashReporter {
   let isEnabled = false;
   let startedSdk: SentrySdk | undefined;
 
@@ -13,6 +16,7 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
     const sdk = require('@sentry/react-native') as SentrySdk;
     sdk.init({
       dsn,
+      release,
       // The native SDKs send their own events and breadcrumbs, which bypass `beforeSend`.
       enableNative: false,
       enableNativeNagger: false,

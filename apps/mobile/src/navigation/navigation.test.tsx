@@ -80,8 +80,10 @@ test('an unknown path offers a way to Home', async () => {
 test('a screen whose query fails shows the error screen with a way to Home', async () => {
   const reportError = app.services.crashReporter.reportError;
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  failStatements(app.services, 'from "unsynced_text"');
-  await app.renderSignedIn('/settings');
+  const { rootId } = await createWeeklyList();
+  await app.renderSignedIn();
+  failStatements(app.services, 'from "attribute_def"');
+  await app.launch(`/items/${rootId}`);
 
   await pressElement('error.home');
 

@@ -3,6 +3,7 @@ import type { User } from '@planner/core/model/types';
 import type { Session } from '@planner/core/protocol/auth';
 import { createStore, type StoreApi } from 'zustand';
 import type { Services } from '../services/types';
+import { countUnsyncedChanges } from './count-unsynced-changes';
 import { openAccount, type OpenAccount } from './open-account';
 import { readStoredSession, removeStoredSession, writeStoredSession } from './stored-session';
 
@@ -82,15 +83,15 @@ export function createSessionStore(services: Services): SessionStore {
 
   async function startSession(session: Session): Promise<void> {
     const previous = state.getState();
-    await closeAccount({ status: 'signedOut' });
     if (previous.status === 'signedIn') {
-      revokeToken(previous.session);
       const previousUserId = previous.session.user.id;
-      // Pending operations stay in their account's database until that account signs in again.
-      const isSynced = previous.account.client.getSyncStatus().pendingOperationCount === 0;
-      if (previousUserId !== session.user.id && isSynced) {
-        await databases.deleteDatabase(previousUserId);
-      }
+      // Unsynced changes stay in their account's database until that account signs in again.
+      const keepsDatabase =
+        previousUserId === session.user.id ||
+        (await countUnsyncedChanges(previous.account.client)) > 0;
+      await closeAccount({ status: 'signedOut' });
+      revokeToken(previous.session);
+      if (!keepsDatabase) await databases.deleteDatabase(previousUserId);
     }
     currentSession = session;
     await writeStoredSession(secureStorage, session);

@@ -32,7 +32,7 @@ function MagicLinkFlow({ linkToken }: { linkToken: string }): ReactNode {
     <MessageScreen
       icon={UserCheck}
       title="You're already signed in"
-      message={`You're ${sessionState.session.user.email}. The link may switch this phone to another account.`}
+      message={`The link may switch this phone from ${sessionState.session.user.email} to another account.`}
       testID="magic-link.signed-in"
     >
       <Button label="Stay signed in" onPress={leaveScreen} testID="magic-link.stay" />

@@ -11,12 +11,12 @@ const FAILURE_CONTENT = {
   newerDatabase: {
     icon: CircleArrowUp,
     title: 'Update the app',
-    message: 'Your lists were saved by a newer version. Update the app to open them.',
+    message: 'Your lists were saved by a newer version and need it to open.',
   },
   unreadable: {
     icon: DatabaseZap,
     title: "Your lists couldn't be opened",
-    message: 'Nothing was deleted. Check that this phone has free space, then try again.',
+    message: 'Nothing was deleted. Check that this phone has free space.',
   },
 };
 

@@ -15,6 +15,7 @@ import { SearchButton } from '../../ui/search-field';
 import { SectionHeader } from '../../ui/section-header';
 import { spacing } from '../../ui/tokens';
 import { SyncBanner } from '../sync-status/sync-banner';
+import { UnsyncedTextsBanner } from '../sync-status/unsynced-texts-banner';
 import { DownloadProgress } from './download-progress';
 import { HomeEmptyState } from './home-empty-state';
 import { HomeShortcuts } from './home-shortcuts';
@@ -55,6 +56,7 @@ export function HomeScreen(): ReactNode {
         >
           <ScreenTitle>Lists</ScreenTitle>
           <SyncBanner style={styles.banner} />
+          <UnsyncedTextsBanner style={styles.banner} />
           <HomeEmptyState />
           <HomeShortcuts />
         </ScrollView>
@@ -113,6 +115,7 @@ function HomeLists({ lists }: { lists: ListOverview[] }): ReactNode {
               />
             </View>
             <SyncBanner style={styles.banner} />
+            <UnsyncedTextsBanner style={styles.banner} />
           </>
         }
         ListFooterComponent={

@@ -3,19 +3,18 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services-context';
 import type { ConfirmationRequest } from '../../services/types';
 import { useClient } from '../../session/account-context';
+import { countUnsyncedChanges } from '../../session/count-unsynced-changes';
 import { useSessionActions } from '../../session/session-context';
 import { CardRow } from '../../ui/card';
 import { formatChangeCount } from '../sync-status/format-change-count';
-import { useUnsyncedTexts } from './use-unsynced-texts';
 
 export function SignOutRow(): ReactNode {
   const client = useClient();
   const { dialogs, locale } = useServices();
   const { signOut } = useSessionActions();
-  const unsyncedTextCount = useUnsyncedTexts().data?.length ?? 0;
 
   async function confirmSignOut(): Promise<void> {
-    const unsyncedCount = client.getSyncStatus().pendingOperationCount + unsyncedTextCount;
+    const unsyncedCount = await countUnsyncedChanges(client);
     const request = getConfirmationRequest(unsyncedCount, locale.languageTag);
     if (await dialogs.requestConfirmation(request)) await signOut();
   }

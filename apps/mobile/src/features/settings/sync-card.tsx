@@ -13,7 +13,7 @@ import { useClient } from '../../session/account-context';
 import { BarButton } from '../../ui/bar-button';
 import { Card, CardRow, type CardRowProps } from '../../ui/card';
 import { formatChangeCount } from '../sync-status/format-change-count';
-import { useUnsyncedTexts } from './use-unsynced-texts';
+import { useUnsyncedTexts } from '../sync-status/use-unsynced-texts';
 
 const CONNECTION_ROWS: Record<SyncStatus['connection'], CardRowProps> = {
   online: { icon: CloudUpload, title: 'Syncing' },

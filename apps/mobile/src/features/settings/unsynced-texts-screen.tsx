@@ -14,7 +14,7 @@ import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import { FormPage } from '../../navigation/form-page';
-import { useUnsyncedTexts } from './use-unsynced-texts';
+import { useUnsyncedTexts } from '../sync-status/use-unsynced-texts';
 
 const MAX_PREVIEW_LINE_COUNT = 8;
 
@@ -41,7 +41,7 @@ export function UnsyncedTextsScreen(): ReactNode {
   }
 
   return (
-    <FormPage backLabel="Settings" title="Couldn't sync" testID="unsynced">
+    <FormPage title="Couldn't sync" testID="unsynced">
       {unsyncedTexts?.length === 0 ? (
         <EmptyState
           icon={CloudCheck}

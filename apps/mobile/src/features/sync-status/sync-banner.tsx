@@ -44,7 +44,7 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNo
         <Banner
           icon={CircleArrowUp}
           title="Update the app to keep syncing"
-          message={`${changes ?? 'Your changes'} will stay on this phone until then.`}
+          message={`${changes ?? 'Your changes'} will wait on this phone.`}
           style={style}
           testID="sync-banner.update-required"
         />
