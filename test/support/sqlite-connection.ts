@@ -11,7 +11,8 @@ export function openSqliteConnection(filePath = ':memory:'): SqlConnection {
       const statement = statementsBySql.get(sql) ?? database.prepare(sql);
       statementsBySql.set(sql, statement);
       // Copied into this realm's objects, because Jest's matchers compare prototypes.
-      if (statement.reader) return Array.from(statement.all(parameters), (row) => ({ ...row }));
+      if (statement.reader)
+        return Array.from(statement.all(parameters), (row) => ({ ...(row as object) }));
       statement.run(parameters);
       return [];
     },
