@@ -11,6 +11,8 @@ interface SegmentedControlProps<Value extends string> {
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
+  /** Reduces the padding, for a narrow screen. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Each segment has the testID `${testID}.${option.value}`. */
   testID: string;
@@ -22,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   disabled,
+  isCompact = false,
   style,
   testID,
 }: SegmentedControlProps<Value>): ReactNode {
@@ -45,6 +48,7 @@ export function SegmentedControl<Value extends string>({
             <View
               style={[
                 styles.segment,
+                isCompact && styles.compactSegment,
                 isSelected && { backgroundColor: colors.raisedSurface, boxShadow: shadow.control },
               ]}
             >
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: 9,
   },
+  compactSegment: { paddingHorizontal: 7 },
   text: { fontSize: 14 },
 });

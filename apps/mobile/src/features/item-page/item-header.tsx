@@ -2,7 +2,7 @@ import type { ItemPage } from '@planner/client/queries/item-page';
 import Eye from 'lucide-react-native/icons/eye';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ItemView } from '../../navigation/use-app-navigation';
 import { Badge } from '../../ui/badge';
 import { IconButton } from '../../ui/icon-button';
@@ -25,6 +25,9 @@ const VIEW_OPTIONS = [
 /** A longer title is set in the smaller heading style. */
 const MAX_LARGE_TITLE_LENGTH = 40;
 
+/** Below this width the view switch and its accessory fit in one row only when compact. */
+const MIN_REGULAR_WIDTH = 375;
+
 interface ItemHeaderProps {
   page: ItemPage;
   view: ItemView;
@@ -35,6 +38,7 @@ interface ItemHeaderProps {
 export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderProps): ReactNode {
   const { item, list, canEdit } = page;
   const actions = useItemActions(page);
+  const { width } = useWindowDimensions();
   const isRoot = item.parentId === null;
   const openDetails = () => actions.openDetails(item.id);
 
@@ -87,6 +91,7 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
             label="View"
             options={VIEW_OPTIONS}
             value={view}
+            isCompact={width < MIN_REGULAR_WIDTH}
             onChange={onViewChange}
             style={styles.switch}
             testID="item.view"

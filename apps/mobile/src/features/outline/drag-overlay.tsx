@@ -22,9 +22,11 @@ export function DragOverlay({ position, depth, maxDepth, children }: DragOverlay
 
   const rowStyle = useAnimatedStyle(() => {
     const current = position.get();
+    const indent = depth * spacing.indent + (current?.translationX ?? 0);
     return {
       opacity: current ? 1 : 0,
-      transform: [{ translateX: current?.translationX ?? 0 }, { translateY: current?.rowTop ?? 0 }],
+      left: spacing.sm + Math.min(Math.max(indent, 0), maxDepth * spacing.indent),
+      transform: [{ translateY: current?.rowTop ?? 0 }],
     };
   });
   const indicatorStyle = useAnimatedStyle(() => {
@@ -39,11 +41,7 @@ export function DragOverlay({ position, depth, maxDepth, children }: DragOverlay
   return (
     <View aria-hidden style={styles.overlay}>
       <Animated.View
-        style={[
-          styles.row,
-          { left: spacing.sm + depth * spacing.indent, backgroundColor: colors.raisedSurface },
-          rowStyle,
-        ]}
+        style={[styles.row, { backgroundColor: colors.raisedSurface }, rowStyle]}
         testID="outline.lifted-row"
       >
         {children}

@@ -1,6 +1,7 @@
 import { getAttributeDefs } from '@planner/client/queries/attribute-defs';
 import { getChildren, getItem } from '@planner/client/queries/items';
 import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import {
   createTestList,
   executeOperation,
@@ -121,6 +122,8 @@ describe('a remote change', () => {
 });
 
 describe('selection', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   test('Indent nests the row under the previous one', async () => {
     const { ids, getRowTestID } = await openList({ items: ['Shed', 'Door'] });
     await longPress(getRowTestID('Door', 'open'));
@@ -147,6 +150,19 @@ describe('selection', () => {
     await executeOperation(app.device, rootId, 'deleteItems', { itemIds: [ids.Milk!] });
 
     await waitFor(() => expect(screen.queryByTestId('action-bar')).not.toBeOnTheScreen());
+  });
+
+  test('ends on Android back, which stays on the page', async () => {
+    const { getRowTestID } = await openList({ items: ['Milk'] });
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await longPress(getRowTestID('Milk', 'open'));
+    await screen.findByTestId('action-bar');
+
+    const isHandled = addListener.mock.lastCall?.[1]({} as never);
+
+    expect(isHandled).toBe(true);
+    expect(await screen.findByTestId('quick-add.input')).toBeOnTheScreen();
   });
 
   test('"Add below" inserts consecutive items in typing order', async () => {

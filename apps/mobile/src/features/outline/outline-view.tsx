@@ -10,6 +10,7 @@ import { spacing } from '../../ui/tokens';
 import { ItemTopBar } from '../item-page/item-top-bar';
 import type { ItemViewProps } from '../item-page/item-view-props';
 import { useItemActions } from '../item-page/use-item-actions';
+import { useProgress } from '../item-page/use-progress';
 import { QuickAddBar } from '../quick-add/quick-add-bar';
 import { SyncBanner } from '../sync-status/sync-banner';
 import { GroupByControl } from './group-by-control';
@@ -33,7 +34,9 @@ import { useStableCallback } from './use-stable-callback';
 export function OutlineView({ page, renderHeader }: ItemViewProps): ReactNode {
   const settings = useOutlineSettings(page);
   const data = useOutline(page.item, settings);
-  if (!data.outline) return <ItemTopBar page={page} />;
+  // The progress bar adds to the header's height, so rows wait for it and never shift.
+  const progress = useProgress(page.item);
+  if (!data.outline || !progress) return <ItemTopBar page={page} />;
   return (
     <LoadedOutline
       page={page}
