@@ -6,9 +6,8 @@ const TOP_LEVEL_TITLE_LEFT = 54;
 const INDENT = 28;
 
 export function getRow(page: Page, title: string): Locator {
-  return page
-    .getByTestId(ROW_TEST_ID)
-    .filter({ has: page.getByText(title, { exact: true }), visible: true });
+  const titleText = page.getByTestId(/\.title$/).and(page.getByText(title, { exact: true }));
+  return page.getByTestId(ROW_TEST_ID).filter({ has: titleText, visible: true });
 }
 
 export function getRowControl(

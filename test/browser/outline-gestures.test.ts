@@ -96,7 +96,9 @@ describe('drag', () => {
     const start = await getCenter(getRow(page, 'Item 1'));
     const addBar = await getCenter(page.getByTestId('quick-add.input').filter({ visible: true }));
 
-    await dragBy(page, getRowControl(page, 'Item 1', 'open'), { y: addBar.y - start.y });
+    await dragBy(page, getRowControl(page, 'Item 1', 'open'), {
+      y: addBar.y - ROW_HEIGHT - start.y,
+    });
     await getRow(page, 'Item 30').waitFor();
     await app.waitUntilIdle();
     await page.mouse.up();
@@ -203,5 +205,9 @@ describe('scroll', () => {
     await input.press('Enter');
 
     await getRow(page, 'Glue').waitFor();
+    await app.waitUntilIdle();
+    const distanceAboveInput =
+      (await getCenter(input)).y - (await getCenter(getRow(page, 'Glue'))).y;
+    expect(distanceAboveInput).toBeGreaterThan(ROW_HEIGHT);
   });
 });

@@ -1,8 +1,8 @@
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { Checkbox, CheckMark } from '../../ui/checkbox';
+import { FadingHighlight } from '../../ui/fading-highlight';
 import { Pressable } from '../../ui/pressable';
 import { useTheme } from '../../ui/theme';
 import { radius, size, spacing } from '../../ui/tokens';
@@ -33,40 +33,56 @@ interface ItemRowProps {
 
 /** Every prop keeps its identity while the row is unchanged, so checking one row renders no other. */
 export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
-  const { row, depth, canEdit, selectionMode, isExpanded, isSelected, onAction } = props;
+  const { row, depth, canEdit, selectionMode, isExpanded, isSelected } = props;
+  const [isSwiping, setIsSwiping] = useState(false);
   const summary = getRowSummary(row, props.format, props.showsParent);
+  const { colors } = useTheme();
+  const left = LEADING_PADDING + depth * spacing.indent;
   const isSelecting = selectionMode !== 'none';
   const testID = `outline.row.${row.id}`;
+
+  /** The release that ends a swipe is not a press. */
+  function runAction(action: RowAction): void {
+    if (!isSwiping) props.onAction(action, row);
+  }
+
   const longPressProps = {
     delayLongPress: LONG_PRESS_DELAY_MS,
-    onLongPress: canEdit ? () => onAction('select', row) : undefined,
+    onLongPress: canEdit ? () => runAction('select') : undefined,
   };
 
   return (
     <SwipeableRow
       isEnabled={canEdit && !isSelecting}
       checked={row.checked}
-      onToggleChecked={() => onAction('toggleChecked', row)}
-      onDelete={() => onAction('delete', row)}
+      isSwiping={isSwiping}
+      onSwipingChange={setIsSwiping}
+      onToggleChecked={() => props.onAction('toggleChecked', row)}
+      onDelete={() => props.onAction('delete', row)}
     >
       <View
-        style={[
-          styles.row,
-          { paddingLeft: LEADING_PADDING + depth * spacing.indent },
-          props.isDragged && styles.dragged,
-        ]}
+        style={[styles.row, { paddingLeft: left }, props.isDragged && styles.dragged]}
         testID={testID}
       >
         <IndentGuides depth={depth} />
-        {isSelected && <RowHighlight depth={depth} />}
-        {props.isHighlighted && <RowHighlight key={row.id} depth={depth} isFading />}
+        {isSelected && (
+          <View style={[styles.selection, { left, backgroundColor: colors.tintBackground }]} />
+        )}
+        {props.isHighlighted && (
+          <FadingHighlight
+            key={`highlight:${row.id}`}
+            durationMs={HIGHLIGHT_DURATION_MS}
+            style={{ left }}
+            testID="outline.remote-highlight"
+          />
+        )}
 
         {selectionMode === 'multiple' ? (
           <Pressable
             role="checkbox"
             label={`Select ${row.title}`}
             aria-checked={isSelected}
-            onPress={() => onAction('toggleSelected', row)}
+            onPress={() => runAction('toggleSelected')}
             style={styles.checkbox}
             testID={`${testID}.select`}
           >
@@ -79,7 +95,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
             label={row.title}
             checked={row.checked}
             disabled={!canEdit}
-            onChange={() => onAction('toggleChecked', row)}
+            onChange={() => runAction('toggleChecked')}
             style={styles.checkbox}
             testID={`${testID}.checkbox`}
             {...longPressProps}
@@ -91,9 +107,9 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
           aria-selected={isSelecting ? isSelected : undefined}
           accessibilityActions={getAccessibilityActions(canEdit, row.checked)}
           onAccessibilityAction={({ nativeEvent }) =>
-            onAction(nativeEvent.actionName as RowAction, row)
+            runAction(nativeEvent.actionName as RowAction)
           }
-          onPress={() => onAction(isSelecting ? 'toggleSelected' : 'open', row)}
+          onPress={() => runAction(isSelecting ? 'toggleSelected' : 'open')}
           style={styles.body}
           testID={`${testID}.open`}
           {...longPressProps}
@@ -106,7 +122,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
             label={`Quantity of ${row.title}: ${summary.quantityText}`}
             disabled={!canEdit}
             dimsWhenDisabled={false}
-            onPress={() => onAction(isSelecting ? 'toggleSelected' : 'editQuantity', row)}
+            onPress={() => runAction(isSelecting ? 'toggleSelected' : 'editQuantity')}
             style={[styles.accessory, row.childCount === 0 && styles.lastAccessory]}
             testID={`${testID}.quantity`}
             {...longPressProps}
@@ -118,7 +134,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
           <Pressable
             label={`Items in ${row.title}: ${row.checkedChildCount} of ${row.childCount} done`}
             aria-expanded={isExpanded}
-            onPress={() => onAction('toggleExpanded', row)}
+            onPress={() => runAction('toggleExpanded')}
             style={[styles.accessory, styles.lastAccessory]}
             testID={`${testID}.expand`}
             {...longPressProps}
@@ -147,29 +163,11 @@ function IndentGuides({ depth }: { depth: number }) {
   ));
 }
 
-function RowHighlight({ depth, isFading = false }: { depth: number; isFading?: boolean }) {
-  const { colors } = useTheme();
-  return (
-    <Animated.View
-      style={[
-        styles.highlight,
-        { left: LEADING_PADDING + depth * spacing.indent, backgroundColor: colors.tintBackground },
-        isFading && {
-          animationName: { '0%': { opacity: 1 }, '60%': { opacity: 1 }, '100%': { opacity: 0 } },
-          animationDuration: HIGHLIGHT_DURATION_MS,
-          animationFillMode: 'forwards',
-        },
-      ]}
-      testID={isFading ? 'outline.remote-highlight' : undefined}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   row: { minHeight: size.row, flexDirection: 'row', paddingRight: spacing.page },
   dragged: { opacity: 0.3 },
   guide: { position: 'absolute', top: 0, bottom: 0, width: 1 },
-  highlight: {
+  selection: {
     position: 'absolute',
     top: 1,
     bottom: 1,

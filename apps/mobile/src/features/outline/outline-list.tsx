@@ -3,7 +3,7 @@ import type { Outline } from '@planner/client/queries/outline-reader';
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
 import type { GroupEntry, OutlineEntry } from '@planner/client/queries/outline-structure';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -30,6 +30,7 @@ import { useRemoteHighlights } from './use-remote-highlights';
 import type { Restructure } from './use-restructure';
 import { useRowDrag } from './use-row-drag';
 import type { Selection } from './use-selection';
+import { useStableCallback } from './use-stable-callback';
 
 /** The scroll offset at which the large title has left the viewport. */
 const TITLE_SCROLL_OFFSET = 64;
@@ -120,18 +121,15 @@ export function OutlineList(props: OutlineListProps): ReactNode {
     );
   }
 
-  function updateReadRange(): void {
+  const updateReadRange = useStableCallback(() => {
     data.setFirstVisibleIndex(Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0));
-  }
+  });
+  // FlashList reports no scroll event when it compensates for rows inserted above the viewport.
+  useEffect(updateReadRange, [outline.entries, updateReadRange]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     props.onTitleVisibilityChange(nativeEvent.contentOffset.y < TITLE_SCROLL_OFFSET);
     updateReadRange();
-  }
-
-  function handleLayoutCommit(): void {
-    updateReadRange();
-    drag.updateGaps();
   }
 
   return (
@@ -149,7 +147,7 @@ export function OutlineList(props: OutlineListProps): ReactNode {
           onScroll={handleScroll}
           onEndReached={data.loadMore}
           onEndReachedThreshold={4}
-          onCommitLayoutEffect={handleLayoutCommit}
+          onCommitLayoutEffect={drag.updateGaps}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           testID="outline.list"

@@ -22,7 +22,7 @@ async function openList(options: TestListOptions) {
 }
 
 async function press(testID: string): Promise<void> {
-  await userEvent.press(await screen.findByTestId(testID));
+  await fireEvent.press(await screen.findByTestId(testID));
 }
 
 async function longPress(testID: string): Promise<void> {

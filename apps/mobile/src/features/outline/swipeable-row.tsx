@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -30,6 +30,9 @@ function isPastThreshold(translationX: number): boolean {
 interface SwipeableRowProps {
   isEnabled: boolean;
   checked: boolean;
+  /** True from the start of a swipe until the row has slid back. */
+  isSwiping: boolean;
+  onSwipingChange: (isSwiping: boolean) => void;
   onToggleChecked: () => void;
   onDelete: () => void;
   children: ReactNode;
@@ -37,9 +40,9 @@ interface SwipeableRowProps {
 
 /** A swipe to the right toggles `checked`, and a longer one to the left deletes. */
 export function SwipeableRow(props: SwipeableRowProps): ReactNode {
-  const { isEnabled, checked, onToggleChecked, onDelete, children } = props;
+  const { isEnabled, checked, isSwiping, onSwipingChange, onToggleChecked, onDelete, children } =
+    props;
   const { haptics } = useServices();
-  const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const playThresholdEffect = () => haptics.playEffect('selection');
 
@@ -48,7 +51,7 @@ export function SwipeableRow(props: SwipeableRowProps): ReactNode {
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-VERTICAL_TOLERANCE, VERTICAL_TOLERANCE],
     hitSlop: { horizontal: -SYSTEM_EDGE_WIDTH },
-    onActivate: () => scheduleOnRN(setIsSwiping, true),
+    onActivate: () => scheduleOnRN(onSwipingChange, true),
     onUpdate: ({ translationX }) => {
       if (isPastThreshold(translationX) !== isPastThreshold(offset.get())) {
         scheduleOnRN(playThresholdEffect);
@@ -61,7 +64,7 @@ export function SwipeableRow(props: SwipeableRowProps): ReactNode {
       }
       offset.set(
         withTiming(0, { duration: durationMs.short }, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsSwiping, false);
+          if (isFinished) scheduleOnRN(onSwipingChange, false);
         }),
       );
     },

@@ -1,6 +1,7 @@
 import type { Outline } from '@planner/client/queries/outline-reader';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
+import { spacing } from '../../ui/tokens';
 import { getRowTop, type OutlineListHandle } from './list-layout';
 import type { OutlineData } from './use-outline';
 
@@ -16,17 +17,19 @@ export function useScrollToItem(
 
   useEffect(() => {
     const list = listRef.current;
-    if (!list || itemId === scrolledItemIdRef.current) return;
+    if (!list || itemId === null || itemId === scrolledItemIdRef.current) return;
     const index = outline.entries.findLastIndex((entry) => entry.id === itemId);
     if (index === -1) return;
-    scrolledItemIdRef.current = itemId;
-    const viewportTop = scrollOffset.get();
-    const isVisible =
-      getRowTop(list, index) >= viewportTop &&
-      getRowTop(list, index + 1) <= viewportTop + list.getWindowSize().height;
-    if (isVisible) return;
-    void list.scrollToIndex({ index, viewPosition: 1, animated: true });
-  }, [itemId, listRef, outline.entries, scrollOffset]);
+    // The offset of a distant row is an estimate, so this repeats until the row has been read.
+    if (outline.rowsById.has(itemId)) scrolledItemIdRef.current = itemId;
+    const viewportHeight = list.getWindowSize().height;
+    const currentOffset = scrollOffset.get();
+    const minOffset = getRowTop(list, index + 1) + spacing.sm - viewportHeight;
+    const offset = Math.min(Math.max(currentOffset, minOffset), getRowTop(list, index));
+    if (offset === currentOffset) return;
+    // FlashList's scrollToIndex renders synchronously in steps, and can exceed React's update depth.
+    list.scrollToOffset({ offset, animated: Math.abs(offset - currentOffset) < viewportHeight });
+  }, [itemId, listRef, outline, scrollOffset]);
 
   return (requestedItemId) => {
     if (outline.hasMore) data.loadAll();
