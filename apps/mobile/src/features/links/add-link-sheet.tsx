@@ -9,7 +9,7 @@ import Link from 'lucide-react-native/icons/link';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -51,6 +51,11 @@ function AddLinkForm({ page: { item }, initialKind }: { page: ItemPage; initialK
         : null,
     keepPreviousData: true,
   });
+
+  function selectTarget(result: SearchResult): void {
+    Keyboard.dismiss();
+    setSelectedId(result.id);
+  }
 
   async function saveLink({ id: toId, rootId: toRootId }: SearchResult): Promise<void> {
     setIsSaving(true);
@@ -104,7 +109,7 @@ function AddLinkForm({ page: { item }, initialKind }: { page: ItemPage; initialK
           results={results}
           searchText={searchText}
           selectedId={selectedId}
-          onSelect={(result) => setSelectedId(result.id)}
+          onSelect={selectTarget}
           testID="add-link"
         />
       )}

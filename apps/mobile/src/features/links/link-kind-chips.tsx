@@ -1,6 +1,6 @@
 import { LINK_KINDS, type LinkKind } from '@planner/core/model/types';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../ui/chip';
 import { spacing } from '../../ui/tokens';
 import { LINK_KIND_LABELS } from './link-wording';
@@ -11,8 +11,25 @@ interface LinkKindChipsProps {
 }
 
 export function LinkKindChips({ kind: selectedKind, onChange }: LinkKindChipsProps): ReactNode {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function revealSelectedChip(): void {
+    if (selectedKind === LINK_KINDS.at(-1)) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View role="radiogroup" aria-label="Kind of link" style={styles.chips}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="radiogroup"
+      aria-label="Kind of link"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      onLayout={revealSelectedChip}
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
       {LINK_KINDS.map((kind) => (
         <Chip
           key={kind}
@@ -26,11 +43,12 @@ export function LinkKindChips({ kind: selectedKind, onChange }: LinkKindChipsPro
           testID={`add-link.kind.${kind}`}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  chips: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
   chip: { flexGrow: 1 },
 });

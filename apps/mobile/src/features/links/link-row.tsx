@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardRow, type CardRowProps } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { size, spacing } from '../../ui/tokens';
-import { getRelationText } from './link-wording';
+import { INCOMING_LINK_LABELS, LINK_KIND_LABELS } from './link-wording';
 
 export function isDependency(link: ItemLink): boolean {
   return link.kind === 'dependsOn' && link.direction === 'outgoing';
@@ -18,10 +18,10 @@ export function isDependency(link: ItemLink): boolean {
 function getAppearance(
   link: ItemLink,
 ): Pick<CardRowProps, 'icon' | 'iconColor'> & { status: string } {
-  if (!isDependency(link)) {
-    const icon = link.direction === 'outgoing' ? ArrowUpRight : ArrowDownLeft;
-    return { icon, status: getRelationText(link) };
+  if (link.direction === 'incoming') {
+    return { icon: ArrowDownLeft, status: INCOMING_LINK_LABELS[link.kind] };
   }
+  if (!isDependency(link)) return { icon: ArrowUpRight, status: LINK_KIND_LABELS[link.kind] };
   return link.isOtherChecked
     ? { icon: CircleCheck, iconColor: 'tint', status: 'Done' }
     : { icon: Lock, iconColor: 'warning', status: 'Not done yet' };

@@ -25,6 +25,15 @@ export function getRelationText(link: { direction: LinkDirection; kind: LinkKind
   return RELATIONS[link.direction][link.kind];
 }
 
+// Each phrase reads as "<the other item> <phrase>", for a line below the other item's title.
+export const INCOMING_LINK_LABELS: Record<LinkKind, string> = {
+  uses: 'Uses this',
+  needs: 'Needs this',
+  partOf: 'Part of this',
+  related: 'Related',
+  dependsOn: 'Depends on this',
+};
+
 const MAX_CHAIN_TITLE_COUNT = 6;
 
 /** `titles` is the existing chain from the new link's target to its source. */

@@ -61,7 +61,7 @@ describe('the Links panel', () => {
 
     await app.renderSignedIn(`/sheets/details/${saw.id}`);
 
-    expect(await screen.findByRole('button', { name: 'Top, Used by · Bench' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Top, Uses this · Bench' })).toBeOnTheScreen();
   });
 
   test('shows a dependency as done once another device checks it', async () => {
