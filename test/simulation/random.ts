@@ -17,7 +17,7 @@ export function createRandom(seed: number): Random {
   }
 
   const getInteger = (bound: number) => Math.floor(getFraction() * bound);
-  const pickElement = <T>(elements: readonly T[]) => elements[getInteger(elements.length)];
+  const pickElement = <T>(elements: readonly T[]) => elements[getInteger(elements.length)] as T;
   return {
     getInteger,
     pickElement,
