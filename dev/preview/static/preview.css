@@ -29,6 +29,11 @@ textarea {
   outline: none !important;
 }
 
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The browser renders a sheet route as a full page. This gives it the frame of a native sheet. */
 body.sheet-route {
   background: light-dark(#999999, #000000) !important;

@@ -1,10 +1,10 @@
 import { getValidationError } from '@planner/core/model/field-schemas';
-import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useRef, useState } from 'react';
 import type { Schema } from 'yup';
 import { useDebouncedCallback } from '../features/outline/use-debounced-callback';
 import { useStableCallback } from '../features/outline/use-stable-callback';
 import { useUnsavedTextGuard } from './unsaved-text-guard';
+import { useFlushOnExit } from './use-flush-on-exit';
 
 const AUTOSAVE_DELAY_MS = 600;
 const SAVE_FAILED_MESSAGE = "This couldn't be saved.";
@@ -101,16 +101,7 @@ export function useAutosavedField<Value>({
   }
 
   const scheduleSave = useDebouncedCallback(() => void saveDraft(), AUTOSAVE_DELAY_MS);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') void saveDraft();
-    });
-    return () => {
-      subscription.remove();
-      void saveDraft();
-    };
-  }, [saveDraft]);
+  useFlushOnExit(saveDraft);
 
   function setText(text: string): void {
     unsavedTextRef.current = text;

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { InlineError } from '../../ui/inline-error';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
 import { size, spacing } from '../../ui/tokens';
-import { getAttributeIcon } from '../attributes/attribute-icons';
+import { AttributeIcon } from '../attributes/attribute-icon';
 import type { EditorProps } from './editor-props';
 
 interface EditorRowProps {
@@ -28,13 +27,11 @@ export function EditorRow({
   accessory,
 }: EditorRowProps): ReactNode {
   const { def, label, isMixed, canEdit, saveValue, testID } = editor;
-  const { colors } = useTheme();
-  const icon = { Component: getAttributeIcon(def) };
   return (
     <View testID={testID}>
       <View style={styles.row}>
         <View aria-hidden style={styles.label}>
-          <icon.Component size={20} color={colors.secondaryText} />
+          <AttributeIcon def={def} color="secondaryText" />
           <Text style={styles.labelText}>{label}</Text>
         </View>
         <View style={styles.control}>

@@ -13,6 +13,8 @@ import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import ToggleLeft from 'lucide-react-native/icons/toggle-left';
 import Type from 'lucide-react-native/icons/type';
+import type { ReactNode } from 'react';
+import { useTheme, type ColorName } from '../../ui/theme';
 
 export const ICONS_BY_TYPE: Record<AttributeType, LucideIcon> = {
   text: Type,
@@ -35,7 +37,14 @@ const ICONS_BY_TEMPLATE_DEF_ID: Record<string, LucideIcon> = {
   store: Store,
 };
 
-export function getAttributeIcon({ id, type, semanticType }: AttributeDefDraft): LucideIcon {
-  const semanticIcon = semanticType && ICONS_BY_SEMANTIC_TYPE[semanticType];
-  return semanticIcon ?? ICONS_BY_TEMPLATE_DEF_ID[id] ?? ICONS_BY_TYPE[type];
+interface AttributeIconProps {
+  def: AttributeDefDraft;
+  color: ColorName;
+}
+
+export function AttributeIcon({ def, color }: AttributeIconProps): ReactNode {
+  const { colors } = useTheme();
+  const semanticIcon = def.semanticType && ICONS_BY_SEMANTIC_TYPE[def.semanticType];
+  const Icon = semanticIcon ?? ICONS_BY_TEMPLATE_DEF_ID[def.id] ?? ICONS_BY_TYPE[def.type];
+  return <Icon size={20} color={colors[color]} />;
 }

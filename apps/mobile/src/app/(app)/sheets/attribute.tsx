@@ -1,0 +1,1 @@
+export { AttributeSheet as default } from '../../../features/attributes/attribute-sheet';

@@ -1,0 +1,1 @@
+export { AttributesSheet as default } from '../../../../features/attributes/attributes-sheet';

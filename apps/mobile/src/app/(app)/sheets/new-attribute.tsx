@@ -1,0 +1,1 @@
+export { NewAttributeSheet as default } from '../../../features/attributes/new-attribute-sheet';
