@@ -3,7 +3,7 @@ import { createPlannerClient } from '@planner/client/create-client';
 import type { PlannerClient } from '@planner/client/types';
 import { openSqliteConnection } from './sqlite-connection';
 
-const OFFLINE_USER = {
+export const OFFLINE_USER = {
   id: '00000000-0000-4000-8000-000000000001',
   email: 'offline@example.com',
   displayName: 'Offline user',
