@@ -38,13 +38,19 @@ function estimateSingleLineWidth(node: MapNode): number {
     ? estimateTextWidth(`+${node.hiddenChildCount}`, LABEL_FONT_SIZE) + NODE_ADORNMENT_GAP
     : 0;
   const textWidth = estimateTextWidth(node.text, NODE_FONT_SIZE) + checkWidth + countWidth;
-  const captionWidth = estimateTextWidth(node.caption ?? '', LABEL_FONT_SIZE);
-  return Math.max(textWidth, captionWidth) + 2 * NODE_HORIZONTAL_PADDING;
+  return textWidth + 2 * NODE_HORIZONTAL_PADDING;
+}
+
+function estimateNodeWidth(node: MapNode): number {
+  const smallLineWidths = [node.caption, node.footnote].map(
+    (text = '') => estimateTextWidth(text, LABEL_FONT_SIZE) + 2 * NODE_HORIZONTAL_PADDING,
+  );
+  return Math.max(estimateSingleLineWidth(node), ...smallLineWidths);
 }
 
 /** The nodes of one column share a width, so the gap between two columns is free for edges. */
 export function getColumnWidth(nodes: readonly MapNode[]): number {
-  return Math.min(Math.max(MIN_NODE_WIDTH, ...nodes.map(estimateSingleLineWidth)), MAX_NODE_WIDTH);
+  return Math.min(Math.max(MIN_NODE_WIDTH, ...nodes.map(estimateNodeWidth)), MAX_NODE_WIDTH);
 }
 
 export function getLineCount(node: MapNode): number {
