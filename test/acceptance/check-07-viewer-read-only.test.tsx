@@ -4,7 +4,7 @@ import { setUpAcceptanceCheck } from './harness/acceptance-check';
 
 const check = setUpAcceptanceCheck();
 
-test('check 07: Rename is disabled for a viewer and the title is unchanged', async () => {
+test('check 07: the title field is disabled for a viewer and the title is unchanged', async () => {
   const { driver, server, session } = check;
   const owner = await server.createTestUser();
   const ownerDevice = await check.startDevice(owner);
@@ -18,8 +18,9 @@ test('check 07: Rename is disabled for a viewer and the title is unchanged', asy
   await driver.tap(`outline.row.${ids.Milk}.open`);
   await check.expectOpenItem('Milk');
 
-  await driver.tap('item.menu');
+  await driver.tap('item.details');
 
-  await driver.expectDisabled('item-menu.rename');
+  await driver.expectDisabled('details.title');
+  await driver.expectFieldValue('details.title', 'Milk');
   expect(await getChildTitles(ownerDevice, rootId)).toEqual(['Milk']);
 });

@@ -118,7 +118,7 @@ export function AttributeRow(props: AttributeRowProps): ReactNode {
       >
         <AttributeIcon def={def} color="tint" />
         <View style={styles.texts}>
-          <Text testID="attributes.name">{def.name}</Text>
+          <Text>{def.name}</Text>
           <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {description}
           </Text>
