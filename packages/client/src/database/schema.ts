@@ -55,11 +55,23 @@ export interface PreferenceRow {
   json: string;
 }
 
+/** The title of an item that the list has or once had, for quick add's suggestions. */
+export interface ItemHistoryRow {
+  itemId: string;
+  rootId: string;
+  foldedTitle: string;
+  title: string;
+  createdAt: string;
+  /** The item's last `ValuesByDefId` as JSON. Valid only once the item's row is gone. */
+  purgedValues: Generated<string>;
+}
+
 export interface LocalTables extends SyncedTables {
   list: ListRow;
   pendingOp: PendingOpRow;
   unsyncedText: UnsyncedTextRow;
   preference: PreferenceRow;
+  itemHistory: ItemHistoryRow;
 }
 
 /**

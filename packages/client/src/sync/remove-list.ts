@@ -19,7 +19,7 @@ export async function removeList(transaction: LocalTransaction, rootId: string):
   }));
   await recordRejections(transaction, rootId, rejections);
 
-  for (const table of ['list', 'pendingOp', 'preference'] as const) {
+  for (const table of ['list', 'pendingOp', 'preference', 'itemHistory'] as const) {
     await database.deleteFrom(table).where('rootId', '=', rootId).execute();
   }
   await deleteListRows(database, rootId);

@@ -2,7 +2,7 @@ import type { Outline } from '@planner/client/queries/outline-reader';
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
 import type { GroupEntry } from '@planner/client/queries/outline-structure';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { TextInputHandle } from '../../ui/text-input';
@@ -11,6 +11,7 @@ import { ItemTopBar } from '../item-page/item-top-bar';
 import type { ItemViewProps } from '../item-page/item-view-props';
 import { useItemActions } from '../item-page/use-item-actions';
 import { useProgress } from '../item-page/use-progress';
+import { QuantityPanel } from '../quantity/quantity-panel';
 import { QuickAddBar } from '../quick-add/quick-add-bar';
 import { SyncBanner } from '../sync-status/sync-banner';
 import { GroupByControl } from './group-by-control';
@@ -61,6 +62,7 @@ function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOu
   const prepareForMove = useScrollAnchoring(listRef, scrollOffset, outline.entries);
   const inputRef = useRef<TextInputHandle>(null);
   const [isTitleVisible, setIsTitleVisible] = useState(true);
+  const [quantityItemId, setQuantityItemId] = useState<string | null>(null);
   const actions = useItemActions(page);
   const selection = useSelection(outline.entries);
   const restructure = useRestructure(page, outline, settings, prepareForMove);
@@ -72,8 +74,10 @@ function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOu
       case 'open':
         return openItem(row.id);
       case 'openDetails':
-      case 'editQuantity':
         return actions.openDetails(row.id);
+      case 'editQuantity':
+        Keyboard.dismiss();
+        return setQuantityItemId(row.id);
       case 'toggleChecked':
         return actions.setChecked([row.id], !row.checked);
       case 'toggleExpanded':
@@ -149,9 +153,9 @@ function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOu
       {/* Hidden and not unmounted, so that typed text survives a selection. */}
       <View style={isSelecting && styles.hidden}>
         <QuickAddBar
-          rootId={page.item.rootId}
+          page={page}
           target={adding.target}
-          disabled={!page.canEdit}
+          onMerged={scrollToItem}
           inputRef={inputRef}
           onResetTarget={adding.resetTarget}
           onAdded={(itemId) => {
@@ -161,6 +165,7 @@ function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOu
         />
       </View>
       <KeyboardSpacer />
+      <QuantityPanel page={page} itemId={quantityItemId} onClose={() => setQuantityItemId(null)} />
     </>
   );
 }

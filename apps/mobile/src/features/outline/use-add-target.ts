@@ -5,7 +5,7 @@ import type { ValuesByDefId } from '@planner/core/model/types';
 import { useEffect, useState, type RefObject } from 'react';
 import { useServices } from '../../services/services-context';
 import type { TextInputHandle } from '../../ui/text-input';
-import type { AddTarget } from '../quick-add/quick-add-bar';
+import type { AddTarget } from '../quick-add/use-add-commands';
 import { getGroupTitle } from './group-header';
 import type { OutlineSettings } from './use-outline-settings';
 

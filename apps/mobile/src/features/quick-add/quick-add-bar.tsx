@@ -1,128 +1,154 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
+import type { Suggestion } from '@planner/client/queries/suggestions';
+import { findSemanticDef } from '@planner/core/attributes/semantic-defs';
 import { getValidationError, itemTitleSchema } from '@planner/core/model/field-schemas';
-import { generateId } from '@planner/core/model/ids';
-import type { ValuesByDefId } from '@planner/core/model/types';
-import type { ItemPosition } from '@planner/core/operations/item-position';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Plus from 'lucide-react-native/icons/plus';
+import { formatQuantity } from '@planner/core/numbers/format-number';
+import {
+  createLiteralEntry,
+  parseQuickAddText,
+  type QuickAddEntry,
+} from '@planner/core/quick-add/parse-quick-add-text';
 import X from 'lucide-react-native/icons/x';
-import { useState, type RefObject, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useExecute } from '../../data/use-execute';
+import { useState, type ReactNode, type RefObject } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/services-context';
 import { Chip } from '../../ui/chip';
 import { InlineError } from '../../ui/inline-error';
-import { Pressable } from '../../ui/pressable';
-import { TextInput, type TextInputHandle } from '../../ui/text-input';
-import { useTheme } from '../../ui/theme';
-import { DISABLED_OPACITY, radius, size, spacing } from '../../ui/tokens';
+import type { TextInputHandle } from '../../ui/text-input';
+import { spacing } from '../../ui/tokens';
+import { QuickAddField } from './quick-add-field';
+import { SuggestionChips } from './suggestion-chips';
+import { useAddCommands, type AddListeners, type AddTarget } from './use-add-commands';
+import { useDraftText } from './use-draft-text';
 
-export interface AddTarget {
-  parentId: string;
-  position: ItemPosition;
-  /** Values that every new item gets, such as the aisle of a group. */
-  presetValues?: ValuesByDefId;
-  /** Describes a target other than the end of the page, as a chip that resets it. */
-  label?: string;
-}
-
-interface QuickAddBarProps {
-  rootId: string;
+interface QuickAddBarProps extends AddListeners {
+  page: ItemPage;
   target: AddTarget;
-  disabled: boolean;
   inputRef: RefObject<TextInputHandle | null>;
   onResetTarget: () => void;
-  /** Receives the last item that was added, which the outline scrolls to. */
-  onAdded: (itemId: string) => void;
+}
+
+function hasSeveralLines(text: string): boolean {
+  return /[\r\n]/.test(text.trim());
+}
+
+function getTitleError({ title }: QuickAddEntry): string | null {
+  return title === '' ? null : getValidationError(itemTitleSchema, title);
 }
 
 /** Adds an item and keeps the keyboard open for the next. */
 export function QuickAddBar(props: QuickAddBarProps): ReactNode {
-  const { rootId, target, disabled, inputRef, onResetTarget, onAdded } = props;
-  const { colors } = useTheme();
-  const { executeOperations } = useExecute();
-  const [text, setText] = useState('');
-  const title = text.trim();
-  const error = title === '' ? null : getValidationError(itemTitleSchema, title);
+  const { page, target, inputRef, onResetTarget } = props;
+  const locale = useServices().locale.languageTag;
+  const draft = useDraftText();
+  const commands = useAddCommands(page, target, props);
+  const [isFocused, setIsFocused] = useState(false);
+  const [isLiteral, setIsLiteral] = useState(false);
 
-  async function addItem(): Promise<void> {
-    if (title === '') return inputRef.current?.blur();
-    if (error) return;
-    const item = {
-      id: generateId(),
-      parentId: target.parentId,
-      title,
-      values: target.presetValues,
-    };
-    setText('');
-    const result = await executeOperations(rootId, [
-      { name: 'createItems', args: { items: [item], position: target.position } },
-    ]);
-    if (result) onAdded(item.id);
-    else setText((typedText) => `${title} ${typedText}`.trim());
+  function parseText(text: string): QuickAddEntry {
+    const hasQuantityDef = findSemanticDef(page.defs, 'quantity') !== undefined;
+    return hasQuantityDef ? parseQuickAddText(text, locale) : createLiteralEntry(text);
   }
+
+  function getEntry(text: string): QuickAddEntry {
+    return isLiteral ? createLiteralEntry(text) : parseText(text);
+  }
+
+  /** Clears the field at once, and puts the text back if `command` writes nothing. */
+  async function consumeText(command: (text: string) => Promise<boolean>): Promise<void> {
+    const text = draft.getText();
+    draft.clearText();
+    setIsLiteral(false);
+    if (!(await command(text))) draft.restoreText(text.trimEnd());
+  }
+
+  function submitText(): void {
+    const text = draft.getText();
+    if (text.trim() === '') return inputRef.current?.blur();
+    if (hasSeveralLines(text)) return void consumeText(commands.addLines);
+    const typedEntry = getEntry(text);
+    if (!getTitleError(typedEntry)) void consumeText(() => commands.addTypedEntry(typedEntry));
+  }
+
+  function changeText(nativeText: string): void {
+    const previousText = draft.getText();
+    const text = draft.receiveText(nativeText);
+    if (text.trim() === '') setIsLiteral(false);
+    const isPastedList = hasSeveralLines(text) && !hasSeveralLines(previousText);
+    // Some Android keyboards send Return as text and not as an action.
+    const isReturnKey = text === `${previousText}\n`;
+    if (isPastedList || isReturnKey) submitText();
+  }
+
+  function addSuggestion(suggestion: Suggestion): void {
+    void consumeText((text) => commands.addSuggestion(suggestion, getEntry(text)));
+  }
+
+  const singleLineText = hasSeveralLines(draft.text) ? '' : draft.text;
+  const { quantity, unit } = parseText(singleLineText);
+  const entry = getEntry(singleLineText);
+  const error = getTitleError(entry);
+  const quantityText = quantity === null ? null : formatQuantity(quantity, unit, locale);
+  const showsSuggestions =
+    page.canEdit && !error && (entry.title !== '' || (isFocused && draft.text === ''));
 
   return (
     <View style={styles.bar}>
-      {target.label !== undefined && (
-        <Chip
-          variant="tinted"
-          icon={X}
-          text={target.label}
-          label={`${target.label}. Add at the end instead`}
-          onPress={onResetTarget}
-          style={styles.target}
-          testID="quick-add.target"
-        />
-      )}
-      <InlineError message={error} style={styles.error} testID="quick-add.error" />
-      <View
-        style={[
-          styles.field,
-          { backgroundColor: colors.controlBackground },
-          disabled && styles.disabled,
-        ]}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+        testID="quick-add.chips"
       >
-        <TextInput
-          ref={inputRef}
-          label="Add an item"
-          placeholder="Add an item"
-          value={text}
-          editable={!disabled}
-          onChangeText={setText}
-          onSubmitEditing={addItem}
-          submitBehavior="submit"
-          returnKeyType="next"
-          style={styles.input}
-          testID="quick-add.input"
-        />
-        <View style={styles.icon}>
-          <Plus size={20} color={colors.tint} />
-        </View>
-        {title !== '' && (
-          <Pressable label="Add" onPress={addItem} style={styles.submit} testID="quick-add.submit">
-            <View style={[styles.submitTile, { backgroundColor: colors.tint }]}>
-              <ArrowUp size={20} strokeWidth={2.5} color={colors.textOnTint} />
-            </View>
-          </Pressable>
+        {target.label !== undefined && (
+          <Chip
+            variant="tinted"
+            icon={X}
+            text={target.label}
+            label={`${target.label}. Add at the end instead`}
+            onPress={onResetTarget}
+            style={styles.target}
+            testID="quick-add.target"
+          />
         )}
-      </View>
+        {quantityText !== null && (
+          <Chip
+            role="switch"
+            aria-checked={!isLiteral}
+            variant={isLiteral ? 'neutral' : 'tinted'}
+            text={isLiteral ? 'Kept as typed' : `Quantity ${quantityText}`}
+            label={`Use ${quantityText} as the quantity`}
+            onPress={() => setIsLiteral(!isLiteral)}
+            testID="quick-add.quantity"
+          />
+        )}
+        {showsSuggestions && (
+          <SuggestionChips
+            page={page}
+            parentId={target.parentId}
+            entry={entry}
+            onPress={addSuggestion}
+          />
+        )}
+      </ScrollView>
+      <InlineError message={error} style={styles.error} testID="quick-add.error" />
+      <QuickAddField
+        ref={inputRef}
+        text={draft.text}
+        disabled={!page.canEdit}
+        onChangeText={changeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        onSubmit={submitText}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  target: { alignSelf: 'flex-start' },
-  error: { paddingBottom: spacing.sm },
-  field: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.field },
-  disabled: { opacity: DISABLED_OPACITY },
-  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  input: { flex: 1, minHeight: size.row, paddingLeft: 44, paddingVertical: spacing.sm },
-  submit: { width: size.row, height: size.row, alignItems: 'center', justifyContent: 'center' },
-  submitTile: {
-    width: 34,
-    height: 34,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 10,
-  },
+  bar: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  target: { maxWidth: 220 },
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -123,6 +123,23 @@ export const CREATE_TABLES = [
     delete from search_index where rowid = old.rowid;
   end`,
 
+  // Filled with search_index, so it does not slow a download either. A row outlives its item.
+  `create table item_history (
+    item_id text primary key,
+    root_id text not null,
+    folded_title text not null,
+    title text not null,
+    created_at text not null,
+    purged_values text not null default '{}'
+  ) strict, without rowid`,
+  `create index item_history_title on item_history (root_id, folded_title, created_at)`,
+  `create index item_history_time on item_history (root_id, created_at)`,
+  `create trigger keep_removed_value after delete on attribute_value begin
+    update item_history
+    set purged_values = json_patch(purged_values, json_object(old.def_id, json(old.value)))
+    where item_id = old.item_id;
+  end`,
+
   `create table pending_op (
     queue_index integer primary key autoincrement,
     id text not null unique,

@@ -1,0 +1,58 @@
+import { MAX_ITEM_TITLE_LENGTH } from '@planner/core/limits';
+import { getRowControl } from '../../driver/outline-driver';
+import type { Scenario } from '../scenario';
+
+const PASTED_LINES =
+  'Taco night\n  8 tortillas\n  500 g mince\n  2 cans of black beans\nWashing-up liquid';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'quick-add',
+    async run({ page, openItem, captureState }) {
+      const input = page.getByTestId('quick-add.input');
+      await openItem('Weekly');
+      await input.fill('2 tom');
+      await captureState('raise-offer', ['small', 'large-text']);
+      await page.getByTestId('quick-add.suggestion.0').click();
+      await captureState('raised');
+      await input.fill('lem');
+      await captureState('untick-offer');
+      await input.fill('5 spice');
+      await page.getByTestId('quick-add.quantity').click();
+      await captureState('kept-as-typed');
+      await input.fill('Basil');
+      await input.press('Enter');
+      await captureState('duplicate');
+      await page.getByTestId('toast.action').click();
+
+      await page.getByTestId('item.menu').click();
+      await page.getByTestId('item-menu.delete-checked').click();
+      await page.getByTestId('toast').waitFor();
+      await page.getByTestId('toast').waitFor({ state: 'detached' });
+      await input.focus();
+      await captureState('cleared-items');
+      await input.fill('2 oli');
+      await captureState('suggestions');
+      await input.fill('Apples and pears. '.repeat(MAX_ITEM_TITLE_LENGTH / 10));
+      await captureState('too-long');
+      await input.fill(PASTED_LINES);
+      await captureState('pasted');
+    },
+  },
+  {
+    name: 'quantity',
+    async run({ page, openItem, captureState }) {
+      await openItem('Weekly');
+      await getRowControl(page, 'Yoghurt', 'quantity').click();
+      await captureState('quantity', ['small', 'large-text', 'tablet']);
+      await page.getByTestId('quantity.checked.increment').click({ clickCount: 4 });
+      await captureState('quantity-complete');
+      await page.getByTestId('quantity.needed.value').fill('1/0');
+      await captureState('quantity-invalid');
+      await page.getByTestId('quantity.needed.value').fill('1250.5');
+      await page.getByTestId('quantity.unit').fill('millilitres');
+      await page.getByTestId('quantity.unit').blur();
+      await captureState('quantity-long', ['small']);
+    },
+  },
+];
