@@ -40,6 +40,12 @@ test('opens the database in WAL mode with synchronous FULL', async () => {
   expect(rows).toEqual([{ journal_mode: 'wal', synchronous: 2 }]);
 });
 
+test('keeps temporary tables and statement journals in memory', async () => {
+  expect(await selectRows('user-1', 'SELECT * FROM pragma_temp_store')).toEqual([
+    { temp_store: 2 },
+  ]);
+});
+
 test('hasDatabase is true only for the userId that has written data', async () => {
   await writeNote('user-1', 'Milk');
 

@@ -8,6 +8,8 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA synchronous = FULL',
   // On iOS, a plain fsync leaves the data in the drive's cache.
   'PRAGMA checkpoint_fullfsync = ON',
+  // op-sqlite sets no temporary directory, and none of SQLite's defaults is writable on Android.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 /** `directory` defaults to op-sqlite's private directory for the platform. */
