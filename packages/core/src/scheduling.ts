@@ -2,7 +2,10 @@
 const SLICE_DURATION_MS = 8;
 const CLOCK_CHECK_INTERVAL = 64;
 
-/** Resolves in a new task, so that input and rendering run first. */
+/**
+ * Resolves in a new task, so that input and rendering run first. Never await it within a SQLite
+ * transaction: Android runs no timer in the background, so the transaction would stay open.
+ */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

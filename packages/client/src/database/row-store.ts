@@ -7,7 +7,6 @@ import {
   type SyncedTableName,
 } from '@planner/core/model/tables';
 import type { RowBatch } from '@planner/core/protocol/sync';
-import { createYieldPoint } from '@planner/core/scheduling';
 import { CompiledQuery } from 'kysely';
 import type { LocalDatabase } from './schema';
 
@@ -44,12 +43,10 @@ export async function storeWrites(
   database: LocalDatabase,
   writes: readonly RowWrite[],
 ): Promise<void> {
-  const yieldIfDue = createYieldPoint();
   for (const write of writes) {
     const statement = buildStatement(write);
     for (const rows of splitIntoChunks(write.rows, ROWS_PER_STATEMENT)) {
       await database.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(rows)]));
-      await yieldIfDue();
     }
   }
 }

@@ -1,6 +1,5 @@
 import { groupByKey, splitIntoChunks } from '@planner/core/collections';
 import type { ItemDraft, LinkDraft, ListContent } from '@planner/core/model/drafts';
-import { createYieldPoint } from '@planner/core/scheduling';
 import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
 import { getAttributeDefs } from './attribute-defs';
@@ -20,7 +19,6 @@ export async function getListContent(
   rootId: string,
   topIds: readonly string[],
 ): Promise<ListContent> {
-  const yieldIfDue = createYieldPoint();
   const items: ItemDraft[] = [];
   for (const ids of splitIntoChunks(await getPreorderIds(database, topIds), IDS_PER_QUERY)) {
     const { rows } = await sql<ItemDraft>`
@@ -31,7 +29,6 @@ export async function getListContent(
       order by requested.key
     `.execute(database);
     items.push(...rows);
-    await yieldIfDue();
   }
 
   const linksByFromId = groupByKey(await getActiveLinks(database, rootId), (link) => link.fromId);

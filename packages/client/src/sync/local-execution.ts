@@ -12,7 +12,6 @@ import {
   type WarningCode,
 } from '@planner/core/operations/outcome';
 import type { QueuedOperation } from '@planner/core/protocol/sync';
-import { createYieldPoint } from '@planner/core/scheduling';
 import { convertChangesToWrites, storeWrites } from '../database/row-store';
 import type { ExecutionResult } from '../types';
 import { getListState, type ListState, type LocalTransaction } from './local-transaction';
@@ -71,7 +70,6 @@ export async function enqueueOperations(
   const list = await getListState(database, rootId);
   if (!list?.isDownloaded) throw new RejectionError(rejectOperation('listNotFound'));
 
-  const yieldIfDue = createYieldPoint();
   const createdAt = new Date().toISOString();
   const operationIds: string[] = [];
   let warning: WarningCode | undefined;
@@ -95,7 +93,6 @@ export async function enqueueOperations(
         createdAt,
       })
       .execute();
-    await yieldIfDue();
   }
   transaction.dataChanges.push({ rootId, remoteItemIds: [] });
   return { status: 'accepted', operationIds, ...(warning && { warning }) };

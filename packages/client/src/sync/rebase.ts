@@ -1,6 +1,5 @@
 import { splitIntoChunks } from '@planner/core/collections';
 import type { QueuedOperation } from '@planner/core/protocol/sync';
-import { createYieldPoint } from '@planner/core/scheduling';
 import { storeWrites, type RowWrite } from '../database/row-store';
 import { applyOperation, serializeUndoWrites } from './local-execution';
 import { getListState, type LocalTransaction } from './local-transaction';
@@ -42,7 +41,6 @@ async function revertPendingOperations(
   rootId: string,
 ): Promise<boolean> {
   const { database } = transaction;
-  const yieldIfDue = createYieldPoint();
   const chunks = await getQueueChunks(transaction, rootId);
   for (const queueIndexes of chunks.reverse()) {
     const rows = await database
@@ -53,7 +51,6 @@ async function revertPendingOperations(
       .execute();
     for (const { undoWrites } of rows) {
       await storeWrites(database, JSON.parse(undoWrites) as RowWrite[]);
-      await yieldIfDue();
     }
   }
   return chunks.length > 0;
@@ -68,7 +65,6 @@ async function replayPendingOperations(
   const list = chunks.length > 0 && (await getListState(database, rootId));
   if (!list) return;
 
-  const yieldIfDue = createYieldPoint();
   for (const queueIndexes of chunks) {
     const rows = await database
       .selectFrom('pendingOp')
@@ -88,7 +84,6 @@ async function replayPendingOperations(
           .where('queueIndex', '=', row.queueIndex)
           .execute();
       }
-      await yieldIfDue();
     }
   }
 }
