@@ -158,3 +158,29 @@ test('downloads a list of several pages in order', async () => {
 
   expect(await getChildTitles(editor, rootId)).toEqual(titles);
 });
+
+test('sends a link once a pull shows that its target arrived', async () => {
+  const { owner, rootId, ids } = await createSharedList({ items: ['Shelf'] });
+  const tools = await createTestList(owner);
+  await owner.waitUntilSynced();
+  const responseGate = Promise.withResolvers();
+  owner.network.interceptors.pushOperations = (sendRequest, request) =>
+    request.rootId === rootId
+      ? sendRequest()
+      : sendRequest()
+          .then(() => responseGate.promise)
+          .then(rejectOffline);
+  const drill = { id: generateId(), parentId: tools.rootId, title: 'Drill' };
+  await executeOperation(owner, tools.rootId, 'createItems', { items: [drill] });
+  await executeOperation(owner, rootId, 'createLink', {
+    fromId: ids.Shelf,
+    toId: drill.id,
+    toRootId: tools.rootId,
+    kind: 'uses',
+  });
+
+  responseGate.resolve();
+  await owner.waitUntilSynced();
+
+  expect(owner.notices).toEqual([]);
+});

@@ -17,7 +17,7 @@ interface UnfinishedPull {
  */
 export function createListPuller(
   { runTransaction, syncApi, token, deviceId }: SyncContext,
-  onPageDownloaded: () => Promise<void>,
+  { onPageDownloaded, isStopped }: { onPageDownloaded(): Promise<void>; isStopped(): boolean },
 ): (list: ListState) => Promise<boolean> {
   let unfinishedPull: UnfinishedPull | undefined;
 
@@ -49,6 +49,8 @@ export function createListPuller(
     });
     for (;;) {
       const page = await fetchPage(pull.request);
+      // The list was removed. If it has since been shared again, another puller downloads it.
+      if (isStopped()) return false;
       if (isDownloaded) pull.batches.push(...page.batches);
       else await storeDownloadedPage(pull.request, page.batches);
 

@@ -1,8 +1,13 @@
 import { ApiError } from '../api/errors';
 import { createListPuller } from './list-puller';
 import { getListState, type ListState } from './local-transaction';
-import { applyPushResponse } from './operation-results';
-import { getNextBatch, recordFailedAttempt, type PushBatch } from './push-batch';
+import { applyPushResponse, rejectBatch } from './operation-results';
+import {
+  getNextBatch,
+  recordFailedAttempt,
+  REDUCED_BATCH_BYTES,
+  type PushBatch,
+} from './push-batch';
 import { createRetryingTask, type RetryingTask, type RetryPolicy } from './retrying-task';
 import type { SyncContext } from './sync-context';
 
@@ -21,8 +26,8 @@ export interface ListSyncer extends RetryingTask {
 export interface ListSyncerCallbacks {
   /** Called when the server's answer shows that the user's lists or roles have changed. */
   requestListRefresh(): void;
-  /** A push ended, so operations on other lists may no longer have to wait. */
-  onPushSettled(): Promise<void>;
+  /** A push or a pull ended, so operations on other lists may no longer have to wait. */
+  onQueueChange(): Promise<void>;
   onPageDownloaded(): Promise<void>;
 }
 
@@ -34,10 +39,15 @@ export function createListSyncer(
   callbacks: ListSyncerCallbacks,
 ): ListSyncer {
   const { database, runTransaction, syncApi, token, deviceId } = context;
-  const pullList = createListPuller(context, callbacks.onPageDownloaded);
+  const pullList = createListPuller(context, {
+    onPageDownloaded: callbacks.onPageDownloaded,
+    isStopped: () => isStopped,
+  });
   let reportedStates: ServerListState[] = [];
   let isPullRequired = false;
   let isStopped = false;
+  /** From a failed push until the queue is empty. The request may have been too large to arrive. */
+  let hasPushFailed = false;
 
   async function pushBatch(batch: PushBatch): Promise<void> {
     const response = await syncApi.pushOperations(token, {
@@ -66,18 +76,30 @@ export function createListSyncer(
     if (isAccessRejected || isNewList) callbacks.requestListRefresh();
   }
 
+  async function handlePushFailure(batch: PushBatch, error: unknown): Promise<void> {
+    hasPushFailed = true;
+    const isRefused = isCausedByOperations(error);
+    if (isRefused && batch.isIsolated)
+      return runTransaction((transaction) => rejectBatch(transaction, batch));
+    if (isRefused || (error instanceof ApiError && error.status === 500))
+      await recordFailedAttempt(database, rootId);
+    throw error;
+  }
+
   async function pushQueue(): Promise<void> {
     while (!isStopped) {
-      const batch = await getNextBatch(database, rootId);
-      if (batch.operations.length === 0) return;
+      const maxByteLength = hasPushFailed ? REDUCED_BATCH_BYTES : undefined;
+      const batch = await getNextBatch(database, rootId, maxByteLength);
+      if (batch.operations.length === 0) {
+        hasPushFailed = false;
+        return;
+      }
       try {
         await pushBatch(batch);
       } catch (error) {
-        if (error instanceof ApiError && error.status === 500)
-          await recordFailedAttempt(database, rootId);
-        throw error;
+        await handlePushFailure(batch, error);
       } finally {
-        await callbacks.onPushSettled();
+        await callbacks.onQueueChange();
       }
     }
   }
@@ -97,6 +119,7 @@ export function createListSyncer(
         callbacks.requestListRefresh();
       throw error;
     }
+    await callbacks.onQueueChange();
     // An overtaken pull is repeated, and one from a new epoch returns operations to the queue.
     task.requestRun();
   }
@@ -120,6 +143,14 @@ export function createListSyncer(
       task.stop();
     },
   };
+}
+
+/** Any other refusal can hit every request, so dropping operations for it would empty the queue. */
+function isCausedByOperations(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return (
+    error.status === 413 || (error.status === 400 && error.field?.startsWith('operations') === true)
+  );
 }
 
 function isBehind(list: ListState, server: ServerListState): boolean {

@@ -50,6 +50,22 @@ export async function applyPushResponse(
   if (isListRejected) await removeList(transaction, rootId);
 }
 
+/** Rejects the operations of a request that the server cannot accept, and so gives no results for. */
+export async function rejectBatch(transaction: LocalTransaction, batch: PushBatch): Promise<void> {
+  const results = batch.operations.map(({ id }): OperationResult => ({
+    operationId: id,
+    status: 'rejected',
+    code: 'invalid',
+  }));
+  // Only an accepted result reads the epoch and the sequence.
+  await applyPushResponse(transaction, batch, {
+    results,
+    commit: null,
+    syncEpoch: '',
+    changeSequence: 0,
+  });
+}
+
 /**
  * Marks the accepted operations among `results`, reports their warnings once, and returns their
  * sequences. One that changed nothing waits for `listSequence`, the state in which it was a no-op.

@@ -6,11 +6,16 @@ import type { LocalDatabase } from '../database/schema';
 /** After this many server failures, operations go one at a time, so those before a bad one arrive. */
 const ATTEMPTS_BEFORE_ISOLATION = 3;
 
+/** The limit after a failed push. It takes 10 seconds at 50 kbit/s. */
+export const REDUCED_BATCH_BYTES = 64 * 1024;
+
 export interface PushBatch {
   rootId: string;
   operations: QueuedOperation[];
   /** Whether the batch reached a size limit, so that more operations are likely to follow. */
   isFull: boolean;
+  /** Whether the batch is one operation on which the server has failed repeatedly. */
+  isIsolated: boolean;
 }
 
 /**
@@ -18,7 +23,11 @@ export interface PushBatch {
  * other lists while earlier operations on those are unsent. A list on which the server fails holds
  * it back only if it is the operation's prerequisite.
  */
-export async function getNextBatch(database: LocalDatabase, rootId: string): Promise<PushBatch> {
+export async function getNextBatch(
+  database: LocalDatabase,
+  rootId: string,
+  maxByteLength = MAX_BATCH_JSON_LENGTH,
+): Promise<PushBatch> {
   const candidates = await database
     .selectFrom('pendingOp')
     .select([
@@ -46,14 +55,15 @@ export async function getNextBatch(database: LocalDatabase, rootId: string): Pro
     if (candidate.isBlocked) break;
     byteLength += candidate.byteLength;
     const isOverLimit =
-      byteLength > MAX_BATCH_JSON_LENGTH || candidate.attempts >= ATTEMPTS_BEFORE_ISOLATION;
+      byteLength > maxByteLength || candidate.attempts >= ATTEMPTS_BEFORE_ISOLATION;
     if (isOverLimit && queueIndexes.length > 0) {
       isFull = true;
       break;
     }
     queueIndexes.push(candidate.queueIndex);
   }
-  if (queueIndexes.length === 0) return { rootId, operations: [], isFull: false };
+  if (queueIndexes.length === 0)
+    return { rootId, operations: [], isFull: false, isIsolated: false };
 
   const rows = await database
     .selectFrom('pendingOp')
@@ -65,6 +75,7 @@ export async function getNextBatch(database: LocalDatabase, rootId: string): Pro
     rootId,
     operations: rows.map((row) => JSON.parse(row.payload) as QueuedOperation),
     isFull,
+    isIsolated: rows.length === 1 && (candidates[0]?.attempts ?? 0) >= ATTEMPTS_BEFORE_ISOLATION,
   };
 }
 

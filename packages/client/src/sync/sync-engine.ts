@@ -1,10 +1,11 @@
 import type { ServerMessage } from '@planner/core/protocol/realtime';
-import type { Commit } from '@planner/core/protocol/sync';
+import type { Commit, PullRequest, PullResponse } from '@planner/core/protocol/sync';
 import { NetworkError } from '../api/errors';
 import type { RealtimeSource } from '../api/realtime-source';
 import type { SyncStatus } from '../types';
 import { applyRemoteCommit } from './apply-commit';
 import { applyLists } from './apply-lists';
+import { createConcurrencyLimit } from './concurrency-limit';
 import { createListSyncer, type ListSyncer } from './list-syncer';
 import { monitorSyncApi } from './monitored-api';
 import { getDependentRootIds } from './push-batch';
@@ -15,6 +16,8 @@ import type { SyncContext } from './sync-context';
 
 /** Bounds the delay after a lost event that no later event reveals. */
 const LIST_REFRESH_INTERVAL_MS = 5 * 60_000;
+/** More would share the bandwidth until all time out, and fill Android's 5 requests per host. */
+const MAX_CONCURRENT_PULL_COUNT = 3;
 
 export interface SyncEngine {
   requestSync(): void;
@@ -35,10 +38,9 @@ export interface SyncEngineOptions {
 /** Decides when to fetch the user's lists and when each list syncs. */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { realtimeSource, statusStore, getRetryDelayMs } = options;
-  const context = {
-    ...options.context,
-    syncApi: monitorSyncApi(options.context.syncApi, setConnection),
-  };
+  const monitoredApi = monitorSyncApi(options.context.syncApi, setConnection);
+  const limitPulls = createConcurrencyLimit(MAX_CONCURRENT_PULL_COUNT);
+  const context = { ...options.context, syncApi: { ...monitoredApi, pullRows } };
   const { database, runTransaction, syncApi, token, deviceId } = context;
   const retryPolicy: RetryPolicy = { getRetryDelayMs, onError: reportError };
   const syncersByRootId = new Map<string, ListSyncer>();
@@ -53,6 +55,14 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   });
   let state: 'idle' | 'running' | 'stopped' = 'idle';
   let refreshTimer: ReturnType<typeof setInterval> | undefined;
+
+  function pullRows(sessionToken: string, request: PullRequest): Promise<PullResponse> {
+    return limitPulls(async () => {
+      if (state === 'stopped')
+        throw new Error(`sync stopped before rootId "${request.rootId}" was pulled`);
+      return monitoredApi.pullRows(sessionToken, request);
+    });
+  }
 
   function reportError(error: unknown): void {
     if (state === 'running' && !(error instanceof NetworkError)) options.onError(error);
@@ -71,16 +81,16 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       syncersByRootId.get(rootId) ??
       createListSyncer(context, rootId, retryPolicy, {
         requestListRefresh: refreshTask.requestRun,
-        onPushSettled: () => wakeDependentLists(rootId),
+        onQueueChange: () => wakeDependentLists(rootId),
         onPageDownloaded: statusStore.refreshDownloadProgress,
       });
     syncersByRootId.set(rootId, syncer);
     return syncer;
   }
 
-  async function wakeDependentLists(pushedRootId: string): Promise<void> {
+  async function wakeDependentLists(changedRootId: string): Promise<void> {
     for (const rootId of await getDependentRootIds(database)) {
-      if (rootId !== pushedRootId) getSyncer(rootId)?.requestRun();
+      if (rootId !== changedRootId) getSyncer(rootId)?.requestRun();
     }
   }
 
