@@ -93,13 +93,16 @@ describe('a commit', () => {
     expect(await socket.takeMessage('commit')).toEqual({ type: 'commit', commit });
   });
 
-  test('does not reach the device that pushed it', async () => {
+  test('is announced without rows to the deviceId that pushed it', async () => {
     const { owner, rootId, itemId } = fixture;
     const socket = await owner.connect(rootId);
 
-    await owner.push(rootId, buildRename(itemId, 'A'));
+    const { changeSequence } = await owner.push(rootId, buildRename(itemId, 'A'));
 
-    await socket.subscribe([]);
+    expect(await socket.takeMessage('listsAdvanced')).toEqual({
+      type: 'listsAdvanced',
+      lists: [{ rootId, changeSequence }],
+    });
     expect(socket.messages).toEqual([]);
   });
 

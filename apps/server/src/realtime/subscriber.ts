@@ -28,7 +28,8 @@ export class Subscriber {
   ) {}
 
   deliverCommit(commit: UnfilteredCommit): void {
-    if (isSameDevice(commit.author, this.device)) return;
+    // Phones that were restored from one backup share a deviceId, so the author is notified too.
+    if (isSameDevice(commit.author, this.device)) return this.deliverAdvance(commit);
     if (this.isAuthorizing) {
       this.recordMissedSequence(commit);
     } else if (this.viewableRootIds.has(commit.rootId)) {

@@ -20,7 +20,7 @@ export type ClientMessage =
 
 export type ServerMessage =
   | { type: 'authenticated' }
-  /** Not sent to the device that pushed it, which gets the commit in its HTTP response. */
+  /** The device that pushed it has it from the HTTP response, and gets `listsAdvanced` instead. */
   | { type: 'commit'; commit: Commit }
   /** Answers `subscribe`, and announces a commit whose rows the device has to pull. */
   | { type: 'listsAdvanced'; lists: { rootId: string; changeSequence: number }[] }
