@@ -127,3 +127,20 @@ test('an owner uploads a link between two lost lists', async () => {
     .execute();
   expect(links).toEqual([{ toId: tools.ids.Drill }]);
 });
+
+test("an owner's second device adds the items that the first did not upload with a lost list", async () => {
+  const restoreBackup = await createBackup();
+  const { owner, ownerSession, rootId } = await createSharedList({ items: ['Milk'] });
+  const secondDevice = await startDevice({ session: ownerSession });
+  await secondDevice.waitUntilSynced();
+  owner.network.setOnline(false);
+  await addItem(secondDevice, rootId, 'Eggs');
+  await secondDevice.waitUntilSynced();
+  secondDevice.network.setOnline(false);
+
+  await restoreBackup();
+  await syncInOrder(owner);
+  await syncInOrder(secondDevice, owner);
+
+  expect(await getChildTitles(owner, rootId)).toEqual(['Milk', 'Eggs']);
+});

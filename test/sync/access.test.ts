@@ -88,3 +88,53 @@ test('sends a link once the user can view its target', async () => {
   const link = await waitUntil('the link arrives', async () => (await getEditorLinks())[0]);
   expect(link).toEqual({ toId: tools.ids.Drill });
 });
+
+test('removes a link that arrived live once the user loses its target', async () => {
+  const { owner, editor, rootId, ids } = await createSharedList({ items: ['Shelf'] });
+  const tools = await createTestList(owner, { items: ['Drill'] });
+  await owner.waitUntilSynced();
+  await getServer().grantShare(tools.rootId, editor.user.id, 'view');
+  await editor.waitUntilSynced();
+  await executeOperation(editor, rootId, 'createLink', {
+    fromId: ids.Shelf,
+    toId: tools.ids.Drill,
+    toRootId: tools.rootId,
+    kind: 'uses',
+  });
+  await editor.waitUntilSynced();
+
+  await getServer().revokeShare(tools.rootId, editor.user.id);
+
+  await waitUntil('the link is removed', async () => {
+    const links = await editor.database.selectFrom('link').select('id').execute();
+    return links.length === 0;
+  });
+});
+
+test('ignores a page that was requested before the list was revoked and shared again', async () => {
+  const { owner, editor } = await createSharedList();
+  const { rootId, ids } = await createTestList(owner, { items: ['Milk'] });
+  await owner.waitUntilSynced();
+  const pageRead = Promise.withResolvers();
+  const responseGate = Promise.withResolvers();
+  editor.network.interceptors.pullRows = async (sendRequest, request) => {
+    const page = await sendRequest();
+    if (request.rootId !== rootId) return page;
+    editor.network.interceptors = {};
+    pageRead.resolve();
+    return responseGate.promise.then(() => page);
+  };
+  await getServer().grantShare(rootId, editor.user.id, 'view');
+  await pageRead.promise;
+  await getServer().revokeShare(rootId, editor.user.id);
+  await editor.waitUntilSynced();
+  await executeOperation(owner, rootId, 'updateItem', { itemId: ids.Milk, title: 'Oat milk' });
+  await owner.waitUntilSynced();
+  await getServer().grantShare(rootId, editor.user.id, 'view');
+  await editor.waitUntilSynced();
+
+  responseGate.resolve();
+  await editor.waitUntilSynced();
+
+  expect(await getChildTitles(editor, rootId)).toEqual(['Oat milk']);
+});

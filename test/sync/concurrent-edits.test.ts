@@ -145,3 +145,17 @@ test('stores one link when two devices add the same link', async () => {
 
   expect(await editor.database.selectFrom('link').select('id').execute()).toHaveLength(1);
 });
+
+test('a device that has since rewritten the field gets no conflict notice', async () => {
+  const { owner, editor, rootId, ids } = await createOfflinePair({ items: ['Milk'] });
+  await executeOperation(editor, rootId, 'updateItem', { itemId: ids.Milk, title: 'Soy milk' });
+  await executeOperation(owner, rootId, 'updateItem', { itemId: ids.Milk, title: 'Oat milk' });
+  await syncInOrder(owner);
+  owner.network.setOnline(false);
+  await syncInOrder(editor);
+  await executeOperation(owner, rootId, 'updateItem', { itemId: ids.Milk, title: 'Rice milk' });
+
+  await syncInOrder(owner);
+
+  expect(owner.notices).toEqual([]);
+});

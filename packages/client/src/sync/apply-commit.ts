@@ -1,5 +1,6 @@
-import type { Commit, Conflict } from '@planner/core/protocol/sync';
+import type { Commit } from '@planner/core/protocol/sync';
 import { convertChangesToWrites, storeWrites } from '../database/row-store';
+import { addConflictNotice } from './conflict-notice';
 import {
   getListState,
   updateListState,
@@ -19,9 +20,19 @@ export function isNextCommit(list: ListState, commit: Commit): boolean {
 /** Stores the rows of the commit that follows the cursor. Call it within `rebaseList`. */
 export async function storeCommit(transaction: LocalTransaction, commit: Commit): Promise<void> {
   await storeWrites(transaction.database, commit.changeSets.flatMap(convertChangesToWrites));
-  await updateListState(transaction.database, commit.rootId, { cursor: commit.changeSequence });
+  await updateListState(transaction.database, commit.rootId, {
+    cursor: commit.changeSequence,
+    // A stale fingerprint would match again once the user loses the link's target.
+    ...(hasCrossListLink(commit) && { linkFingerprint: null }),
+  });
+  await addConflictNotice(transaction, commit.rootId, commit.conflicts);
   await deleteAcknowledgedOperations(transaction, commit.rootId, commit.changeSequence);
-  addConflictNotice(transaction, commit.rootId, commit.conflicts);
+}
+
+function hasCrossListLink({ rootId, changeSets }: Commit): boolean {
+  return changeSets
+    .flat()
+    .some((change) => change.table === 'link' && change.new?.toRootId !== rootId);
 }
 
 /** Applies another device's commit. Returns false if the device has to pull instead. */
@@ -52,12 +63,4 @@ export async function deleteAcknowledgedOperations(
     .where('rootId', '=', rootId)
     .where('acceptedSequence', '<=', cursor)
     .execute();
-}
-
-export function addConflictNotice(
-  { notices }: LocalTransaction,
-  rootId: string,
-  conflicts: Conflict[],
-): void {
-  if (conflicts.length > 0) notices.push({ type: 'conflictsLost', rootId, conflicts });
 }

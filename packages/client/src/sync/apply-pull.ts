@@ -8,8 +8,10 @@ import {
   deleteListRows,
   storeWrites,
 } from '../database/row-store';
-import { addConflictNotice, deleteAcknowledgedOperations } from './apply-commit';
+import { deleteAcknowledgedOperations } from './apply-commit';
+import { addConflictNotice } from './conflict-notice';
 import { getListState, updateListState, type LocalTransaction } from './local-transaction';
+import { getContentOfReuploadedList, requeueMissingContent } from './lost-lists';
 import { markAccepted } from './operation-results';
 import { rebaseList } from './rebase';
 
@@ -49,6 +51,16 @@ export async function applyPull(
       .execute();
   }
   await markAccepted(transaction, rootId, completion.results, changeSequence);
+  if (list.isDownloaded && isSameEpoch) {
+    const conflicts = completion.conflicts.filter(
+      (conflict) => conflict.changeSequence > list.cursor,
+    );
+    await addConflictNotice(transaction, rootId, conflicts);
+  }
+  const formerContent = isSameEpoch
+    ? null
+    : await getContentOfReuploadedList(database, list, batches);
+
   await rebaseList(transaction, rootId, async () => {
     if (pull.replacesRows) await deleteListRows(database, rootId);
     await storeWrites(database, batches.map(convertBatchToWrite));
@@ -63,13 +75,8 @@ export async function applyPull(
     await deleteAcknowledgedOperations(transaction, rootId, changeSequence);
   });
 
-  if (list.isDownloaded && isSameEpoch) {
-    addConflictNotice(
-      transaction,
-      rootId,
-      completion.conflicts.filter((conflict) => conflict.changeSequence > list.cursor),
-    );
-  }
+  if (formerContent) await requeueMissingContent(transaction, rootId, formerContent);
+
   const hasOnlyRemoteRows =
     list.isDownloaded && !pull.replacesRows && completion.results.length === 0;
   transaction.dataChanges.push({

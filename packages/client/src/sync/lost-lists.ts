@@ -1,16 +1,22 @@
-import type { ListContent } from '@planner/core/model/drafts';
+import type { ItemDraft, ListContent } from '@planner/core/model/drafts';
+import { SYNCED_COLUMNS } from '@planner/core/model/tables';
 import type { Operation } from '@planner/core/operations/operation';
+import type { RowBatch } from '@planner/core/protocol/sync';
 import {
   createLinkOperation,
   createRootOperations,
   splitItemDrafts,
 } from '../commands/content-operations';
 import { deleteListRows } from '../database/row-store';
+import type { LocalDatabase } from '../database/schema';
 import { getListContent } from '../queries/list-content';
 import { getList, type ListOverview } from '../queries/lists';
 import { enqueueOperations, RejectionError } from './local-execution';
-import { updateListState, type LocalTransaction } from './local-transaction';
+import { updateListState, type ListState, type LocalTransaction } from './local-transaction';
 import { removeList } from './remove-list';
+
+const ID_INDEX = SYNCED_COLUMNS.item.indexOf('id');
+const CREATED_AT_INDEX = SYNCED_COLUMNS.item.indexOf('createdAt');
 
 /**
  * Queues the upload of owned lists that a restored server lacks. Their rows, with the effects of
@@ -37,13 +43,54 @@ export async function requeueLostLists(
 
   // Links follow the items of all lists, because a link can point into another lost list.
   for (const { list, content } of lostLists) {
-    for (const link of content.links) {
-      await enqueueOperations(transaction, list.rootId, [createLinkOperation(link)]).catch(
-        (error: unknown) => {
-          if (!(error instanceof RejectionError)) throw error;
-        },
-      );
-    }
+    await enqueueUnlessRejected(transaction, list.rootId, content.links.map(createLinkOperation));
+  }
+}
+
+/**
+ * Returns the device's content of `list` if `snapshot` is another device's upload of it, and
+ * otherwise null. The root of such an upload has a new `createdAt`.
+ */
+export async function getContentOfReuploadedList(
+  database: LocalDatabase,
+  { rootId, role, isDownloaded, syncEpoch }: ListState,
+  snapshot: readonly RowBatch[],
+): Promise<ListContent | null> {
+  if (role !== 'owner' || !isDownloaded || syncEpoch === null) return null;
+  const serverRoot = snapshot
+    .flatMap((batch) => (batch.table === 'item' ? batch.rows : []))
+    .find((row) => row[ID_INDEX] === rootId);
+  const localRoot = await database
+    .selectFrom('item')
+    .select('createdAt')
+    .where('id', '=', rootId)
+    .executeTakeFirst();
+  if (localRoot?.createdAt === serverRoot?.[CREATED_AT_INDEX]) return null;
+  return getListContent(database, rootId, [rootId]);
+}
+
+/** Queues the definitions, items and links of `content` that the list lacks. Existing ids change nothing. */
+export function requeueMissingContent(
+  transaction: LocalTransaction,
+  rootId: string,
+  content: ListContent,
+): Promise<void> {
+  return enqueueUnlessRejected(transaction, rootId, [
+    ...content.attributeDefs.map((args): Operation => ({ name: 'createAttributeDef', args })),
+    ...createItemOperations(content.items.slice(1)),
+    ...content.links.map(createLinkOperation),
+  ]);
+}
+
+async function enqueueUnlessRejected(
+  transaction: LocalTransaction,
+  rootId: string,
+  operations: readonly Operation[],
+): Promise<void> {
+  for (const operation of operations) {
+    await enqueueOperations(transaction, rootId, [operation]).catch((error: unknown) => {
+      if (!(error instanceof RejectionError)) throw error;
+    });
   }
 }
 
@@ -55,9 +102,13 @@ function createUploadOperations(
   return [
     { name: 'createList', args: { title, template, attributeDefs: content.attributeDefs } },
     ...(root ? createRootOperations(rootId, root) : []),
-    ...Array.from(splitItemDrafts(items), (chunk): Operation => ({
-      name: 'createItems',
-      args: { items: chunk },
-    })),
+    ...createItemOperations(items),
   ];
+}
+
+function createItemOperations(items: ItemDraft[]): Operation[] {
+  return Array.from(splitItemDrafts(items), (chunk) => ({
+    name: 'createItems',
+    args: { items: chunk },
+  }));
 }

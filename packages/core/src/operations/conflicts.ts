@@ -59,6 +59,26 @@ function getItemFieldWrites(
   });
 }
 
+/** Whether `operation` sets the field of `write`. */
+export function isWritingField({ name, args }: Operation, { itemId, field }: FieldWrite): boolean {
+  switch (name) {
+    case 'updateItem':
+      return (
+        args.itemId === itemId &&
+        (field === 'title' || field === 'notes') &&
+        args[field] !== undefined
+      );
+    case 'setChecked':
+      return field === 'checked' && args.itemIds.includes(itemId);
+    case 'moveItem':
+      return field === 'position' && args.itemId === itemId;
+    case 'setAttributeValue':
+      return field === `${VALUE_FIELD_PREFIX}${args.defId}` && args.itemIds.includes(itemId);
+    default:
+      return false;
+  }
+}
+
 /** Returns the operation that writes the replaced value back. */
 export function createRevertOperation({ itemId, field, replacedValue }: FieldWrite): Operation {
   switch (field) {
