@@ -1,3 +1,5 @@
+import { runExclusively } from '../../test/support/test-database';
+import { PREVIEW_DIRECTORY } from '../paths';
 import { openApp, type AppDriver, type AppOptions } from './app-driver';
 import { launchChromium } from './chromium';
 import { startDemoBackend, type DemoBackend } from './demo-backend';
@@ -13,7 +15,8 @@ export interface PreviewHarness {
 }
 
 export async function startPreviewHarness(): Promise<PreviewHarness> {
-  const previewServer = await startPreviewServer();
+  // Test files run in parallel, and only one of them may export the bundle.
+  const previewServer = await runExclusively(PREVIEW_DIRECTORY, startPreviewServer);
   const browser = await launchChromium().catch(async (error: unknown) => {
     await previewServer.close();
     throw error;

@@ -188,6 +188,17 @@ describe('scroll', () => {
     expect(await getCenter(getRow(page, 'Item 45'))).toEqual(position);
   });
 
+  test('holds after opening an item and going back', async () => {
+    const { position } = await openAtItem45();
+    await getRowControl(page, 'Item 45', 'open').click();
+    await page.getByText('Add the first item').waitFor();
+
+    await page.getByTestId('top-bar.back').filter({ visible: true }).click();
+
+    await app.waitUntilIdle();
+    expect(await getCenter(getRow(page, 'Item 45'))).toEqual(position);
+  });
+
   test('reaches the last of 10,000 children', async () => {
     await openList(createTitles(10_000));
 

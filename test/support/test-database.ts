@@ -50,6 +50,21 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   };
 }
 
+/** Runs `task` while no other process runs one under `lockName`. A crash releases the lock. */
+export async function runExclusively<Result>(
+  lockName: string,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client(getDatabaseUrl('postgres'));
+  await client.connect();
+  try {
+    await client.query('select pg_advisory_lock(hashtext($1))', [lockName]);
+    return await task();
+  } finally {
+    await client.end();
+  }
+}
+
 function getDatabaseUrl(name: string): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   url.pathname = name;

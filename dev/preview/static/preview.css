@@ -117,3 +117,12 @@ body.sheet-route #root {
   padding: 0 20px;
   line-height: 1.4;
 }
+
+/*
+ * The browser's stack hides a covered screen with `display: none`, where lists measure their rows
+ * as 0 and lose their scroll offset. A native stack keeps the layout.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

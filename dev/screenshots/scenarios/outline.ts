@@ -71,6 +71,11 @@ export const scenarios: Scenario[] = [
     async run({ page, openItem, openPath, captureState, backend }) {
       await openItem('Weekly', 'Tomatoes');
       await captureState('leaf');
+      await openItem('Weekly');
+      await page.getByTestId('group-by.open').filter({ visible: true }).click();
+      await page.getByTestId('group-by.all-leaves').click();
+      await page.getByTestId('group-by.attribute.category').click();
+      await captureState('all-leaves');
       await openItem('Moving day');
       await captureState('view-only');
       await openPath('/items/aaaaaaaaaaaaaaaaaaaaa');

@@ -26,7 +26,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   background: '#121316',
   groupedBackground: '#121316',
   surface: '#1E2025',
-  raisedSurface: '#32353E',
+  raisedSurface: '#3B3E49',
   controlBackground: '#202228',
   pressedBackground: '#F2F3F514',
   separator: '#292B32',

@@ -1,13 +1,16 @@
 import { getItemPage, type ItemPage } from '@planner/client/queries/item-page';
 import { Stack, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLocalQuery } from '../../data/use-local-query';
 import type { ItemView } from '../../navigation/use-app-navigation';
 import { Screen } from '../../ui/screen';
 import { TintProvider } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { MapView } from '../map/map-view';
 import { OutlineView } from '../outline/outline-view';
 import { TotalsView } from '../rollup/totals-view';
+import { SyncBanner } from '../sync-status/sync-banner';
 import { ItemHeader } from './item-header';
 import { ItemTopBar } from './item-top-bar';
 import type { ItemViewProps } from './item-view-props';
@@ -76,7 +79,12 @@ function ItemContent({ page, view, isListRemoved }: ItemContentProps) {
   return (
     <>
       <ItemTopBar page={page} />
+      <SyncBanner style={styles.banner} />
       {view === 'map' ? <MapView {...viewProps} /> : <TotalsView {...viewProps} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

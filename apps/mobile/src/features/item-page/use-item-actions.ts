@@ -8,6 +8,7 @@ import {
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { getDescendantStates } from '@planner/client/queries/subtrees';
 import type { Operation } from '@planner/core/operations/operation';
+import { formatCount } from '@planner/core/text/format-count';
 import { useRouter } from 'expo-router';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
@@ -24,6 +25,7 @@ export interface ItemActions {
   duplicateItems(itemIds: string[]): Promise<void>;
   openDetails(itemId: string): void;
   openMovePicker(itemIds: string[], mode: 'move' | 'copy'): void;
+  openAttributeEditor(itemIds: string[]): void;
 }
 
 export function quoteTitle(title: string): string {
@@ -40,7 +42,7 @@ export function useItemActions({ item }: ItemPage): ItemActions {
   const { executeOperations, executeCommand } = useExecute();
 
   function formatItemCount(count: number): string {
-    return count === 1 ? '1 item' : `${count.toLocaleString(locale.languageTag)} items`;
+    return formatCount(count, 'item', locale.languageTag);
   }
 
   function showUndoToast(message: string, undoOperations: Operation[]): void {
@@ -97,6 +99,12 @@ export function useItemActions({ item }: ItemPage): ItemActions {
     },
 
     openDetails: (itemId) => router.navigate(`/sheets/details/${itemId}`),
+
+    openAttributeEditor: (itemIds) =>
+      router.navigate({
+        pathname: '/sheets/set-attributes',
+        params: { rootId, itemIds: itemIds.join(',') },
+      }),
 
     openMovePicker: (itemIds, mode) =>
       router.navigate({

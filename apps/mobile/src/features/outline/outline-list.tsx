@@ -130,6 +130,7 @@ export function OutlineList(props: OutlineListProps): ReactNode {
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     props.onTitleVisibilityChange(nativeEvent.contentOffset.y < TITLE_SCROLL_OFFSET);
     updateReadRange();
+    drag.updateGaps();
   }
 
   return (

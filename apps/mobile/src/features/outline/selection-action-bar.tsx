@@ -6,6 +6,7 @@ import ListIndentDecrease from 'lucide-react-native/icons/list-indent-decrease';
 import ListIndentIncrease from 'lucide-react-native/icons/list-indent-increase';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -60,7 +61,14 @@ export function SelectionActionBar({
       disabled,
       onPress: selection.withClear(() => actions.setChecked(itemIds, !isEveryItemChecked)),
     };
-    return <ActionBar actions={[checkAction, moveAction, deleteAction]} />;
+    const attributesAction: BarAction = {
+      id: 'attributes',
+      label: 'Set value',
+      icon: Tag,
+      disabled,
+      onPress: selection.withClear(() => actions.openAttributeEditor(itemIds)),
+    };
+    return <ActionBar actions={[checkAction, moveAction, attributesAction, deleteAction]} />;
   }
 
   return (

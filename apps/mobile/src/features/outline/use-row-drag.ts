@@ -64,7 +64,7 @@ export interface RowDrag {
   gesture: PanGesture;
   source: DragSource | null;
   position: DerivedValue<DragPosition | null>;
-  /** Call it after each layout of the list, which measures rows as they scroll in. */
+  /** Call it after each scroll and each layout of the list. */
   updateGaps: () => void;
 }
 
