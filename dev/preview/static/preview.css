@@ -122,7 +122,7 @@ body.sheet-route #root {
  * The browser's stack hides a covered screen with `display: none`, where lists measure their rows
  * as 0 and lose their scroll offset. A native stack keeps the layout.
  */
-#root [aria-hidden='true'][style*='display: none'] {
+#root [inert][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
