@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { BarButtonProps } from './bar-button';
-import { GroupedContext } from './grouped-context';
+import { BackgroundContext } from './background-context';
 import { SheetHeader } from './sheet';
 import { useTheme } from './theme';
 import { durationMs, radius, spacing } from './tokens';
@@ -111,7 +111,7 @@ function PanelContent({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
-            <GroupedContext value>{children}</GroupedContext>
+            <BackgroundContext value="grouped">{children}</BackgroundContext>
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GroupedContext } from './grouped-context';
+import { BackgroundContext } from './background-context';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { useTheme, type ColorName } from './theme';
@@ -38,14 +38,14 @@ export function Card({ title, footer, children, testID }: CardProps): ReactNode 
         </Text>
       )}
       <View style={[styles.card, { backgroundColor: colors.surface }]}>
-        <GroupedContext value={false}>
+        <BackgroundContext value="card">
           {Children.toArray(children).map((child, index) => (
             <Fragment key={isValidElement(child) ? child.key : index}>
               {index > 0 && <CardSeparator />}
               {child}
             </Fragment>
           ))}
-        </GroupedContext>
+        </BackgroundContext>
       </View>
       {footer !== undefined && (
         <Text variant="caption" color="secondaryText" style={styles.footer}>

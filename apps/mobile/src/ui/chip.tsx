@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useControlBackground } from './grouped-context';
+import { useControlBackground } from './background-context';
 import { Pressable, type PressableProps } from './pressable';
 import { Text } from './text';
 import { useTheme } from './theme';

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GroupedContext } from './grouped-context';
+import { BackgroundContext } from './background-context';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -33,7 +33,7 @@ export function Screen({ isGrouped = false, children, testID }: ScreenProps): Re
       testID={testID}
     >
       <View style={styles.column}>
-        <GroupedContext value={isGrouped}>{children}</GroupedContext>
+        <BackgroundContext value={isGrouped ? 'grouped' : 'page'}>{children}</BackgroundContext>
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useControlBackground } from './grouped-context';
+import { useControlBackground } from './background-context';
 import { IconButton } from './icon-button';
 import { Pressable } from './pressable';
 import { Text } from './text';

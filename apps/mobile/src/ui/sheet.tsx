@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarButton, type BarButtonProps } from './bar-button';
 import { FormScrollView } from './form-scroll-view';
-import { GroupedContext } from './grouped-context';
+import { BackgroundContext } from './background-context';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { COMPACT_FONT_SCALE, readableColumn, size, spacing } from './tokens';
@@ -65,13 +65,13 @@ export function Sheet({ isScrollable = true, children, ...headerProps }: SheetPr
       testID={headerProps.testID}
     >
       <SheetHeader {...headerProps} />
-      <GroupedContext value>
+      <BackgroundContext value="grouped">
         {isScrollable ? (
           <FormScrollView testID={`${headerProps.testID}.scroll`}>{children}</FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
-      </GroupedContext>
+      </BackgroundContext>
     </View>
   );
 }

@@ -52,7 +52,7 @@ export function OutlineEmptyState({ page, settings, onAdd }: OutlineEmptyStatePr
         message={
           parentId === null
             ? 'Type it below. Any item can hold more items.'
-            : 'Break this down into smaller steps or parts.'
+            : 'Steps, parts or ideas go here.'
         }
         testID="outline.empty"
       />

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, paddingVertical: 6 },
   dependency: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrink: { flexShrink: 1 },
-  badge: { maxWidth: 120 },
+  badge: { maxWidth: 104 },
   childCount: { flexDirection: 'row', alignItems: 'center', gap: 2, marginRight: -spacing.xs },
   preview: {
     minHeight: size.row,
