@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createTestList, executeOperation } from '../../../../test/support/list-builder';
-import { failStatements, pressElement, signInAs } from '../../../../test/support/screen-actions';
+import {
+  enterText,
+  failStatements,
+  pressElement,
+  signInAs,
+} from '../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../test/support/screen-test';
 
 const app = setUpScreenTest();
@@ -31,6 +36,40 @@ test('a deep link that arrives while signed out opens after sign-in', async () =
   await signInAs(app.server, app.session.user);
 
   expect(await screen.findByText('Milk')).toBeOnTheScreen();
+});
+
+describe('a deep link above a sheet', () => {
+  // expo-router warns about the one render in which the screen is above the sheet.
+  let consoleWarn: jest.SpyInstance;
+  beforeEach(() => {
+    consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  });
+  afterEach(() => consoleWarn.mockRestore());
+
+  test.each([
+    { path: '/groups', expectedTestID: 'groups' },
+    { path: '/magic-link?token=abc', expectedTestID: 'magic-link.signed-in' },
+  ])('closes the sheet for $path', async ({ path, expectedTestID }) => {
+    await app.renderSignedIn('/sheets/new-list');
+    await screen.findByTestId('new-list');
+
+    router.navigate(path);
+
+    await screen.findByTestId(expectedTestID);
+    await waitFor(() =>
+      expect(screen.queryByTestId('new-list', { includeHiddenElements: true })).toBeNull(),
+    );
+  });
+
+  test('asks before it closes a sheet that holds typed text', async () => {
+    jest.mocked(app.services.dialogs.requestConfirmation).mockResolvedValue(false);
+    await app.renderSignedIn('/sheets/new-list');
+    await enterText('new-list.title', 'Weekly');
+
+    router.navigate('/groups');
+
+    await waitFor(() => expect(app.services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1));
+  });
 });
 
 test('the app reopens on the item last viewed', async () => {

@@ -1,4 +1,4 @@
-import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSearchIndexing } from '../features/search/use-search-indexing';
 import { useSyncNotices } from '../features/sync-status/use-sync-notices';
@@ -6,8 +6,9 @@ import { useSyncTriggers } from '../features/sync-status/use-sync-triggers';
 import { AccountProvider } from '../session/account-context';
 import { useSessionState } from '../session/session-context';
 import { useTheme } from '../ui/theme';
-import { radius } from '../ui/tokens';
 import { isSheetRoute } from './route-names';
+import { getSheetOptions } from './sheet-options';
+import { SheetRouteContent } from './sheet-route-content';
 import { StackScreenContent } from './stack-screen-content';
 import { useLastViewedItem } from './use-last-viewed-item';
 
@@ -30,22 +31,17 @@ function SignedInStack(): ReactNode {
   useLastViewedItem();
   useSearchIndexing();
 
-  const sheetOptions: NativeStackNavigationOptions = {
-    presentation: 'formSheet',
-    sheetAllowedDetents: [1],
-    sheetCornerRadius: radius.sheet,
-    sheetGrabberVisible: true,
-    contentStyle: { backgroundColor: colors.groupedBackground },
-  };
-
   return (
     <Stack
       screenOptions={({ route }) => ({
         headerShown: false,
-        ...(isSheetRoute(route) && sheetOptions),
+        // Without `presentation`, a screen above a sheet becomes a modal, which iOS cannot undo.
+        ...(isSheetRoute(route) ? getSheetOptions(route.name, colors) : { presentation: 'card' }),
       })}
       screenLayout={({ route, children }) => (
-        <StackScreenContent routeKey={route.key}>{children}</StackScreenContent>
+        <StackScreenContent routeKey={route.key}>
+          {isSheetRoute(route) ? <SheetRouteContent>{children}</SheetRouteContent> : children}
+        </StackScreenContent>
       )}
     />
   );

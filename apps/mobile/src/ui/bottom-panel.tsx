@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -13,7 +13,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { BarButtonProps } from './bar-button';
 import { BackgroundContext } from './background-context';
 import { SheetHeader } from './sheet';
+import type { TextInputHandle } from './text-input';
 import { useTheme } from './theme';
+import { ModalToastHost } from './toast';
 import { durationMs, radius, spacing } from './tokens';
 
 const MAX_PANEL_WIDTH = 520;
@@ -25,6 +27,8 @@ interface BottomPanelProps {
   title: string;
   /** With it the header shows Cancel and this button, without it Done. */
   confirm?: BarButtonProps;
+  /** Focused once the panel is open. In an Android Modal, `autoFocus` opens no keyboard. */
+  initialFocusRef?: RefObject<TextInputHandle | null>;
   children: ReactNode;
   testID: string;
 }
@@ -51,6 +55,7 @@ function PanelContent({
   onClose,
   title,
   confirm,
+  initialFocusRef,
   children,
   testID,
   setIsMounted,
@@ -60,13 +65,22 @@ function PanelContent({
   const progress = useSharedValue(0);
 
   useEffect(() => {
+    // The keyboard would cover the panel and type into a field behind it.
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    function finishTransition(): void {
+      if (isOpen) initialFocusRef?.current?.focus();
+      else setIsMounted(false);
+    }
     const duration = isOpen ? durationMs.medium : durationMs.short;
     progress.set(
       withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }, (isFinished) => {
-        if (isFinished && !isOpen) scheduleOnRN(setIsMounted, false);
+        if (isFinished) scheduleOnRN(finishTransition);
       }),
     );
-  }, [isOpen, progress, setIsMounted]);
+  }, [initialFocusRef, isOpen, progress, setIsMounted]);
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
@@ -115,6 +129,7 @@ function PanelContent({
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
+      {isOpen && <ModalToastHost />}
     </View>
   );
 }

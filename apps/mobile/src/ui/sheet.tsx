@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BarButton, type BarButtonProps } from './bar-button';
 import { FormScrollView } from './form-scroll-view';
 import { BackgroundContext } from './background-context';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { COMPACT_FONT_SCALE, readableColumn, size, spacing } from './tokens';
+
+/**
+ * On Android a drag closes a `formSheet` despite `usePreventRemove`, and the app then stops
+ * responding (react-native-screens issue 4331). Sheets are full-screen dialogs there.
+ */
+export const IS_SHEET_FULL_SCREEN = Platform.OS === 'android';
 
 interface SheetHeaderProps {
   title: string;
@@ -53,15 +60,20 @@ interface SheetProps extends SheetHeaderProps {
   children: ReactNode;
 }
 
-/** The content of a route that is presented as a `formSheet`. */
+/** The content of a route under `sheets/`. */
 export function Sheet({ isScrollable = true, children, ...headerProps }: SheetProps): ReactNode {
   const { colors } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
   return (
     // react-native-screens resizes a scroll view that is a direct child of a formSheet, which
     // would cover the header. collapsable={false} keeps this view between them.
     <View
       collapsable={false}
-      style={[styles.sheet, { backgroundColor: colors.groupedBackground }]}
+      style={[
+        styles.sheet,
+        { backgroundColor: colors.groupedBackground },
+        IS_SHEET_FULL_SCREEN && { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
       testID={headerProps.testID}
     >
       <SheetHeader {...headerProps} />

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useId, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -21,9 +21,21 @@ interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
+interface ToastState {
+  content: ToastContent | null;
+  /** The mounted instances of `ModalToastHost`, topmost last. */
+  modalHostIds: string[];
+}
+
+const useToastState = create<ToastState>(() => ({ content: null, modalHostIds: [] }));
+
+function clearToast(): void {
+  useToastState.setState({ content: null });
+}
+
 /** Replaces the visible toast. The testIDs are `toast.message` and `toast.action`. */
 export function showToast(content: ToastContent): void {
-  Toast.show({ type: 'message', props: content });
+  useToastState.setState({ content });
   const { message, action } = content;
   AccessibilityInfo.announceForAccessibility(
     action ? `${message}. ${action.label} is available.` : message,
@@ -72,15 +84,48 @@ const TOAST_CONFIG: ToastConfig = {
 
 const TOAST_ANIMATION = { type: 'timing', duration: durationMs.medium } as const;
 
-/** Render it once, after the root navigator. */
+/** Shows toasts while no sheet or panel is open. Render it once, after the root navigator. */
 export function ToastHost(): ReactNode {
+  const isCovered = useToastState(({ modalHostIds }) => modalHostIds.length > 0);
+  useEffect(() => clearToast, []);
+  return isCovered ? null : <ToastLayer />;
+}
+
+/**
+ * Shows toasts in a sheet or a panel, whose native view covers `ToastHost`. A toast that is visible
+ * when this unmounts moves to the host beneath.
+ */
+export function ModalToastHost(): ReactNode {
+  const hostId = useId();
+  const isTopmost = useToastState(({ modalHostIds }) => modalHostIds.at(-1) === hostId);
+
+  useEffect(() => {
+    // An earlier toast would cover the controls that have just appeared.
+    clearToast();
+    useToastState.setState(({ modalHostIds }) => ({ modalHostIds: [...modalHostIds, hostId] }));
+    return () =>
+      useToastState.setState(({ modalHostIds }) => ({
+        modalHostIds: modalHostIds.filter((id) => id !== hostId),
+      }));
+  }, [hostId]);
+
+  return isTopmost ? <ToastLayer /> : null;
+}
+
+function ToastLayer() {
+  const content = useToastState((state) => state.content);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const bottom =
     keyboardHeight > 0
       ? keyboardHeight + KEYBOARD_BAR_CLEARANCE
       : insets.bottom + BOTTOM_BAR_CLEARANCE;
-  const host = (
+
+  useEffect(() => {
+    if (content) Toast.show({ type: 'message', props: content, onHide: clearToast });
+  }, [content]);
+
+  return (
     // The library's own keyboard avoidance is for iOS only.
     <View style={[styles.host, { bottom }]}>
       <Toast
@@ -93,11 +138,6 @@ export function ToastHost(): ReactNode {
         animationConfig={TOAST_ANIMATION}
       />
     </View>
-  );
-  if (Platform.OS !== 'ios') return host;
-  // An iOS sheet covers the root view.
-  return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{host}</FullWindowOverlay>
   );
 }
 

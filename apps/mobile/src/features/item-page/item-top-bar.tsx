@@ -4,7 +4,6 @@ import { useNavigationState } from 'expo-router/react-navigation';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { IconButton } from '../../ui/icon-button';
 import { TopBar } from '../../ui/screen';
@@ -42,10 +41,7 @@ export function ItemTopBar({ page, showsTitle = false, onSelect }: ItemTopBarPro
         <IconButton
           icon={Ellipsis}
           label="More actions"
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsMenuOpen(true);
-          }}
+          onPress={() => setIsMenuOpen(true)}
           testID="item.menu"
         />
       </TopBar>

@@ -4,10 +4,11 @@ import {
   listTitleSchema,
 } from '@planner/core/model/field-schemas';
 import type { Item } from '@planner/core/model/types';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { TextField } from '../../ui/text-field';
+import type { TextInputHandle } from '../../ui/text-input';
 
 interface RenamePanelProps {
   item: Item;
@@ -18,6 +19,7 @@ interface RenamePanelProps {
 
 export function RenamePanel({ item, draft, onDraftChange }: RenamePanelProps): ReactNode {
   const { executeOperations } = useExecute();
+  const inputRef = useRef<TextInputHandle>(null);
   const title = (draft ?? item.title).trim();
   const error = getValidationError(item.parentId ? itemTitleSchema : listTitleSchema, title);
 
@@ -31,12 +33,18 @@ export function RenamePanel({ item, draft, onDraftChange }: RenamePanelProps): R
   }
 
   return (
-    <BottomPanel isOpen={draft !== null} onClose={saveAndClose} title="Rename" testID="rename">
+    <BottomPanel
+      isOpen={draft !== null}
+      onClose={saveAndClose}
+      title="Rename"
+      initialFocusRef={inputRef}
+      testID="rename"
+    >
       <TextField
+        ref={inputRef}
         label="Title"
         value={draft ?? item.title}
         error={error}
-        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={onDraftChange}
