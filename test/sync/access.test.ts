@@ -1,3 +1,4 @@
+import { NetworkError } from '@planner/client/api/errors';
 import { getList } from '@planner/client/queries/lists';
 import { getUnsyncedTexts } from '@planner/client/queries/unsynced-texts';
 import { createTestList, executeOperation, getChildTitles } from '../support/list-builder';
@@ -137,4 +138,22 @@ test('ignores a page that was requested before the list was revoked and shared a
   await editor.waitUntilSynced();
 
   expect(await getChildTitles(editor, rootId)).toEqual(['Oat milk']);
+});
+
+test('gives no notice for a revoked list that the user never saw', async () => {
+  const { owner, editor } = await createSharedList();
+  const { rootId } = await createTestList(owner);
+  await owner.waitUntilSynced();
+  const pullStart = Promise.withResolvers();
+  editor.network.interceptors.pullRows = () => {
+    pullStart.resolve();
+    return Promise.reject(new NetworkError('the test blocks this request'));
+  };
+  await getServer().grantShare(rootId, editor.user.id, 'view');
+  await pullStart.promise;
+
+  await getServer().revokeShare(rootId, editor.user.id);
+  await editor.waitUntilSynced();
+
+  expect(editor.notices).toEqual([]);
 });

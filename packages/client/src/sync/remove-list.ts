@@ -1,11 +1,12 @@
 import type { QueuedOperation } from '@planner/core/protocol/sync';
 import { deleteListRows } from '../database/row-store';
-import type { LocalTransaction } from './local-transaction';
+import { getListState, type LocalTransaction } from './local-transaction';
 import { getListTitle, recordRejections, type RejectedOperation } from './rejected-operations';
 
 /** Removes everything of a list from the device, except the text of operations that were not accepted. */
 export async function removeList(transaction: LocalTransaction, rootId: string): Promise<void> {
   const { database } = transaction;
+  const list = await getListState(database, rootId);
   const title = await getListTitle(transaction, rootId);
   const unsentRows = await database
     .selectFrom('pendingOp')
@@ -24,5 +25,5 @@ export async function removeList(transaction: LocalTransaction, rootId: string):
   }
   await deleteListRows(database, rootId);
   transaction.dataChanges.push({ rootId, remoteItemIds: [] });
-  transaction.notices.push({ type: 'listRemoved', rootId, title });
+  if (list?.isDownloaded) transaction.notices.push({ type: 'listRemoved', rootId, title });
 }
