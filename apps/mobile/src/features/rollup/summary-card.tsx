@@ -61,21 +61,24 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
   return (
     <View style={styles.container}>
       <View style={[styles.card, { backgroundColor: colors.tintBackground }]}>
-        <View style={[styles.main, !isStacked && styles.inlineMain]}>
-          <View accessible style={!isStacked && styles.inlineTotal}>
-            <Text variant="caption" color="secondaryText">
-              {isPriced ? 'Total cost' : 'In total'}
-            </Text>
-            <Text variant="title" testID="totals.total">
-              {headline}
-            </Text>
-            {details !== '' && (
-              <Text variant="caption" color="secondaryText" testID="totals.details">
-                {details}
+        <View style={styles.main}>
+          <View style={styles.headlineRow}>
+            <View accessible style={styles.headline}>
+              <Text variant="caption" color="secondaryText">
+                {isPriced ? 'Total cost' : 'In total'}
               </Text>
-            )}
+              <Text variant="title" testID="totals.total">
+                {headline}
+              </Text>
+            </View>
+            {!isStacked && props.shopButton}
           </View>
-          {props.shopButton}
+          {details !== '' && (
+            <Text variant="caption" color="secondaryText" testID="totals.details">
+              {details}
+            </Text>
+          )}
+          {isStacked && <View style={styles.stackedButton}>{props.shopButton}</View>}
         </View>
         <View style={[styles.footer, { borderColor: colors.tintBackground }]}>
           <View style={[styles.progress, { minWidth: MIN_PROGRESS_WIDTH * fontScale }]}>
@@ -102,9 +105,10 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, marginHorizontal: spacing.page, marginTop: spacing.sm },
   card: { paddingHorizontal: spacing.lg, borderRadius: 20 },
-  main: { gap: spacing.sm, paddingTop: 14, paddingBottom: spacing.md },
-  inlineMain: { flexDirection: 'row', alignItems: 'center' },
-  inlineTotal: { flex: 1 },
+  main: { paddingTop: 14, paddingBottom: spacing.md },
+  headlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  headline: { flex: 1 },
+  stackedButton: { marginTop: spacing.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
