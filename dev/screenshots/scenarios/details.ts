@@ -73,9 +73,11 @@ export const scenarios: Scenario[] = [
       const rootId = await addShedList(context);
       await openDetails(context, 'Shed', 'Hinge');
       await captureState('all-types', ['small', 'large-text']);
+      await page.getByTestId('details.values.store.input').click();
+      await captureState('suggestions');
+      await page.getByTestId('details.values.store.suggestion.Timber yard').click();
       await page.getByTestId('details.values.priority.button').click();
-      await page.getByTestId('details.values.store.input').focus();
-      await captureState('suggestions-and-options');
+      await captureState('options');
       await page.getByTestId('details.values.priority.option.Low').click();
       await page.getByTestId('details.values.due.button').click();
       await page.getByTestId('details.title').fill('');

@@ -14,6 +14,7 @@ import {
   type SemanticType,
 } from '../model/types';
 import { REJECTION_MESSAGES } from '../operations/outcome';
+import { ATTRIBUTE_TYPES_BY_SEMANTIC_TYPE, hasSameSemantics } from './semantic-defs';
 
 // Forms apply these rules and operations do not, since two offline devices can pick the same text.
 // The messages in this file are shown beside form fields.
@@ -64,7 +65,8 @@ export interface NewAttributeValues {
   optionLines: string;
   /** Ignored unless `type` is `currency`. */
   currencyCode: string;
-  semanticType: SemanticType | null;
+  /** Undefined until the user chooses, and the name decides. */
+  semanticType?: SemanticType | null;
 }
 
 export function createNewAttributeSchema(
@@ -85,18 +87,45 @@ export function createNewAttributeSchema(
         return message === null || createError({ message });
       }),
     currencyCode: currencyCodeSchema,
-    semanticType: yup.string().defined().oneOf(SEMANTIC_TYPES).nullable(),
+    semanticType: yup.string().oneOf(SEMANTIC_TYPES).nullable(),
   });
 }
 
-export function toAttributeDefDraft(id: string, values: NewAttributeValues): AttributeDefDraft {
+const NAME_PATTERNS_BY_SEMANTIC_TYPE: Record<SemanticType, RegExp> = {
+  quantity: /^(quantity|qty)$/i,
+  unit: /^units?$/i,
+  price: /\b(price|cost)\b/i,
+  packSize: /^(price per|pack size)$/i,
+};
+
+function inferSemanticType(
+  draft: AttributeDefDraft,
+  otherDefs: readonly AttributeDefDraft[],
+): SemanticType | null {
+  const inferredType = SEMANTIC_TYPES.find(
+    (semanticType) =>
+      ATTRIBUTE_TYPES_BY_SEMANTIC_TYPE[semanticType].includes(draft.type) &&
+      NAME_PATTERNS_BY_SEMANTIC_TYPE[semanticType].test(draft.name.trim()) &&
+      !otherDefs.some((def) => hasSameSemantics(def, { ...draft, semanticType })),
+  );
+  return inferredType ?? null;
+}
+
+export function toAttributeDefDraft(
+  id: string,
+  values: NewAttributeValues,
+  otherDefs: readonly AttributeDefDraft[],
+): AttributeDefDraft {
   const { name, type, semanticType, currencyCode, optionLines } = values;
-  return {
+  const draft = {
     id,
     name,
     type,
-    semanticType,
     ...(type === 'currency' && { currencyCode }),
     ...(type === 'choice' && { options: splitOptionLines(optionLines) }),
+  };
+  return {
+    ...draft,
+    semanticType: semanticType === undefined ? inferSemanticType(draft, otherDefs) : semanticType,
   };
 }

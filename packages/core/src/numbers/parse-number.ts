@@ -1,6 +1,7 @@
 import { getValueSchema, NUMBER_DECIMAL_COUNT, roundToDecimals } from '../attributes/value-schema';
 import type { AttributeDefDraft } from '../model/drafts';
 import { getValidationError } from '../model/field-schemas';
+import { formatMoney } from './format-number';
 import { getDecimalSeparator } from './intl-formats';
 
 const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/g;
@@ -60,6 +61,16 @@ export function parseNumberText(text: string, locale: string): number | null {
   return unsignedText === normalizedText ? value : -value;
 }
 
+/** Removes a typed symbol, or the one that `formatMoney` writes, such as "CHF" or "zł". */
+function removeCurrency(
+  text: string,
+  currencyCode: string | null | undefined,
+  locale: string,
+): string {
+  const symbol = currencyCode ? formatMoney(1, currencyCode, locale).replace(/\d[\d.,]*/, '') : '';
+  return text.trim().replace(CURRENCY_AFFIX_PATTERN, '').replace(symbol.trim(), '').trim();
+}
+
 /** `value` is null for blank text, which clears the attribute. `error` is shown beside the field. */
 export type NumberInputResult =
   { value: number | null; error: null } | { value: null; error: string };
@@ -70,11 +81,10 @@ export function parseNumberInput(
   text: string,
   locale: string,
 ): NumberInputResult {
-  const trimmedText = text.trim();
-  if (trimmedText === '') return { value: null, error: null };
-
   const isCurrency = def.type === 'currency';
-  const numberText = isCurrency ? trimmedText.replace(CURRENCY_AFFIX_PATTERN, '') : trimmedText;
+  const numberText = isCurrency ? removeCurrency(text, def.currencyCode, locale) : text.trim();
+  if (numberText === '') return { value: null, error: null };
+
   const value = parseNumberText(numberText, locale);
   if (value === null) {
     const separator = getDecimalSeparator(locale);

@@ -96,6 +96,19 @@ describe('adding', () => {
     await waitForDef(rootId, { name: 'Price', semanticType: null });
   });
 
+  test('uses a price in a second currency in totals by default', async () => {
+    const { rootId } = await openAttributes([PRICE_DEF]);
+
+    await press('attributes.add');
+    await enterText('new-attribute.name', 'Price');
+    await press('new-attribute.type.currency');
+    await press('new-attribute.currency');
+    await press('new-attribute.currency.USD');
+    await press('new-attribute.confirm');
+
+    await waitForDef(rootId, { currencyCode: 'USD', semanticType: 'price' });
+  });
+
   test.each([
     [' ', 'Enter a name.'],
     ['a'.repeat(41), 'A name can have up to 40 characters.'],

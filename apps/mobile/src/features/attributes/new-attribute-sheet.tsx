@@ -39,7 +39,6 @@ export function NewAttributeSheet(): ReactNode {
       type: 'text',
       optionLines: '',
       currencyCode: locale.currencyCode,
-      semanticType: null,
     },
   });
   const { errors, isSubmitted, isSubmitting } = useFormState({ control });
@@ -49,11 +48,11 @@ export function NewAttributeSheet(): ReactNode {
   function selectType(type: AttributeType): void {
     haptics.playEffect('selection');
     setValue('type', type);
-    setValue('semanticType', null);
+    setValue('semanticType', undefined);
   }
 
   const submitForm = handleSubmit(async (submittedValues) => {
-    const draft = toAttributeDefDraft(defId, submittedValues);
+    const draft = toAttributeDefDraft(defId, submittedValues, otherDefs);
     const result = await executeOperations(rootId, [
       { name: 'createAttributeDef', args: draft },
       // Only an update takes a semantic type from the definition that has it.
@@ -112,7 +111,7 @@ export function NewAttributeSheet(): ReactNode {
           </Card>
         )}
         <TotalsCard
-          def={toAttributeDefDraft(defId, values)}
+          def={toAttributeDefDraft(defId, values, otherDefs)}
           otherDefs={otherDefs}
           onChange={(semanticType) => setValue('semanticType', semanticType)}
           testID="new-attribute.totals"

@@ -16,12 +16,10 @@ const MAX_SHOWN_OPTION_COUNT = 24;
 
 export function ChoiceEditor(editor: EditorProps): ReactNode {
   const { haptics } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  const isExpanded = isOpen && editor.canEdit;
 
   function selectOption(option: string): void {
     haptics.playEffect('selection');
-    setIsOpen(false);
+    editor.setIsExpanded(false);
     void editor.saveValue(option);
   }
 
@@ -29,9 +27,9 @@ export function ChoiceEditor(editor: EditorProps): ReactNode {
     <EditorRow
       editor={editor}
       isClearable={editor.value !== null}
-      accessory={isExpanded && <OptionPicker editor={editor} onSelect={selectOption} />}
+      accessory={editor.isExpanded && <OptionPicker editor={editor} onSelect={selectOption} />}
     >
-      <ValueButton editor={editor} isExpanded={isExpanded} onToggle={() => setIsOpen(!isOpen)} />
+      <ValueButton editor={editor} />
     </EditorRow>
   );
 }
@@ -71,6 +69,7 @@ function OptionPicker({ editor: { def, label, value, testID }, onSelect }: Optio
         <Chip
           icon={Pencil}
           label={def.options.length === 0 ? 'Add options' : 'Edit options'}
+          text={def.options.length === 0 ? undefined : 'Edit'}
           onPress={() =>
             router.navigate({
               pathname: '/sheets/attribute',

@@ -49,7 +49,7 @@ export function EditingSheet({
         <EmptyState
           icon={Trash}
           title={page.list.deleted ? 'This list was deleted' : 'This item was deleted'}
-          message="It is in Trash, with any changes you made."
+          message="You can restore it from Trash."
           testID={`${testID}.deleted`}
         />
       );
@@ -60,7 +60,7 @@ export function EditingSheet({
           <Banner
             color="tint"
             icon={Eye}
-            message={`You have view access. Ask ${page.list.ownerName} if you need to edit.`}
+            message={`You have view access, from ${page.list.ownerName}.`}
             testID={`${testID}.view-only`}
           />
         )}

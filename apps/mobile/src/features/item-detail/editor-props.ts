@@ -8,6 +8,9 @@ export interface EditorProps {
   isMixed: boolean;
   canEdit: boolean;
   savesWhileTyping: boolean;
+  /** Whether the editor shows its picker or its suggestions. One editor does at a time. */
+  isExpanded: boolean;
+  setIsExpanded: (isExpanded: boolean) => void;
   /** Null clears the value. Resolves to a falsy value if nothing was written. */
   saveValue: (value: Value | null) => Promise<unknown>;
   testID: string;
@@ -15,4 +18,9 @@ export interface EditorProps {
 
 export function getPlaceholder({ isMixed }: EditorProps): string {
   return isMixed ? 'Mixed' : 'None';
+}
+
+/** A mixed field starts blank, so text that is typed and erased again must not clear every item. */
+export async function saveTypedValue(editor: EditorProps, value: Value | null): Promise<unknown> {
+  return editor.isMixed && value === null ? true : editor.saveValue(value);
 }

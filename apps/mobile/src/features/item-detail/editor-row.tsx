@@ -1,12 +1,23 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../ui/icon-button';
 import { InlineError } from '../../ui/inline-error';
 import { Text } from '../../ui/text';
-import { size, spacing } from '../../ui/tokens';
+import { size, spacing, typography } from '../../ui/tokens';
 import { AttributeIcon } from '../attributes/attribute-icon';
 import type { EditorProps } from './editor-props';
+
+const MIN_VALUE_WIDTH = 80;
+
+/** Gives a label and its value the same first baseline, however many lines either has. */
+export const ROW_TEXT_PADDING = (size.row - typography.body.lineHeight) / 2;
+
+/** The style of a value that fills the row beside its label. */
+export function useValueLayout(): { flexGrow: number; width: number; minHeight: number } {
+  const { fontScale } = useWindowDimensions();
+  return { flexGrow: 1, width: MIN_VALUE_WIDTH * fontScale, minHeight: size.row };
+}
 
 interface EditorRowProps {
   editor: EditorProps;
@@ -55,8 +66,6 @@ export function EditorRow({
   );
 }
 
-const MIN_CONTROL_WIDTH = 132;
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -72,10 +81,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  labelText: { flexShrink: 1, paddingVertical: spacing.sm },
+  labelText: { flexShrink: 1, paddingVertical: ROW_TEXT_PADDING },
   control: {
     flexGrow: 1,
-    flexBasis: MIN_CONTROL_WIDTH,
+    alignSelf: 'stretch',
     minHeight: size.row,
     flexDirection: 'row',
     alignItems: 'center',

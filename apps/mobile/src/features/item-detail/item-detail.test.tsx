@@ -1,6 +1,7 @@
 import { getItem, type ItemWithValues } from '@planner/client/queries/items';
 import type { AttributeDefDraft } from '@planner/core/model/drafts';
 import type { ValuesByDefId } from '@planner/core/model/types';
+import { toCalendarDate } from '@planner/core/numbers/calendar-date';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import {
@@ -253,7 +254,7 @@ describe('numbers', () => {
 
     await enterTextAndBlur('details.values.price-USD.input', '3');
 
-    await waitFor(() => expect(screen.getByLabelText('Price in EUR')).toHaveDisplayValue(''));
+    await waitFor(() => expect(screen.getByLabelText('Price (EUR)')).toHaveDisplayValue(''));
   });
 
   test('"Price per" is added on demand', async () => {
@@ -299,6 +300,15 @@ describe('other attribute types', () => {
 
     await waitForItem(itemId, { values: { due: '2027-03-01' } });
     expect(await screen.findByText(/\b1 Mar/)).toBeOnTheScreen();
+  });
+
+  test('"Today" sets the date at which the picker starts', async () => {
+    const { itemId } = await openDetails({ extraDef: { id: 'due', name: 'Due', type: 'date' } });
+
+    await press('details.values.due.button');
+    await press('details.values.due.today');
+
+    await waitForItem(itemId, { values: { due: toCalendarDate(new Date()) } });
   });
 
   test('a boolean stores false', async () => {
@@ -396,6 +406,16 @@ describe('several selected items', () => {
 
     await waitForItem(boltId, { values: { quantity: 4, store: 'Market' } });
     await waitForItem(nutId, { values: { quantity: 4, store: 'Market' } });
+  });
+
+  test('keep a mixed value when typed text is erased again', async () => {
+    const { boltId } = await openSetAttributes();
+
+    await enterText('set-attributes.values.store.input', 'M');
+    await enterTextAndBlur('set-attributes.values.store.input', '');
+    await press('set-attributes.values.quantity.stepper.increment');
+
+    await waitForItem(boltId, { values: { quantity: 5, store: 'Online' } });
   });
 
   test('lose a mixed value when it is cleared', async () => {

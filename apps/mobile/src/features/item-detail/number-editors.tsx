@@ -1,19 +1,15 @@
-import {
-  NUMBER_DECIMAL_COUNT,
-  CURRENCY_DECIMAL_COUNT,
-  roundToDecimals,
-} from '@planner/core/attributes/value-schema';
+import { NUMBER_DECIMAL_COUNT, roundToDecimals } from '@planner/core/attributes/value-schema';
 import { MAX_NUMERIC_VALUE } from '@planner/core/limits';
 import { formatNumberForInput } from '@planner/core/numbers/format-number';
-import { formatAttributeValue } from '@planner/core/numbers/format-value';
+import { formatEditableValue } from '@planner/core/numbers/format-value';
 import { parseNumberInput } from '@planner/core/numbers/parse-number';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useAutosavedField, type AutosavedField } from '../../forms/use-autosaved-field';
 import { useServices } from '../../services/services-context';
 import { Stepper } from '../../ui/stepper';
 import { COMPACT_FONT_SCALE, fontWeight, size } from '../../ui/tokens';
-import type { EditorProps } from './editor-props';
+import { saveTypedValue, type EditorProps } from './editor-props';
 import { EditorRow } from './editor-row';
 import { ValueInput } from './value-input';
 
@@ -26,45 +22,32 @@ const MIN_DIGIT_COUNT = 4;
 const MAX_DIGIT_COUNT = 10;
 
 function useNumberField(editor: EditorProps, storedText: string): AutosavedField {
-  const { def, value, saveValue, savesWhileTyping } = editor;
+  const { def, value, savesWhileTyping } = editor;
   const { locale } = useServices();
   return useAutosavedField({
     value,
     storedText,
     parseText: (text) => parseNumberInput(def, text, locale.languageTag),
-    saveValue,
+    saveValue: (typedValue) => saveTypedValue(editor, typedValue),
     savesWhileTyping,
   });
 }
 
-/** Edits a number or an amount. It shows grouping and the currency until it is focused. */
+/** Edits a number or an amount. */
 export function NumberEditor(editor: EditorProps): ReactNode {
   const { def, value } = editor;
   const { languageTag } = useServices().locale;
-  const [isFocused, setIsFocused] = useState(false);
-  const isCurrency = def.type === 'currency';
-
-  function getStoredText(): string {
-    if (value === null) return '';
-    if (!isFocused) return formatAttributeValue(def, value, languageTag);
-    const decimalCount = isCurrency ? CURRENCY_DECIMAL_COUNT : undefined;
-    return formatNumberForInput(Number(value), languageTag, decimalCount);
-  }
-
-  const field = useNumberField(editor, getStoredText());
+  const storedText = value === null ? '' : formatEditableValue(def, Number(value), languageTag);
+  const field = useNumberField(editor, storedText);
   return (
     <EditorRow editor={editor} error={field.error}>
       <ValueInput
         {...field.inputProps}
         editor={editor}
         hasError={field.error !== null}
-        keyboardType={isCurrency ? 'decimal-pad' : FRACTION_KEYBOARD_TYPE}
+        keyboardType={def.type === 'currency' ? 'decimal-pad' : FRACTION_KEYBOARD_TYPE}
         autoCorrect={false}
-        onFocus={() => setIsFocused(editor.canEdit)}
-        onBlur={() => {
-          setIsFocused(false);
-          field.inputProps.onBlur();
-        }}
+        selectTextOnFocus
       />
     </EditorRow>
   );
@@ -116,7 +99,7 @@ export function QuantityEditor(editor: EditorProps): ReactNode {
 
 const styles = StyleSheet.create({
   quantity: {
-    flexBasis: 'auto',
+    flexGrow: 0,
     minHeight: size.touchTarget,
     paddingVertical: 0,
     textAlign: 'center',

@@ -40,7 +40,7 @@ function SharedValuesForm({ page, itemIds }: { page: ItemPage; itemIds: string[]
       <Text variant="caption" color="secondaryText" style={styles.hint}>
         {defs.length === 0
           ? 'This list has no attributes yet. Add one to set it here.'
-          : 'What you change here applies to every selected item.'}
+          : 'Changes apply to every selected item.'}
       </Text>
       <ValuesCard
         {...sharedValues}

@@ -7,13 +7,12 @@ import { useLocalQuery } from '../../data/use-local-query';
 import { parseTrimmedText, useAutosavedField } from '../../forms/use-autosaved-field';
 import { Chip } from '../../ui/chip';
 import { spacing } from '../../ui/tokens';
-import type { EditorProps } from './editor-props';
+import { saveTypedValue, type EditorProps } from './editor-props';
 import { EditorRow } from './editor-row';
 import { ValueInput } from './value-input';
 
 export function TextEditor(editor: EditorProps): ReactNode {
-  const { def, value, saveValue, savesWhileTyping } = editor;
-  const [isFocused, setIsFocused] = useState(false);
+  const { def, value, savesWhileTyping, isExpanded, setIsExpanded } = editor;
   const field = useAutosavedField({
     value,
     storedText: String(value ?? ''),
@@ -21,12 +20,13 @@ export function TextEditor(editor: EditorProps): ReactNode {
       text.trim() === ''
         ? { value: null, error: null }
         : parseTrimmedText(getValueSchema(def), text),
-    saveValue,
+    saveValue: (typedValue) => saveTypedValue(editor, typedValue),
     savesWhileTyping,
   });
 
   function selectSuggestion(suggestion: string): void {
     field.commitText(suggestion);
+    setIsExpanded(false);
     Keyboard.dismiss();
   }
 
@@ -35,7 +35,7 @@ export function TextEditor(editor: EditorProps): ReactNode {
       editor={editor}
       error={field.error}
       accessory={
-        isFocused && <Suggestions editor={editor} text={field.text} onSelect={selectSuggestion} />
+        isExpanded && <Suggestions editor={editor} text={field.text} onSelect={selectSuggestion} />
       }
     >
       <ValueInput
@@ -46,11 +46,9 @@ export function TextEditor(editor: EditorProps): ReactNode {
         scrollEnabled={false}
         autoCapitalize={def.semanticType === 'unit' ? 'none' : 'sentences'}
         autoCorrect={def.semanticType !== 'unit'}
-        onFocus={() => setIsFocused(editor.canEdit)}
-        onBlur={() => {
-          setIsFocused(false);
-          field.inputProps.onBlur();
-        }}
+        onFocus={() => setIsExpanded(true)}
+        // Collapsing on blur would move the rows below under the finger that caused the blur.
+        onSubmitEditing={() => setIsExpanded(false)}
       />
     </EditorRow>
   );
@@ -63,7 +61,7 @@ interface SuggestionsProps {
 }
 
 function Suggestions({ editor: { def, value, testID }, text, onSelect }: SuggestionsProps) {
-  // Read once per focus, so that autosaved partial text is not suggested.
+  // Read once per expansion, so that autosaved partial text is not suggested.
   const { data: existingValues = [] } = useLocalQuery({
     queryKey: ['textValues', def.rootId, def.id],
     queryFn: (database) => getTextValues(database, def),

@@ -4,19 +4,15 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
-import { size, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { getPlaceholder, type EditorProps } from './editor-props';
-
-interface ValueButtonProps {
-  editor: EditorProps;
-  isExpanded: boolean;
-  onToggle: () => void;
-}
+import { useValueLayout } from './editor-row';
 
 /** Shows a value that is picked, and opens or closes its picker. */
-export function ValueButton({ editor, isExpanded, onToggle }: ValueButtonProps): ReactNode {
-  const { def, label, value, canEdit, testID } = editor;
+export function ValueButton({ editor }: { editor: EditorProps }): ReactNode {
+  const { def, label, value, canEdit, isExpanded, setIsExpanded, testID } = editor;
   const { locale } = useServices();
+  const valueLayout = useValueLayout();
   const text =
     value === null ? getPlaceholder(editor) : formatAttributeValue(def, value, locale.languageTag);
   const collapsedColor = value === null ? 'secondaryText' : 'primaryText';
@@ -28,9 +24,9 @@ export function ValueButton({ editor, isExpanded, onToggle }: ValueButtonProps):
       dimsWhenDisabled={false}
       onPress={() => {
         Keyboard.dismiss();
-        onToggle();
+        setIsExpanded(!isExpanded);
       }}
-      style={styles.button}
+      style={[styles.button, valueLayout]}
       testID={`${testID}.button`}
     >
       <Text color={isExpanded ? 'tint' : collapsedColor} style={styles.text}>
@@ -41,6 +37,6 @@ export function ValueButton({ editor, isExpanded, onToggle }: ValueButtonProps):
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, minHeight: size.row, justifyContent: 'center', paddingVertical: spacing.sm },
+  button: { justifyContent: 'center', paddingVertical: spacing.sm },
   text: { textAlign: 'right' },
 });

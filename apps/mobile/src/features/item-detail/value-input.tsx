@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextInput, type TextInputProps } from '../../ui/text-input';
 import { useTheme } from '../../ui/theme';
-import { size, typography } from '../../ui/tokens';
 import { getPlaceholder, type EditorProps } from './editor-props';
+import { ROW_TEXT_PADDING, useValueLayout } from './editor-row';
 
 interface ValueInputProps extends Omit<TextInputProps, 'label'> {
   editor: EditorProps;
@@ -12,6 +12,7 @@ interface ValueInputProps extends Omit<TextInputProps, 'label'> {
 
 export function ValueInput({ editor, hasError, style, ...inputProps }: ValueInputProps): ReactNode {
   const { colors } = useTheme();
+  const valueLayout = useValueLayout();
   return (
     <TextInput
       label={editor.label}
@@ -22,18 +23,14 @@ export function ValueInput({ editor, hasError, style, ...inputProps }: ValueInpu
       submitBehavior="blurAndSubmit"
       testID={`${editor.testID}.input`}
       {...inputProps}
-      style={[styles.input, hasError && { color: colors.danger }, style]}
+      style={[styles.input, valueLayout, hasError && { color: colors.danger }, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   input: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 0,
-    minHeight: size.row,
-    paddingVertical: (size.row - typography.body.lineHeight) / 2,
+    paddingVertical: ROW_TEXT_PADDING,
     textAlign: 'right',
   },
 });

@@ -1,7 +1,7 @@
 import { createBulkOperations } from '@planner/client/commands/item-batches';
 import type { SharedValues } from '@planner/client/queries/attribute-values';
 import type { AttributeDef, Value } from '@planner/core/model/types';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { Card } from '../../ui/card';
 import { BooleanEditor } from './boolean-editor';
@@ -24,6 +24,7 @@ interface ValuesCardProps extends SharedValues {
 export function ValuesCard(props: ValuesCardProps): ReactNode {
   const { defs, itemIds, values, mixedDefIds, canEdit, savesWhileTyping, testID } = props;
   const { executeOperations } = useExecute();
+  const [expandedDefId, setExpandedDefId] = useState<string | null>(null);
   if (defs.length === 0) return null;
 
   function saveValue({ rootId, id: defId }: AttributeDef, value: Value | null) {
@@ -41,15 +42,13 @@ export function ValuesCard(props: ValuesCardProps): ReactNode {
         <AttributeEditor
           key={def.id}
           def={def}
-          label={
-            hasSeveralPrices && def.semanticType === 'price'
-              ? `${def.name} in ${def.currencyCode}`
-              : def.name
-          }
+          label={hasSeveralPrices ? getLabelWithCurrency(def) : def.name}
           value={values[def.id] ?? null}
           isMixed={mixedDefIds.includes(def.id)}
           canEdit={canEdit}
           savesWhileTyping={savesWhileTyping(def)}
+          isExpanded={canEdit && def.id === expandedDefId}
+          setIsExpanded={(isExpanded) => setExpandedDefId(isExpanded ? def.id : null)}
           saveValue={(value) => saveValue(def, value)}
           testID={`${testID}.${def.id}`}
         />
@@ -58,12 +57,15 @@ export function ValuesCard(props: ValuesCardProps): ReactNode {
   );
 }
 
+function getLabelWithCurrency({ name, currencyCode }: AttributeDef): string {
+  return currencyCode && !name.includes(currencyCode) ? `${name} (${currencyCode})` : name;
+}
+
 function getPriceHint(defs: AttributeDef[], hasSeveralPrices: boolean): string | undefined {
   const packSizeDef = defs.find((def) => def.semanticType === 'packSize');
   const hints = [
-    hasSeveralPrices && 'An item has one price, so a new one replaces the other.',
-    packSizeDef &&
-      `“${packSizeDef.name}” is how many the price buys, such as 100 for a box of screws.`,
+    hasSeveralPrices && 'An item has one price.',
+    packSizeDef && `“${packSizeDef.name}” is how many the price buys, such as a box of 100.`,
   ];
   return hints.filter(Boolean).join(' ') || undefined;
 }
