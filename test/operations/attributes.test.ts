@@ -83,4 +83,17 @@ describe('definitions', () => {
       expect((await getItemByTitle('Goal')).values).toEqual(expectedValues);
     },
   );
+
+  test('a renamed option keeps its index in groupOrder', async () => {
+    const { runOperation, getDefs } = await createListFixture({ template: 'brain' });
+    await runOperation('updateAttributeDef', { defId: 'priority', groupOrder: ['Low', 'High'] });
+
+    await runOperation('changeChoiceOption', {
+      defId: 'priority',
+      oldOption: 'Low',
+      newOption: 'Later',
+    });
+
+    expect((await getDefs())[1].groupOrder).toEqual(['Later', 'High']);
+  });
 });

@@ -193,9 +193,7 @@ async function assertConvergence({
   records,
 }: Simulation): Promise<number> {
   for (const device of devices) device.stopFaults();
-  await waitUntil('every queue has drained by itself', () =>
-    devices.every(({ client }) => client.getSyncStatus().pendingOperationCount === 0),
-  );
+  await Promise.all(devices.map(waitUntilDrained));
 
   // A lost last event is found at the next resume or periodic refresh, which requestSync stands for.
   for (const { client } of devices) client.requestSync();
@@ -220,4 +218,18 @@ async function assertConvergence({
   assertValidRows(await selectRows('item'), await selectRows('link'));
   assert.deepEqual(devices.flatMap((device) => device.errors).map(String), []);
   return assertExactlyOnce(records, server.database, rootIds);
+}
+
+/** The queue has to drain without a `requestSync`. The error names the operations that remain. */
+async function waitUntilDrained({ client }: SimulatedDevice): Promise<void> {
+  try {
+    await waitUntil('the queue to drain', () => client.getSyncStatus().pendingOperationCount === 0);
+  } catch (cause) {
+    const queue = await client.database
+      .selectFrom('pendingOp')
+      .select(['rootId', 'prerequisiteRootId', 'acceptedSequence', 'payload'])
+      .execute();
+    const lists = await client.database.selectFrom('list').selectAll().execute();
+    throw new Error(`the queue did not drain: ${JSON.stringify({ queue, lists })}`, { cause });
+  }
 }

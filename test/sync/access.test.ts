@@ -1,4 +1,5 @@
 import { NetworkError } from '@planner/client/api/errors';
+import { NetworkError } from '@planner/client/api/errors';
 import { getList } from '@planner/client/queries/lists';
 import { getUnsyncedTexts } from '@planner/client/queries/unsynced-texts';
 import { createTestList, executeOperation, getChildTitles } from '../support/list-builder';
@@ -156,4 +157,20 @@ test('gives no notice for a revoked list that the user never saw', async () => {
   await editor.waitUntilSynced();
 
   expect(editor.notices).toEqual([]);
+});
+
+test('drains an accepted operation whose response and revocation event were both lost', async () => {
+  const { editor, rootId, ids } = await createSharedList({ items: ['Milk'] });
+  editor.network.shouldDropMessage = () => true;
+  editor.network.interceptors.pushOperations = async (sendRequest) => {
+    editor.network.interceptors = {};
+    await sendRequest();
+    await getServer().revokeShare(rootId, editor.user.id);
+    throw new NetworkError('the test loses this response');
+  };
+
+  await executeOperation(editor, rootId, 'updateItem', { itemId: ids.Milk, title: 'Oat milk' });
+
+  await waitUntil('the queue is empty', () => editor.getSyncStatus().pendingOperationCount === 0);
+  expect(await getUnsyncedTexts(editor.database)).toEqual([]);
 });

@@ -67,13 +67,13 @@ export function createListSyncer(
 
     await runTransaction((transaction) => applyPushResponse(transaction, batch, response));
     reportedStates.push({ changeSequence });
-    const isAccessRejected = results.some(
-      (result) =>
-        result.status === 'rejected' &&
-        (result.code === 'forbidden' || result.code === 'listNotFound'),
+    // A repeated operation keeps its accepted result after a revocation, so only the sequence shows one.
+    const isAccessLost = changeSequence === 0;
+    const isForbidden = results.some(
+      (result) => result.status === 'rejected' && result.code === 'forbidden',
     );
     const isNewList = list?.syncEpoch === null;
-    if (isAccessRejected || isNewList) callbacks.requestListRefresh();
+    if (isAccessLost || isForbidden || isNewList) callbacks.requestListRefresh();
   }
 
   async function handlePushFailure(batch: PushBatch, error: unknown): Promise<void> {

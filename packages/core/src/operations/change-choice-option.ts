@@ -29,15 +29,16 @@ export const changeChoiceOption: OperationDefinition<ChangeChoiceOptionArgs> = {
     if (def?.type !== 'choice') return rejectOperation('attributeNotFound');
     if (oldOption === newOption) return acceptChanges([]);
 
-    const renamedOptions = def.options.map((option) => (option === oldOption ? newOption : option));
-    const options = [...new Set([...renamedOptions, newOption])].filter(
-      (option) => option !== null,
-    );
+    const replaceOption = (options: (string | null)[]): string[] =>
+      [...new Set(options.map((option) => (option === oldOption ? newOption : option)))].filter(
+        (option) => option !== null,
+      );
+    const options = replaceOption([...def.options, newOption]);
     if (options.length > MAX_OPTIONS_PER_CHOICE) return rejectOperation('tooManyOptions');
 
     const rows = oldOption === null ? [] : await getDefValues(context, defId);
     return acceptChanges([
-      ...diffAttributeDef(def, { options }),
+      ...diffAttributeDef(def, { options, groupOrder: replaceOption(def.groupOrder) }),
       ...rows
         .filter((row) => row.value === oldOption)
         .map((row) => createValueUpdate(row, newOption)),
