@@ -12,6 +12,7 @@ import { handleError, HttpError } from './http/errors';
 import { registerHealthRoute } from './http/health-route';
 import { serializeError, serializeRequest } from './http/log-serializers';
 import { checkProtocolVersion } from './http/protocol-version';
+import { RequestLogController } from './http/request-log-controller';
 import { registerRealtimeRoute } from './realtime/realtime-route';
 import { registerSyncRoutes } from './sync/sync-routes';
 
@@ -35,6 +36,7 @@ export function createApp(config: ServerConfig, logStream?: LogStream): FastifyI
     // Fastify's own 503 body is not an ErrorResponse, and a request that has arrived can finish.
     return503OnClosing: false,
     frameworkErrors: handleError,
+    logController: new RequestLogController(),
     logger: {
       level: config.logLevel,
       stream: logStream,
