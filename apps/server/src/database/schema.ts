@@ -68,11 +68,13 @@ export interface GroupMemberRow {
   createdAt: Generated<string>;
 }
 
-/** Every write to a list's synced rows holds the lock on this row. */
+/** Every write to a list's synced rows or shares holds the lock on this row. */
 export interface ListRow {
   rootId: string;
   ownerId: string;
   changeSequence: Generated<number>;
+  /** Incremented with each lock. While it is unchanged, so are the list's rows, results and shares. */
+  lockCount: Generated<number>;
   /** Leaves out the root and deleted items. */
   itemCount: Generated<number>;
   /** Equals `deleted` of the root item. */

@@ -8,6 +8,7 @@ import type { ServerDependencies } from '../dependencies';
 import { lockGroup } from '../groups/group-queries';
 import { HttpError } from '../http/errors';
 import { enqueueInviteMail } from '../jobs/invite-mail-jobs';
+import { lockList } from '../sync/list-lock';
 import { requireRole, type ListScope } from './list-sharing';
 
 interface GranteeKey {
@@ -143,9 +144,8 @@ async function lockOwnedList(
     .select('rootId')
     .where('rootId', '=', rootId)
     .where('ownerId', '=', userId)
-    .forNoKeyUpdate()
     .executeTakeFirst();
-  if (list) return;
+  if (list && (await lockList(transaction, rootId))) return;
   await requireRole(transaction, { rootId, userId });
   throw new HttpError(403, { code: 'forbidden', message: 'Only the owner can share this list.' });
 }

@@ -10,6 +10,7 @@ import {
   queueOperation,
 } from '../../../../test/support/protocol-device';
 import { setUpProtocolFixture } from '../../../../test/support/protocol-fixture';
+import { setShareRole } from '../sharing/change-shares';
 
 const fixture = setUpProtocolFixture();
 
@@ -41,6 +42,53 @@ test('gives concurrent pushes consecutive sequences', async () => {
   );
 
   expect(responses.map((response) => response.changeSequence).sort()).toEqual([3, 4, 5]);
+});
+
+test('applies an edit once when two copies of its request overlap', async () => {
+  const { owner, rootId, itemId } = fixture;
+  const operation = queueOperation(buildRename(itemId, 'Oat milk'));
+
+  const responses = await runOverlapping('item', [
+    () => owner.push(rootId, operation),
+    () => owner.push(rootId, operation),
+  ]);
+
+  expect(responses.map((response) => response.changeSequence)).toEqual([3, 3]);
+});
+
+test('bases an edit on the value that an overlapping edit committed', async () => {
+  const { owner, rootId, itemId } = fixture;
+
+  const responses = await runOverlapping(
+    'item',
+    ['A', 'B'].map((title) => () => owner.push(rootId, buildRename(itemId, title))),
+  );
+
+  const [firstChange, secondChange] = responses
+    .toSorted((left, right) => left.changeSequence - right.changeSequence)
+    .map((response) => response.commit?.changeSets[0]?.[0]);
+  expect(secondChange?.old).toEqual(firstChange?.new);
+});
+
+test('rejects an edit whose author loses the edit role between its read and its write', async () => {
+  const { server, owner, rootId, itemId } = fixture;
+  const editor = await fixture.addUser('edit');
+  const share = await server.database
+    .selectFrom('share')
+    .select('id')
+    .where('rootId', '=', rootId)
+    .executeTakeFirstOrThrow();
+
+  const { response } = await server.database.transaction().execute(async (transaction) => {
+    await sql`lock table item in share mode`.execute(transaction);
+    const pendingResponse = editor.push(rootId, buildRename(itemId, 'Oat milk'));
+    await server.testDatabase.waitForBlockedBackends(1);
+    const dependencies = { ...server, eventHub: server.getEventHub() };
+    await setShareRole(dependencies, { rootId, userId: owner.userId }, share.id, 'view');
+    return { response: pendingResponse };
+  });
+
+  expect(getResultCodes(await response)).toEqual(['forbidden']);
 });
 
 test('rejects one of two opposite moves', async () => {

@@ -1,13 +1,9 @@
 import type { RowChange } from '@planner/core/model/row-change';
-import { SYNCED_COLUMNS } from '@planner/core/model/tables';
 import type { Item } from '@planner/core/model/types';
-import { sql } from 'kysely';
-import type { ServerDatabase } from '../database/schema';
+import { isItemEdit, type ItemEdit } from './item-statements';
 import type { ValidatedOperation } from './push-request';
 
 const MAX_BUFFERED_ITEM_COUNT = 1_000;
-
-type ItemUpdate = Extract<RowChange, { table: 'item'; eventType: 'UPDATE' }>;
 
 /** Consecutive operations. Those with `itemIds` read and update these items and nothing else. */
 export interface OperationGroup {
@@ -37,46 +33,49 @@ function getEditedItemIds({ operation }: ValidatedOperation): string[] | null {
   return null;
 }
 
+/** Returns the items that `operations` edit, or null unless they form one group of item edits. */
+export function getBufferedItemIds(operations: ValidatedOperation[]): string[] | null {
+  const groups = groupOperations(operations);
+  return groups.length === 1 ? (groups[0]?.itemIds ?? null) : null;
+}
+
 /** Lets a group of operations run with one read before it and one write after it. */
 export interface ItemBuffer {
   /** The items with every applied change. */
   items: ReadonlyMap<string, Item>;
   applyChanges(changes: RowChange[]): void;
-  /** Returns one update per changed item. */
-  getMergedChanges(): RowChange[];
+  /** Returns the id and the changed columns of each changed item. */
+  getEdits(): ItemEdit[];
 }
 
-export async function loadItemBuffer(
-  transaction: ServerDatabase,
-  itemIds: string[],
-): Promise<ItemBuffer> {
-  const rows = await transaction
-    .selectFrom('item')
-    .select(SYNCED_COLUMNS.item)
-    .where('id', '=', sql<string>`any(${itemIds})`)
-    .execute();
-  const items = new Map<string, Item>(rows.map((item) => [item.id, item]));
-  const updates = new Map<string, ItemUpdate>();
+/** `rows` come from `selectItemsJson`. */
+export function createItemBuffer(rows: Item[]): ItemBuffer {
+  const items = new Map(rows.map((row) => [row.id, normalizeTimestamps(row)]));
+  const edits = new Map<string, ItemEdit>();
 
   function applyChange(change: RowChange): void {
-    const item = change.table === 'item' && change.new && items.get(change.new.id);
-    if (!item || change.table !== 'item' || change.eventType !== 'UPDATE') {
-      throw new Error(
-        `${change.eventType} on "${change.table}" is not an update of a buffered item`,
-      );
+    const edit = change.table === 'item' && change.eventType === 'UPDATE' ? change.new : null;
+    const item = edit && items.get(edit.id);
+    if (!item || !isItemEdit(edit)) {
+      throw new Error(`${change.eventType} on "${change.table}" is not an edit of a buffered item`);
     }
-    const earlierUpdate = updates.get(item.id);
-    items.set(item.id, { ...item, ...change.new });
-    updates.set(item.id, {
-      ...change,
-      new: { ...earlierUpdate?.new, ...change.new },
-      old: { ...change.old, ...earlierUpdate?.old },
-    });
+    items.set(item.id, { ...item, ...edit });
+    edits.set(item.id, { ...edits.get(item.id), ...edit });
   }
 
   return {
     items,
     applyChanges: (changes) => changes.forEach(applyChange),
-    getMergedChanges: () => [...updates.values()],
+    getEdits: () => [...edits.values()],
+  };
+}
+
+/** PostgreSQL writes a timestamp into JSON with an offset, and the protocol has the form with Z. */
+function normalizeTimestamps(item: Item): Item {
+  return {
+    ...item,
+    createdAt: new Date(item.createdAt).toISOString(),
+    updatedAt: new Date(item.updatedAt).toISOString(),
+    deletedAt: item.deletedAt && new Date(item.deletedAt).toISOString(),
   };
 }

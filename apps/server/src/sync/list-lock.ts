@@ -5,7 +5,13 @@ import type { ListRow, ServerDatabase } from '../database/schema';
 /** Any key that no other advisory lock in the database uses. */
 const DEPENDENCY_LOCK_KEY = 7_401_001;
 
-export type ListState = Pick<Selectable<ListRow>, 'changeSequence' | 'itemCount' | 'deleted'>;
+export type ListState = Pick<
+  Selectable<ListRow>,
+  'changeSequence' | 'lockCount' | 'itemCount' | 'deleted'
+>;
+
+/** Another transaction locked the list between a read and a write that did not hold the lock. */
+export class StaleListError extends Error {}
 
 /**
  * Serializes the cycle checks of dependsOn links, which can span lists. Take it before a list lock,
@@ -15,18 +21,12 @@ export async function lockDependencyGraph(transaction: ServerDatabase): Promise<
   await sql`select pg_advisory_xact_lock(${sql.lit(DEPENDENCY_LOCK_KEY)})`.execute(transaction);
 }
 
-/** Only later statements see all that the previous lock holder committed. Undefined without a list. */
-export function lockList(
-  transaction: ServerDatabase,
-  rootId: string,
-): Promise<ListState | undefined> {
-  return transaction
-    .selectFrom('list')
-    .select(['changeSequence', 'itemCount', 'deleted'])
-    .where('rootId', '=', rootId)
-    .forNoKeyUpdate()
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+/** Only later statements see all that the previous lock holder committed. False without a list. */
+export async function lockList(transaction: ServerDatabase, rootId: string): Promise<boolean> {
+  const { numAffectedRows } = await sql`
+    ${PREPARED} update list set lock_count = lock_count + 1 where root_id = ${rootId}
+  `.execute(transaction);
+  return numAffectedRows === 1n;
 }
 
 /** Inserts a list with changeSequence 0. If another transaction inserts it first, locks that one. */
@@ -34,7 +34,7 @@ export async function createAndLockList(
   transaction: ServerDatabase,
   rootId: string,
   ownerId: string,
-): Promise<ListState | undefined> {
+): Promise<boolean> {
   await transaction
     .insertInto('list')
     .values({ rootId, ownerId })

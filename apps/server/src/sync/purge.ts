@@ -3,11 +3,16 @@ import { purgeDeletedItems } from '@planner/core/model/purge';
 import type { SyncedDatabase } from '@planner/core/model/tables';
 import { sql } from 'kysely';
 import type { ServerDatabase } from '../database/schema';
-import type { ServerDependencies } from '../dependencies';
+import type { EventHub } from '../realtime/event-hub';
 import { deleteLists } from './delete-lists';
 import { lockList } from './list-lock';
 
 const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+
+interface PurgeDependencies {
+  database: ServerDatabase;
+  eventHub: Pick<EventHub, 'publishAccessChange' | 'publishListAdvance'>;
+}
 
 type PurgeOutcome =
   | { type: 'unchanged' }
@@ -16,7 +21,7 @@ type PurgeOutcome =
 
 /** Permanently removes the items, lists and conflicts whose retention had ended at `now`. */
 export async function purgeExpiredData(
-  { database, eventHub }: Pick<ServerDependencies, 'database' | 'eventHub'>,
+  { database, eventHub }: PurgeDependencies,
   now = new Date(),
 ): Promise<void> {
   const purgedBefore = new Date(now.getTime() - RETENTION_MS).toISOString();

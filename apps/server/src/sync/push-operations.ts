@@ -2,7 +2,9 @@ import type { PushResponse } from '@planner/core/protocol/sync';
 import pg from 'pg';
 import type { ServerDatabase } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
-import { commitBatch, type BatchOutcome } from './commit-batch';
+import { commitOptimistically, commitWithLock, type BatchOutcome } from './commit-batch';
+import { getBufferedItemIds } from './item-buffer';
+import { StaleListError } from './list-lock';
 import { validateCandidate, type OperationCandidate } from './push-request';
 import type { Batch } from './run-batch';
 
@@ -36,7 +38,8 @@ export async function pushOperations(
 async function commitWithRetry(database: ServerDatabase, batch: Batch): Promise<BatchOutcome> {
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      return await database.transaction().execute((transaction) => commitBatch(transaction, batch));
+      const isOptimistic = attemptCount === 1 && getBufferedItemIds(batch.operations) !== null;
+      return await (isOptimistic ? commitOptimistically : commitWithLock)(database, batch);
     } catch (error) {
       if (!isWriteRace(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }
@@ -44,6 +47,7 @@ async function commitWithRetry(database: ServerDatabase, batch: Batch): Promise<
 }
 
 function isWriteRace(error: unknown): boolean {
+  if (error instanceof StaleListError) return true;
   return (
     error instanceof pg.DatabaseError &&
     (error.code === UNIQUE_VIOLATION_CODE || error.code === DEADLOCK_CODE)

@@ -1,5 +1,5 @@
 import { MAX_OPERATIONS_PER_BATCH } from '@planner/core/limits';
-import { idSchema } from '@planner/core/model/field-schemas';
+import { ID_PATTERN, idSchema } from '@planner/core/model/field-schemas';
 import { validateOperation } from '@planner/core/operations/operation';
 import { rejectOperation, type Rejection } from '@planner/core/operations/outcome';
 import type { QueuedOperation } from '@planner/core/protocol/sync';
@@ -9,18 +9,21 @@ import * as yup from 'yup';
 export const pushRequestSchema = yup.object({
   rootId: idSchema,
   deviceId: idSchema,
+  // An object schema for the elements would cost as much as validating all of their arguments.
   operations: yup
-    .array(
-      yup.object({
-        id: idSchema,
-        name: yup.mixed().nullable(),
-        args: yup.mixed().nullable(),
-        baseVersion: yup.mixed().nullable(),
-      }),
-    )
+    .array<yup.AnyObject, OperationCandidate>()
     .defined()
-    .max(MAX_OPERATIONS_PER_BATCH),
+    .max(MAX_OPERATIONS_PER_BATCH)
+    .test('ids', (candidates, { path, createError }) => {
+      const index = candidates?.findIndex((candidate) => !hasId(candidate)) ?? -1;
+      const message = '${path} must be a 21-character id';
+      return index < 0 || createError({ path: `${path}[${index}].id`, message });
+    }),
 });
+
+function hasId(candidate: { id?: unknown } | null): boolean {
+  return typeof candidate?.id === 'string' && ID_PATTERN.test(candidate.id);
+}
 
 export interface OperationCandidate {
   id: string;

@@ -1,6 +1,6 @@
 import { getItemCountDelta, type RowChange } from '@planner/core/model/row-change';
 import type { SyncedDatabase } from '@planner/core/model/tables';
-import type { Role } from '@planner/core/model/types';
+import type { Item, Role } from '@planner/core/model/types';
 import { getFieldWrites, type FieldWrite } from '@planner/core/operations/conflicts';
 import { runOperation } from '@planner/core/operations/operation';
 import { rejectOperation, type OperationOutcome } from '@planner/core/operations/outcome';
@@ -8,7 +8,8 @@ import type { OperationResult, QueuedOperation } from '@planner/core/protocol/sy
 import { getRole } from '../access/roles';
 import type { ServerDatabase } from '../database/schema';
 import type { Device } from './commit';
-import { groupOperations, loadItemBuffer, type ItemBuffer } from './item-buffer';
+import { createItemBuffer, groupOperations, type ItemBuffer } from './item-buffer';
+import { buildItemUpdate, loadItems, type ItemEdit } from './item-statements';
 import type { ListState } from './list-lock';
 import type { ValidatedOperation } from './push-request';
 import { storeChanges } from './store-changes';
@@ -26,14 +27,23 @@ export interface BatchEffects {
   changeSets: RowChange[][];
   /** The first write to each field. A later one replaces the author's own value. */
   fieldWrites: Map<string, FieldWrite & { baseVersion: number }>;
+  /** The edits at the end of the batch, which `recordBatch` stores. */
+  unstoredEdits: ItemEdit[];
 }
 
-/** Runs the operations in order and stores their rows. The caller holds the lock on `list`. */
+/** What was read before the batch runs. */
+export interface BatchStart {
+  list: ListState;
+  role: Role | null;
+  /** Set if the batch is one group of item edits. Running it then takes no query. */
+  items: Item[] | null;
+}
+
+/** Runs the operations in order and stores their rows. Without `items`, it needs the list lock. */
 export async function runBatch(
   transaction: ServerDatabase,
   { rootId, author, operations }: Batch,
-  list: ListState,
-  role: Role | null,
+  { list, role, items }: BatchStart,
 ): Promise<BatchEffects> {
   const version = list.changeSequence + 1;
   const timestamp = new Date().toISOString();
@@ -42,6 +52,7 @@ export async function runBatch(
     results: [],
     changeSets: [],
     fieldWrites: new Map(),
+    unstoredEdits: [],
   };
 
   async function getOutcome(
@@ -73,6 +84,7 @@ export async function runBatch(
   function recordChanges(operation: QueuedOperation, changes: RowChange[]): void {
     effects.changeSets.push(changes);
     effects.list = {
+      ...effects.list,
       changeSequence: version,
       itemCount: effects.list.itemCount + getItemCountDelta(changes, rootId),
       deleted: getRootDeletedFlag(changes, rootId) ?? effects.list.deleted,
@@ -102,13 +114,17 @@ export async function runBatch(
   }
 
   for (const group of groupOperations(operations)) {
-    const buffer = group.itemIds && (await loadItemBuffer(transaction, group.itemIds));
+    if (effects.unstoredEdits.length > 0) {
+      await buildItemUpdate(effects.unstoredEdits, version).execute(transaction);
+    }
+    const buffer =
+      group.itemIds && createItemBuffer(items ?? (await loadItems(transaction, group.itemIds)));
     for (const { id, operation, rejection } of group.operations) {
       effects.results.push(
         operation ? await applyOperation(operation, buffer) : { operationId: id, ...rejection },
       );
     }
-    if (buffer) await storeChanges(transaction, buffer.getMergedChanges(), version);
+    effects.unstoredEdits = buffer?.getEdits() ?? [];
   }
   return effects;
 }

@@ -47,6 +47,6 @@ function buildStatement(group: ChangeGroup): string {
   }
 }
 
-function convertToSnakeCase(name: string): string {
+export function convertToSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }

@@ -61,10 +61,12 @@ export const currencyCodeSchema = yup
   .defined()
   .matches(/^[A-Z]{3}$/, 'Enter a three-letter currency code, such as EUR.');
 
+export const ID_PATTERN = /^[\w-]{21}$/;
+
 export const idSchema = yup
   .string()
   .defined()
-  .matches(/^[\w-]{21}$/, '${path} must be a 21-character id');
+  .matches(ID_PATTERN, '${path} must be a 21-character id');
 
 // A definition id is used as an object key, so it must not shadow a member of Object.prototype.
 export const defIdSchema = yup

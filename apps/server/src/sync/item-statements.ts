@@ -1,0 +1,70 @@
+// The read and the write around an item buffer. Both can be part of a larger statement.
+import type { PartialRow } from '@planner/core/model/row-change';
+import { SYNCED_COLUMNS } from '@planner/core/model/tables';
+import type { Item } from '@planner/core/model/types';
+import { sql, type RawBuilder } from 'kysely';
+import { PREPARED } from '../database/prepared-statements';
+import type { ServerDatabase } from '../database/schema';
+import { convertToSnakeCase } from './store-changes';
+
+/** The columns that `buildItemUpdate` stores. None is nullable. */
+const EDITED_COLUMNS = new Set([
+  'title',
+  'notes',
+  'checked',
+  'checkedQuantity',
+  'updatedAt',
+  'updatedBy',
+]);
+
+const ALIASED_COLUMNS = sql.raw(
+  SYNCED_COLUMNS.item.map((column) => `${convertToSnakeCase(column)} as "${column}"`).join(),
+);
+
+/** The id and the changed columns of an item. */
+export type ItemEdit = PartialRow<'item'>;
+
+export function isItemEdit(row: PartialRow<'item'>): boolean {
+  return Object.keys(row).every((column) => column === 'id' || EDITED_COLUMNS.has(column));
+}
+
+/** Returns a subquery for a JSON array. `limit 1` makes each element one primary key lookup. */
+export function selectItemsJson(itemIds: string[]): RawBuilder<Item[]> {
+  return sql<Item[]>`(
+    select coalesce(json_agg(item), '[]')
+    from json_array_elements_text(${JSON.stringify([...new Set(itemIds)])}) as item_id,
+      lateral (select ${ALIASED_COLUMNS} from item where id = item_id limit 1) as item
+  )`;
+}
+
+export async function loadItems(transaction: ServerDatabase, itemIds: string[]): Promise<Item[]> {
+  const { items } = await transaction
+    .selectNoFrom(selectItemsJson(itemIds).as('items'))
+    .modifyEnd(PREPARED)
+    .executeTakeFirstOrThrow();
+  return items;
+}
+
+/**
+ * Returns the statement that stores `edits` if `condition` holds. Its text is the same for any
+ * edits and it has no join, so one prepared plan suits every batch and table size.
+ */
+export function buildItemUpdate(
+  edits: ItemEdit[],
+  version: number,
+  condition: RawBuilder<unknown> = sql`true`,
+): RawBuilder<unknown> {
+  const editsByIdJson = JSON.stringify(Object.fromEntries(edits.map((edit) => [edit.id, edit])));
+  return sql`
+    ${PREPARED}
+    with edits as materialized (select ${editsByIdJson}::jsonb as by_id)
+    update item
+    set version = ${version}, (title, notes, checked, checked_quantity, updated_at, updated_by) = (
+      select coalesce(title, item.title), coalesce(notes, item.notes), coalesce(checked, item.checked),
+        coalesce("checkedQuantity", item.checked_quantity), "updatedAt", "updatedBy"
+      from jsonb_to_record((select by_id from edits) -> item.id) as (title text, notes text,
+        checked boolean, "checkedQuantity" float8, "updatedAt" timestamptz, "updatedBy" uuid)
+    )
+    where id = any(array(select jsonb_object_keys(by_id) from edits)) and ${condition}
+  `;
+}
