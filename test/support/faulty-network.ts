@@ -26,19 +26,25 @@ export function createFaultyNetwork(
   let isOnline = true;
   let breakConnection: (() => void) | undefined;
 
-  async function forwardRequest(method: keyof SyncApi, token: string, request?: unknown) {
+  async function forwardRequest<Response>(
+    method: keyof SyncApi,
+    sendRequest: () => Promise<Response>,
+    request?: unknown,
+  ): Promise<Response> {
     if (!isOnline) throw new NetworkError(`${method} was called offline`);
-    const sendRequest = () => syncApi[method](token, request);
-    return network.interceptors[method]?.(sendRequest, request) ?? sendRequest();
+    const interceptor = network.interceptors[method];
+    return interceptor ? (interceptor(sendRequest, request) as Promise<Response>) : sendRequest();
   }
 
   const network: FaultyNetwork = {
     interceptors: {},
     shouldDropMessage: () => false,
     syncApi: {
-      getLists: (token) => forwardRequest('getLists', token),
-      pushOperations: (token, request) => forwardRequest('pushOperations', token, request),
-      pullRows: (token, request) => forwardRequest('pullRows', token, request),
+      getLists: (token) => forwardRequest('getLists', () => syncApi.getLists(token)),
+      pushOperations: (token, request) =>
+        forwardRequest('pushOperations', () => syncApi.pushOperations(token, request), request),
+      pullRows: (token, request) =>
+        forwardRequest('pullRows', () => syncApi.pullRows(token, request), request),
     },
     realtimeSource: {
       connect(credentials, listener) {

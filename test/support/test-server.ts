@@ -38,24 +38,41 @@ export interface TestServer extends TestInstance {
   close(): Promise<void>;
 }
 
+/** Returns the variables for a server on a free loopback port, with no effective rate limit. */
+export function getTestEnvironment(
+  { databaseUrl }: TestDatabase,
+  { smtpUrl }: TestMailbox,
+): Record<string, string> {
+  return {
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'Nested List Planner <planner@example.com>',
+    PUBLIC_URL: 'https://planner.example.com',
+    PORT: '0',
+    REQUESTS_PER_MINUTE: '100000000',
+    AUTH_REQUESTS_PER_MINUTE: '100000000',
+    AUTH_MAILS_PER_HOUR: '100000000',
+    INVITES_PER_DAY: '100000000',
+  };
+}
+
+export async function createTestUser(
+  database: ServerDatabase,
+  { email = `${randomUUID()}@example.com`, displayName = 'Pat' }: Partial<Omit<User, 'id'>> = {},
+): Promise<Session> {
+  const user = await database
+    .insertInto('userAccount')
+    .values({ email, displayName })
+    .returning(['id', 'email', 'displayName'])
+    .executeTakeFirstOrThrow();
+  return { token: await createSession(database, user.id), user };
+}
+
 /** Starts the real server on a free loopback port, with a database and an SMTP receiver of its own. */
 export async function startTestServer(overrides: Partial<ServerConfig> = {}): Promise<TestServer> {
   const testDatabase = await createTestDatabase();
   const mailbox = await startTestMailbox();
-  const config = {
-    ...parseConfig({
-      DATABASE_URL: testDatabase.databaseUrl,
-      SMTP_URL: mailbox.smtpUrl,
-      MAIL_FROM: 'Nested List Planner <planner@example.com>',
-      PUBLIC_URL: 'https://planner.example.com',
-      PORT: '0',
-      REQUESTS_PER_MINUTE: '100000000',
-      AUTH_REQUESTS_PER_MINUTE: '100000000',
-      AUTH_MAILS_PER_HOUR: '100000000',
-      INVITES_PER_DAY: '100000000',
-    }),
-    ...overrides,
-  };
+  const config = { ...parseConfig(getTestEnvironment(testDatabase, mailbox)), ...overrides };
   const firstInstance = await startTestInstance(config);
   const instances = [firstInstance];
   const database = openDatabase({ databaseUrl: config.databaseUrl });
@@ -66,14 +83,7 @@ export async function startTestServer(overrides: Partial<ServerConfig> = {}): Pr
     database,
     testDatabase,
     mailbox,
-    async createTestUser({ email = `${randomUUID()}@example.com`, displayName = 'Pat' } = {}) {
-      const user = await database
-        .insertInto('userAccount')
-        .values({ email, displayName })
-        .returning(['id', 'email', 'displayName'])
-        .executeTakeFirstOrThrow();
-      return { token: await createSession(database, user.id), user };
-    },
+    createTestUser: (fields) => createTestUser(database, fields),
     async grantShare(rootId, userId, role) {
       await database
         .insertInto('share')
