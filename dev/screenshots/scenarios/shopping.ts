@@ -55,4 +55,23 @@ export const scenarios: Scenario[] = [
       await captureState('quantity-long', ['small']);
     },
   },
+  {
+    name: 'fill-in',
+    async run({ page, openItem, openPath, captureState, backend }) {
+      await openItem('Weekly');
+      await page.getByTestId('quick-add.input').focus();
+      await captureState('hint', ['small']);
+      await page.getByTestId('item.menu').click();
+      await page.getByTestId('item-menu.fill-in').click();
+      await page.getByLabel('Aisle of Mozzarella').focus();
+      await captureState('fill-in', ['small', 'large-text']);
+      await page.getByTestId('fill-in.attribute.price-EUR').click();
+      await page.getByLabel('Price of Basil').fill('1.299');
+      await captureState('fill-in-invalid');
+      await page.getByLabel('Price of Basil').fill('1.29');
+      await page.getByTestId('fill-in.confirm').click();
+      await openPath(`/sheets/fill-in/${backend.findItem('Weekly', 'Basil').itemId}`);
+      await captureState('fill-in-empty');
+    },
+  },
 ];

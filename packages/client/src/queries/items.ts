@@ -33,6 +33,18 @@ export async function getItem(
   return item ?? null;
 }
 
+/** Returns the items that are not deleted, in the order of `itemIds`. */
+export async function getItemsByIds(
+  database: LocalDatabase,
+  itemIds: readonly string[],
+): Promise<ItemWithValues[]> {
+  const { rows } = await sql<ItemWithValues>`
+    select item.*, ${VALUES_COLUMN} from json_each(${JSON.stringify(itemIds)}) as element
+    cross join item on item.id = element.value where not item.deleted order by element.key
+  `.execute(database);
+  return rows;
+}
+
 /** Returns the ancestors from the root down to the parent of `itemId`, or only the last `limit`. */
 export async function getAncestors(
   database: LocalDatabase,

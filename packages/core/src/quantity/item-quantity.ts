@@ -10,7 +10,19 @@ export interface Amount {
   unit: string | null;
 }
 
-const SMALL_UNITS: ReadonlySet<string> = new Set(['g', 'gr', 'gram', 'grams', 'ml']);
+const SMALL_UNITS: ReadonlySet<string> = new Set([
+  'g',
+  'gr',
+  'gram',
+  'grams',
+  'gramm',
+  'grammes',
+  'gramos',
+  'ml',
+  'cl',
+  'oz',
+  'ounces',
+]);
 const SMALL_UNIT_STEPS = [100, 50, 10];
 const FRACTIONAL_STEPS = [1, 0.5, 0.25, 0.125];
 const FALLBACK_STEP = 0.1;
@@ -22,6 +34,29 @@ export function getAmount(defs: readonly AttributeDefDraft[], values: ValuesByDe
     quantity: typeof quantity === 'number' ? quantity : null,
     unit: typeof unit === 'string' ? unit : null,
   };
+}
+
+export function getPackSize(
+  defs: readonly AttributeDefDraft[],
+  values: ValuesByDefId,
+): number | null {
+  const packSize = values[findSemanticDef(defs, 'packSize')?.id ?? ''];
+  return typeof packSize === 'number' ? packSize : null;
+}
+
+/** The first price of "500 g mince" is for 500 g, not for one gram. Null if a price is for one unit. */
+export function getImpliedPackSize(
+  defs: readonly AttributeDefDraft[],
+  values: ValuesByDefId,
+): number | null {
+  const { quantity, unit } = getAmount(defs, values);
+  const hasPrice = defs.some((def) => def.semanticType === 'price' && def.id in values);
+  if (hasPrice || getPackSize(defs, values) !== null || !isSmallUnit(unit)) return null;
+  return quantity === 0 ? null : quantity;
+}
+
+function isSmallUnit(unit: string | null): boolean {
+  return SMALL_UNITS.has(foldText(unit ?? ''));
 }
 
 /** Ignores case and an English plural, so "1 can" and "2 cans" add up. */
@@ -37,7 +72,6 @@ export function addQuantities(first: number, second: number): number {
 
 /** Returns what one press of a stepper adds: 1 for 6, 0.25 for 0.75 l, and 100 for 500 g. */
 export function getQuantityStep({ quantity, unit }: Amount): number {
-  const isSmallUnit = SMALL_UNITS.has(foldText(unit ?? ''));
-  const steps = isSmallUnit ? [...SMALL_UNIT_STEPS, ...FRACTIONAL_STEPS] : FRACTIONAL_STEPS;
+  const steps = isSmallUnit(unit) ? [...SMALL_UNIT_STEPS, ...FRACTIONAL_STEPS] : FRACTIONAL_STEPS;
   return steps.find((step) => (quantity ?? 1) % step === 0) ?? FALLBACK_STEP;
 }

@@ -14,7 +14,8 @@ import { EditorRow } from './editor-row';
 import { ValueInput } from './value-input';
 
 // A decimal pad lacks the slash and the space of "1 1/2".
-const FRACTION_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+export const FRACTION_KEYBOARD_TYPE =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 /** Totals count a missing quantity as 1. */
 const DEFAULT_QUANTITY = 1;
 const DIGIT_WIDTH = 11;

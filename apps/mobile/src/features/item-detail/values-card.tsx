@@ -1,6 +1,6 @@
-import { createBulkOperations } from '@planner/client/commands/item-batches';
+import { setValue } from '@planner/client/commands/set-value';
 import type { SharedValues } from '@planner/client/queries/attribute-values';
-import type { AttributeDef, Value } from '@planner/core/model/types';
+import type { AttributeDef } from '@planner/core/model/types';
 import { useState, type ReactNode } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { Card } from '../../ui/card';
@@ -23,17 +23,9 @@ interface ValuesCardProps extends SharedValues {
 /** One editor per attribute of the list. An edit applies to all of `itemIds`. */
 export function ValuesCard(props: ValuesCardProps): ReactNode {
   const { defs, itemIds, values, mixedDefIds, canEdit, savesWhileTyping, testID } = props;
-  const { executeOperations } = useExecute();
+  const { executeCommand } = useExecute();
   const [expandedDefId, setExpandedDefId] = useState<string | null>(null);
   if (defs.length === 0) return null;
-
-  function saveValue({ rootId, id: defId }: AttributeDef, value: Value | null) {
-    const operations = createBulkOperations(itemIds, (ids) => ({
-      name: 'setAttributeValue',
-      args: { itemIds: ids, defId, value },
-    }));
-    return executeOperations(rootId, operations);
-  }
 
   const hasSeveralPrices = defs.filter((def) => def.semanticType === 'price').length > 1;
   return (
@@ -49,7 +41,7 @@ export function ValuesCard(props: ValuesCardProps): ReactNode {
           savesWhileTyping={savesWhileTyping(def)}
           isExpanded={canEdit && def.id === expandedDefId}
           setIsExpanded={(isExpanded) => setExpandedDefId(isExpanded ? def.id : null)}
-          saveValue={(value) => saveValue(def, value)}
+          saveValue={(value) => executeCommand((client) => setValue(client, def, itemIds, value))}
           testID={`${testID}.${def.id}`}
         />
       ))}

@@ -18,6 +18,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import Tags from 'lucide-react-native/icons/tags';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -26,7 +27,7 @@ import { useExecute } from '../../data/use-execute';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { ActionMenu, type MenuAction } from '../../ui/action-menu';
-import { showToast } from '../../ui/toast';
+import { getTypedDefs } from '../fill-in/fill-in-sheet';
 import { useOutlineSettings } from '../outline/use-outline-settings';
 import { RenamePanel } from './rename-panel';
 import { quoteTitle, useItemActions } from './use-item-actions';
@@ -129,35 +130,47 @@ function useCheckedSection(page: ItemPage): MenuAction[] {
   ];
 }
 
-function useAttributeSection({ list, defs, canEdit }: ItemPage): MenuAction[] {
+function useAttributeSection({ item, list, defs, canEdit }: ItemPage): MenuAction[] {
   const router = useRouter();
   const { locale } = useServices();
   const { executeOperations } = useExecute();
+  const fillInPath = `/sheets/fill-in/${item.id}`;
 
   async function addPrices(): Promise<void> {
     const args = createSemanticDefDraft('price', locale.currencyCode);
     if (await executeOperations(list.rootId, [{ name: 'createAttributeDef', args }])) {
-      showToast({ message: 'Every item now has a price in its details' });
+      router.push(`${fillInPath}?attribute=price`);
     }
   }
 
-  const attributesAction: MenuAction = {
-    id: 'attributes',
-    label: 'Attributes',
-    icon: Tags,
-    onPress: () => router.push(`/sheets/attributes/${list.rootId}`),
-  };
-  if (findSemanticDef(defs, 'price')) return [attributesAction];
-  return [
-    attributesAction,
-    {
+  const actions: MenuAction[] = [];
+  const typedDefs = getTypedDefs(defs);
+  if (typedDefs.length > 0) {
+    actions.push({
+      id: 'fill-in',
+      label: 'Fill in',
+      subtitle: `${typedDefs[0]?.name}${typedDefs.length > 1 ? ' and more' : ''}, for all items in one go`,
+      icon: TextCursorInput,
+      disabled: !canEdit,
+      onPress: () => router.push(fillInPath),
+    });
+  }
+  if (!findSemanticDef(defs, 'price')) {
+    actions.push({
       id: 'add-prices',
       label: 'Add prices',
       icon: Banknote,
       disabled: !canEdit,
       onPress: addPrices,
-    },
-  ];
+    });
+  }
+  actions.push({
+    id: 'attributes',
+    label: 'Attributes',
+    icon: Tags,
+    onPress: () => router.push(`/sheets/attributes/${list.rootId}`),
+  });
+  return actions;
 }
 
 function useTransferSection(page: ItemPage): MenuAction[] {

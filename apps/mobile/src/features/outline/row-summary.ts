@@ -1,8 +1,8 @@
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
-import { findSemanticDef } from '@planner/core/attributes/semantic-defs';
 import type { AttributeDef, Value } from '@planner/core/model/types';
 import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
 import { formatAttributeValue } from '@planner/core/numbers/format-value';
+import { getAmount, getPackSize } from '@planner/core/quantity/item-quantity';
 
 export interface RowFormat {
   defs: readonly AttributeDef[];
@@ -26,10 +26,9 @@ export function formatLabelledValue(def: AttributeDef, value: Value, locale: str
 }
 
 function getQuantityText(row: OutlineRow, { defs, locale }: RowFormat): string | null {
-  const quantity = row.values[findSemanticDef(defs, 'quantity')?.id ?? ''];
-  if (typeof quantity !== 'number') return null;
-  const unit = row.values[findSemanticDef(defs, 'unit')?.id ?? ''];
-  const text = formatQuantity(quantity, typeof unit === 'string' ? unit : null, locale);
+  const { quantity, unit } = getAmount(defs, row.values);
+  if (quantity === null) return null;
+  const text = formatQuantity(quantity, unit, locale);
   const isPartlyChecked = !row.checked && row.checkedQuantity > 0;
   return isPartlyChecked ? `${formatNumber(row.checkedQuantity, locale)} of ${text}` : text;
 }
@@ -48,12 +47,18 @@ export function getRowSummary(
 ): RowSummary {
   const { defs, locale, groupedDefId } = format;
   const quantityText = getQuantityText(row, format);
+  const packSize = getPackSize(defs, row.values);
+  const { unit } = getAmount(defs, row.values);
+  const packText = packSize === null ? '' : ` per ${formatQuantity(packSize, unit, locale)}`;
   const valueTexts = defs.flatMap((def) => {
     const value = row.values[def.id];
     const isInBadge =
       def.semanticType === 'quantity' || (def.semanticType === 'unit' && quantityText !== null);
     const isOmitted = value === undefined || value === false || def.id === groupedDefId;
-    return isInBadge || isOmitted ? [] : [formatLabelledValue(def, value, locale)];
+    if (isInBadge || isOmitted || def.semanticType === 'packSize') return [];
+    return [
+      formatLabelledValue(def, value, locale) + (def.semanticType === 'price' ? packText : ''),
+    ];
   });
   const notes = row.notesPreview.replace(/\s+/g, ' ').trim();
   const parts = [showsParent ? row.parentTitle : null, ...valueTexts, notes].filter(Boolean);

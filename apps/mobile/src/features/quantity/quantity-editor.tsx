@@ -14,6 +14,7 @@ import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { COMPACT_FONT_SCALE, fontWeight, size, spacing } from '../../ui/tokens';
+import { FRACTION_KEYBOARD_TYPE } from '../item-detail/number-editors';
 import { QuantityProgress } from './quantity-progress';
 import { useAmountEditing } from './use-amount-editing';
 
@@ -103,8 +104,7 @@ export function QuantityEditor({ page, item, isOpen, onClose }: QuantityEditorPr
                 label="Needed"
                 value={quantityText}
                 onChangeText={editing.setQuantityDraft}
-                // iOS has a keypad with "/" for fractions. Android ignores this type, and shows all keys.
-                keyboardType="numbers-and-punctuation"
+                keyboardType={FRACTION_KEYBOARD_TYPE}
                 style={[valueStyle, styles.input]}
                 testID="quantity.needed.value"
               />

@@ -9,13 +9,14 @@ import {
   type QuickAddEntry,
 } from '@planner/core/quick-add/parse-quick-add-text';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Chip } from '../../ui/chip';
 import { InlineError } from '../../ui/inline-error';
 import type { TextInputHandle } from '../../ui/text-input';
-import { spacing } from '../../ui/tokens';
+import { useTheme } from '../../ui/theme';
+import { size, spacing } from '../../ui/tokens';
 import { QuickAddField } from './quick-add-field';
 import { SuggestionChips } from './suggestion-chips';
 import { useAddCommands, type AddListeners, type AddTarget } from './use-add-commands';
@@ -40,6 +41,8 @@ function getTitleError({ title }: QuickAddEntry): string | null {
 export function QuickAddBar(props: QuickAddBarProps): ReactNode {
   const { page, target, inputRef, onResetTarget } = props;
   const locale = useServices().locale.languageTag;
+  const { colors } = useTheme();
+  const chipsRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const draft = useDraftText();
   const commands = useAddCommands(page, target, props);
   const [isFocused, setIsFocused] = useState(false);
@@ -73,6 +76,7 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
   function changeText(nativeText: string): void {
     const previousText = draft.getText();
     const text = draft.receiveText(nativeText);
+    chipsRef.current?.scrollTo({ x: 0, animated: false });
     if (text.trim() === '') setIsLiteral(false);
     const isPastedList = hasSeveralLines(text) && !hasSeveralLines(previousText);
     // Some Android keyboards send Return as text and not as an action.
@@ -91,14 +95,17 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
   const quantityText = quantity === null ? null : formatQuantity(quantity, unit, locale);
   const showsSuggestions =
     page.canEdit && !error && (entry.title !== '' || (isFocused && draft.text === ''));
+  // Chips come and go with most keystrokes in a shopping list, which must not resize the outline.
+  const reservesChipRow = isFocused && !error && page.list.template === 'shopping';
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { borderTopColor: isFocused ? colors.separator : 'transparent' }]}>
       <ScrollView
+        ref={chipsRef}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, reservesChipRow && styles.reservedChips]}
         testID="quick-add.chips"
       >
         {target.label !== undefined && (
@@ -147,7 +154,13 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  bar: {
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  reservedChips: { minHeight: size.touchTarget },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   target: { maxWidth: 220 },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },

@@ -2,8 +2,8 @@ import { deleteHistoryTitle } from '@planner/client/queries/item-history';
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { getSuggestions, type Suggestion } from '@planner/client/queries/suggestions';
 import type { QuickAddEntry } from '@planner/core/quick-add/parse-quick-add-text';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import History from 'lucide-react-native/icons/history';
-import ListPlus from 'lucide-react-native/icons/list-plus';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,11 +11,13 @@ import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useServices } from '../../services/services-context';
 import { Chip } from '../../ui/chip';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
+import { COMPACT_FONT_SCALE, spacing } from '../../ui/tokens';
 import { quoteTitle } from '../item-page/use-item-actions';
 import { getSuggestionWording } from './suggestion-wording';
 
-const ICONS = { create: History, raise: ListPlus, uncheck: Square };
+const ICONS = { create: History, raise: CirclePlus, uncheck: Square };
 const REMOVE_ACTIONS = [{ name: 'remove', label: 'Remove from suggestions' }];
 
 interface SuggestionChipsProps {
@@ -51,6 +53,20 @@ export function SuggestionChips({
     await refetch();
   }
 
+  if (request.isShoppingList && entry.title === '' && suggestions?.length === 0) {
+    return (
+      <Text
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.hint}
+        testID="quick-add.hint"
+      >
+        Try “2 milk” or “500 g flour”, or paste a list
+      </Text>
+    );
+  }
+
   return suggestions?.map((suggestion, index) => {
     const { detail, label } = getSuggestionWording(suggestion, {
       defs: page.defs,
@@ -77,5 +93,6 @@ export function SuggestionChips({
 }
 
 const styles = StyleSheet.create({
+  hint: { alignSelf: 'center', paddingLeft: spacing.xs },
   chip: { maxWidth: 280 },
 });

@@ -1,0 +1,1 @@
+export { FillInSheet as default } from '../../../../features/fill-in/fill-in-sheet';

@@ -1,0 +1,82 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
+import { findSemanticDef } from '@planner/core/attributes/semantic-defs';
+import type { AttributeDef } from '@planner/core/model/types';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../ui/chip';
+import { EmptyState } from '../../ui/empty-state';
+import { spacing } from '../../ui/tokens';
+import { EditingSheet } from '../item-detail/editing-sheet';
+import { FillInCard } from './fill-in-card';
+
+/** Returns the definitions whose values are typed, not picked. */
+export function getTypedDefs(defs: readonly AttributeDef[]): AttributeDef[] {
+  return defs.filter(({ type }) => type === 'text' || type === 'number' || type === 'currency');
+}
+
+/** Edits one attribute of every item below `itemId`, like a column of a spreadsheet. */
+export function FillInSheet(): ReactNode {
+  const { itemId, attribute } = useLocalSearchParams<{ itemId: string; attribute?: 'price' }>();
+  return (
+    <EditingSheet
+      title="Fill in"
+      itemId={itemId}
+      renderContent={(page) => <FillInForm page={page} startsAtPrice={attribute === 'price'} />}
+      testID="fill-in"
+    />
+  );
+}
+
+function FillInForm({ page, startsAtPrice }: { page: ItemPage; startsAtPrice: boolean }) {
+  const defs = getTypedDefs(page.defs);
+  const [defId, setDefId] = useState<string | null>(null);
+  // Not the initial state: a price attribute that was just created can arrive after the first render.
+  const defaultDef = (startsAtPrice ? findSemanticDef(defs, 'price') : undefined) ?? defs[0];
+  const selectedDef = defs.find((def) => def.id === defId) ?? defaultDef;
+  if (!selectedDef) {
+    return (
+      <EmptyState
+        title="Nothing to fill in"
+        message="Give this list a text, number or currency attribute first."
+        testID="fill-in.no-attributes"
+      />
+    );
+  }
+
+  return (
+    <>
+      <View role="radiogroup" style={styles.chips}>
+        {defs.map((def) => (
+          <Chip
+            key={def.id}
+            role="radio"
+            aria-checked={def === selectedDef}
+            label={getChipLabel(def, defs)}
+            isDense
+            style={styles.chip}
+            variant={def === selectedDef ? 'filled' : 'neutral'}
+            onPress={() => setDefId(def.id)}
+            testID={`fill-in.attribute.${def.id}`}
+          />
+        ))}
+      </View>
+      <FillInCard page={page} def={selectedDef} />
+    </>
+  );
+}
+
+function getChipLabel(def: AttributeDef, defs: AttributeDef[]): string {
+  const isNameShared = defs.some((otherDef) => otherDef !== def && otherDef.name === def.name);
+  return isNameShared && def.currencyCode ? `${def.name} in ${def.currencyCode}` : def.name;
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    marginBottom: -spacing.sm,
+  },
+});

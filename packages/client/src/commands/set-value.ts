@@ -1,0 +1,44 @@
+import { createSemanticDefDraft, findSemanticDef } from '@planner/core/attributes/semantic-defs';
+import type { AttributeDef, Value } from '@planner/core/model/types';
+import type { Operation } from '@planner/core/operations/operation';
+import { getImpliedPackSize } from '@planner/core/quantity/item-quantity';
+import { getAttributeDefs } from '../queries/attribute-defs';
+import { getItemsByIds } from '../queries/items';
+import type { ExecutionResult, PlannerClient } from '../types';
+import { createValueOperations } from './item-amount';
+import { createBulkOperations } from './item-batches';
+import { mergeAttributeDefs } from './merge-attribute-defs';
+
+/** Sets a value that the user entered. A first price also sets the pack size that it implies. */
+export async function setValue(
+  client: PlannerClient,
+  { rootId, id: defId, semanticType }: AttributeDef,
+  itemIds: readonly string[],
+  value: Value | null,
+): Promise<ExecutionResult> {
+  const isPrice = semanticType === 'price' && value !== null;
+  return client.executeOperations(rootId, [
+    ...(isPrice ? await createPackSizeOperations(client, rootId, itemIds) : []),
+    ...createBulkOperations(itemIds, (ids) => ({
+      name: 'setAttributeValue',
+      args: { itemIds: ids, defId, value },
+    })),
+  ]);
+}
+
+async function createPackSizeOperations(
+  { database }: PlannerClient,
+  rootId: string,
+  itemIds: readonly string[],
+): Promise<Operation[]> {
+  const defs = await getAttributeDefs(database, rootId);
+  if (!findSemanticDef(defs, 'unit')) return [];
+  const draft = createSemanticDefDraft('packSize', '');
+  const merge = mergeAttributeDefs(defs, [draft]);
+  const defId = merge.defIdsByDraftId.get(draft.id) ?? draft.id;
+  const operations = (await getItemsByIds(database, itemIds)).flatMap((item) => {
+    const packSize = getImpliedPackSize(defs, item.values);
+    return packSize === null ? [] : createValueOperations(item.id, { [defId]: packSize });
+  });
+  return operations.length > 0 ? [...merge.operations, ...operations] : [];
+}
