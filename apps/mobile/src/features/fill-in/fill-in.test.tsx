@@ -8,6 +8,7 @@ const app = setUpScreenTest();
 async function openFromMenu(actionId: string, items: TestItem[]) {
   const list = await createTestList(app.device, { template: 'shopping', items });
   await app.renderSignedIn(`/items/${list.rootId}`);
+  await screen.findByTestId('outline.list');
   await fireEvent.press(await screen.findByTestId('item.menu'));
   await fireEvent.press(await screen.findByTestId(`item-menu.${actionId}`));
   return list;

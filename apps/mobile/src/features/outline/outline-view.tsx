@@ -2,7 +2,7 @@ import type { Outline } from '@planner/client/queries/outline-reader';
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
 import type { GroupEntry } from '@planner/client/queries/outline-structure';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { TextInputHandle } from '../../ui/text-input';
@@ -76,7 +76,6 @@ function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOu
       case 'openDetails':
         return actions.openDetails(row.id);
       case 'editQuantity':
-        Keyboard.dismiss();
         return setQuantityItemId(row.id);
       case 'toggleChecked':
         return actions.setChecked([row.id], !row.checked);

@@ -21,6 +21,7 @@ import { QuickAddField } from './quick-add-field';
 import { SuggestionChips } from './suggestion-chips';
 import { useAddCommands, type AddListeners, type AddTarget } from './use-add-commands';
 import { useDraftText } from './use-draft-text';
+import { useStoredDraft } from './use-stored-draft';
 
 interface QuickAddBarProps extends AddListeners {
   page: ItemPage;
@@ -44,6 +45,7 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
   const { colors } = useTheme();
   const chipsRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const draft = useDraftText();
+  useStoredDraft(page.item, draft);
   const commands = useAddCommands(page, target, props);
   const [isFocused, setIsFocused] = useState(false);
   const [isLiteral, setIsLiteral] = useState(false);
@@ -84,8 +86,8 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
     if (isPastedList || isReturnKey) submitText();
   }
 
-  function addSuggestion(suggestion: Suggestion): void {
-    void consumeText((text) => commands.addSuggestion(suggestion, getEntry(text)));
+  function addSuggestion(suggestion: Suggestion): Promise<void> {
+    return consumeText((text) => commands.addSuggestion(suggestion, getEntry(text)));
   }
 
   const singleLineText = hasSeveralLines(draft.text) ? '' : draft.text;

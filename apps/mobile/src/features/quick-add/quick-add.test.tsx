@@ -59,6 +59,28 @@ test('a suggestion brings the values of a deleted item', async () => {
   await waitForChildren(rootId, [{ title: 'Olive oil', values: { aisle: '7', quantity: 2 } }]);
 });
 
+test('fast presses on the first suggestion add different items', async () => {
+  const { rootId, ids } = await createTestList(app.device, {
+    template: 'shopping',
+    items: ['Eggs', 'Milk'],
+  });
+  await executeOperation(app.device, rootId, 'deleteItems', { itemIds: Object.values(ids) });
+  await app.renderSignedIn(`/items/${rootId}`);
+  await fireEvent(await screen.findByTestId(INPUT), 'focus');
+  await fireEvent.press(await screen.findByTestId('quick-add.suggestion.0'));
+  await fireEvent.press(screen.getByTestId('quick-add.suggestion.0'));
+  await waitForChildren(rootId, [{ title: 'Eggs' }, { title: 'Milk' }]);
+});
+
+test('keeps typed text while another view is shown', async () => {
+  await openList();
+  await enterText(INPUT, '2 mil');
+  await fireEvent.press(screen.getByTestId('item.view.totals'));
+  await waitFor(() => expect(screen.queryByTestId(INPUT)).toBeNull());
+  await fireEvent.press(await screen.findByTestId('item.view.outline'));
+  expect(await screen.findByDisplayValue('2 mil')).toBeOnTheScreen();
+});
+
 test('the offer raises the quantity of the existing item', async () => {
   const { rootId } = await openList({ items: [{ title: 'Milk', values: { quantity: 2 } }] });
   await enterText(INPUT, 'mi');

@@ -5,7 +5,7 @@ import type { QuickAddEntry } from '@planner/core/quick-add/parse-quick-add-text
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import History from 'lucide-react-native/icons/history';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -24,7 +24,7 @@ interface SuggestionChipsProps {
   page: ItemPage;
   parentId: string;
   entry: QuickAddEntry;
-  onPress: (suggestion: Suggestion) => void;
+  onPress: (suggestion: Suggestion) => Promise<void>;
 }
 
 export function SuggestionChips({
@@ -43,6 +43,16 @@ export function SuggestionChips({
     queryFn: (database) => getSuggestions(database, request),
     keepPreviousData: true,
   });
+
+  const [pendingTitles, setPendingTitles] = useState<string[]>([]);
+
+  /** Hides the chip until the suggestions include the write, so that it cannot be added twice. */
+  async function addSuggestion(suggestion: Suggestion): Promise<void> {
+    setPendingTitles((titles) => [...titles, suggestion.title]);
+    await onPress(suggestion);
+    await refetch();
+    setPendingTitles((titles) => titles.filter((title) => title !== suggestion.title));
+  }
 
   async function removeSuggestion({ title }: Suggestion): Promise<void> {
     const result = await executeCommand(({ database }) =>
@@ -67,7 +77,8 @@ export function SuggestionChips({
     );
   }
 
-  return suggestions?.map((suggestion, index) => {
+  const shownSuggestions = suggestions?.filter(({ title }) => !pendingTitles.includes(title));
+  return shownSuggestions?.map((suggestion, index) => {
     const { detail, label } = getSuggestionWording(suggestion, {
       defs: page.defs,
       locale,
@@ -81,7 +92,7 @@ export function SuggestionChips({
         icon={ICONS[suggestion.type]}
         text={detail === null ? suggestion.title : `${suggestion.title} · ${detail}`}
         label={label}
-        onPress={() => onPress(suggestion)}
+        onPress={() => void addSuggestion(suggestion)}
         onLongPress={remove}
         accessibilityActions={isRemovable ? REMOVE_ACTIONS : undefined}
         onAccessibilityAction={remove}
