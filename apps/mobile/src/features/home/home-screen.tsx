@@ -1,4 +1,4 @@
-import { getLists, type ListOverview } from '@planner/client/queries/lists';
+import type { ListOverview } from '@planner/client/queries/lists';
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLocalQuery } from '../../data/use-local-query';
+import { useCurrentTime } from '../../data/use-current-time';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/icon-button';
@@ -22,14 +22,14 @@ import { HomeShortcuts } from './home-shortcuts';
 import { ListMenu } from './list-menu';
 import { ListRow } from './list-row';
 import { NEW_LIST_BUTTON_SIZE, NewListButton } from './new-list-button';
-import { useCurrentTime } from '../../data/use-current-time';
+import { useHomeLists } from './use-home-lists';
 
 const SHARED_HEADER = 'sharedHeader';
 
 export function HomeScreen(): ReactNode {
   const router = useRouter();
   const insets = useSafeAreaInsets();
-  const { data: lists } = useLocalQuery({ queryKey: ['lists'], queryFn: getLists });
+  const lists = useHomeLists();
 
   return (
     <Screen testID="home">
@@ -102,7 +102,7 @@ function HomeLists({ lists }: { lists: ListOverview[] }): ReactNode {
             />
           )
         }
-        // Following a row would scroll the title away whenever an edit moves another list to the top.
+        // Following a row would scroll the title away whenever another list moves to the top.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
 import {
   enterText,
@@ -60,6 +61,39 @@ describe('Home', () => {
     await pressElement('toast.action');
 
     expect(await screen.findByTestId('home.list.Weekly')).toBeOnTheScreen();
+  });
+});
+
+describe('the order of lists on Home', () => {
+  async function renameOlderListRemotely(): Promise<void> {
+    const { rootId } = await createTestList(app.device, { title: 'Older' });
+    await app.device.waitUntilSynced();
+    await createTestList(app.device, { title: 'Newer' });
+    await app.renderSignedIn();
+    await screen.findByText('Older');
+    await executeOperation(app.device, rootId, 'updateItem', { itemId: rootId, title: 'Edited' });
+    await screen.findByText('Edited');
+  }
+
+  /** FlashList recycles its cells, so their order in the tree is not their order on screen. */
+  function getEditedRowIndex(): number {
+    return screen.getByTestId('home.list.Edited').parent?.props.index;
+  }
+
+  test('stays while another device edits a list', async () => {
+    await renameOlderListRemotely();
+
+    expect(getEditedRowIndex()).toBe(1);
+  });
+
+  test('follows the last edit after a return to Home', async () => {
+    await renameOlderListRemotely();
+    await pressElement('home.settings');
+    await screen.findByTestId('settings');
+
+    router.back();
+
+    await waitFor(() => expect(getEditedRowIndex()).toBe(0));
   });
 });
 
