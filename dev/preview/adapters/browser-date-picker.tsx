@@ -12,6 +12,7 @@ export function BrowserDatePicker({
   function handleSubmit(event: FormEvent<HTMLFormElement>): void {
     event.preventDefault();
     onSelect(new FormData(event.currentTarget).get('date') as string);
+    onDismiss();
   }
 
   return (

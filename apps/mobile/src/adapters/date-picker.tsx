@@ -1,27 +1,50 @@
 import { toCalendarDate, toLocalDate } from '@planner/core/numbers/calendar-date';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { useStableCallback } from '../features/outline/use-stable-callback';
 import type { DatePickerProps } from '../services/types';
 
-export function DatePicker({
-  value,
-  tintColor,
-  onSelect,
-  onDismiss,
-  testID,
-}: DatePickerProps): ReactNode {
-  // Android reopens its dialog whenever `value` is a new Date, so the first one is kept.
-  const [initialDate] = useState(() => (value ? toLocalDate(value) : new Date()));
+export function DatePicker(props: DatePickerProps): ReactNode {
+  return Platform.OS === 'ios' ? <InlineCalendar {...props} /> : <DateDialog {...props} />;
+}
+
+function toPickerDate(value: string | null): Date {
+  return value ? toLocalDate(value) : new Date();
+}
+
+/** Stays open after a change, because iOS also reports each turn of the month and year wheels. */
+function InlineCalendar({ value, tintColor, onSelect, testID }: DatePickerProps) {
   return (
     <DateTimePicker
       mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      value={initialDate}
+      display="inline"
+      value={toPickerDate(value)}
       accentColor={tintColor}
       onValueChange={(_event, date) => onSelect(toCalendarDate(date))}
-      onDismiss={onDismiss}
+      style={styles.calendar}
       testID={testID}
     />
   );
 }
+
+/** The dialog returns to `value` whenever that prop or a callback changes, so none of them does. */
+function DateDialog({ value, onSelect, onDismiss, testID }: DatePickerProps) {
+  const [initialDate] = useState(() => toPickerDate(value));
+  const dismissDialog = useStableCallback(onDismiss);
+  const selectDate = useStableCallback((_event: unknown, date: Date) => {
+    onSelect(toCalendarDate(date));
+    onDismiss();
+  });
+  return (
+    <DateTimePicker
+      mode="date"
+      value={initialDate}
+      onValueChange={selectDate}
+      onDismiss={dismissDialog}
+      testID={testID}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -107,8 +107,9 @@ export interface DatePickerProps {
   /** `YYYY-MM-DD`, or null to start at today. */
   value: string | null;
   tintColor: string;
-  /** Receives `YYYY-MM-DD`. The caller then unmounts the picker. */
+  /** Receives `YYYY-MM-DD`. An inline picker calls it for each change. */
   onSelect(date: string): void;
+  /** The caller then unmounts the picker. */
   onDismiss(): void;
   testID?: string;
 }

@@ -58,7 +58,7 @@ function DateOptions({ value, setIsExpanded, saveValue, testID }: EditorProps) {
       <DatePicker
         value={value === null ? null : String(value)}
         tintColor={colors.tint}
-        onSelect={selectDate}
+        onSelect={(date) => void saveValue(date)}
         onDismiss={() => setIsExpanded(false)}
         testID={`${testID}.picker`}
       />
