@@ -44,6 +44,7 @@ const MISSING_HERMES_PROPERTIES = [
   { object: 'Array', property: 'fromAsync' },
   { object: 'RegExp', property: 'escape' },
   { property: 'formatToParts' },
+  { property: 'toSorted' },
 ];
 
 function restrictImports(forbiddenWorkspaces, patterns = []) {

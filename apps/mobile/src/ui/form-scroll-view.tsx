@@ -21,7 +21,6 @@ export function FormScrollView({ children, contentStyle, testID }: FormScrollVie
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      nestedScrollEnabled
       style={styles.scrollView}
       contentContainerStyle={[
         styles.content,

@@ -13,7 +13,6 @@ export function KeyboardAwareList<Row>(listProps: FlashListProps<Row>): ReactNod
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      nestedScrollEnabled
       contentContainerStyle={{
         paddingBottom: Math.max(keyboardHeight, insets.bottom) + spacing.lg,
       }}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
   type StyleProp,
@@ -37,7 +38,8 @@ export function Pressable({
   return (
     <NativePressable
       {...pressableProps}
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would not announce it as a control.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [

@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { create } from 'zustand';
@@ -82,7 +83,8 @@ const TOAST_CONFIG: ToastConfig = {
     ) : null,
 };
 
-const TOAST_ANIMATION = { type: 'timing', duration: durationMs.medium } as const;
+const SLIDE_ANIMATION = { type: 'timing', duration: durationMs.medium } as const;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 /** Shows toasts while no sheet or panel is open. Render it once, after the root navigator. */
 export function ToastHost(): ReactNode {
@@ -114,6 +116,7 @@ export function ModalToastHost(): ReactNode {
 
 function ToastLayer() {
   const content = useToastState((state) => state.content);
+  const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const bottom =
@@ -135,7 +138,7 @@ function ToastLayer() {
         bottomOffset={0}
         avoidKeyboard={false}
         visibilityTime={TOAST_DURATION_MS}
-        animationConfig={TOAST_ANIMATION}
+        animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
       />
     </View>
   );
