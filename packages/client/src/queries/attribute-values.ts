@@ -20,15 +20,19 @@ export interface ValueCount {
 }
 
 /** Includes the values of items in Trash, as deleting a definition or an option does. */
-function selectValueCounts(database: LocalDatabase, def: DefKey) {
+function selectValues(database: LocalDatabase, def: DefKey) {
   return database
     .selectFrom('item')
     .crossJoin('attributeValue')
-    .select(['value', sql<number>`count(*)`.as('itemCount')])
     .where('item.rootId', '=', def.rootId)
     .whereRef('itemId', '=', 'item.id')
     .where('defId', '=', def.id)
-    .where('value', 'is not', null)
+    .where('value', 'is not', null);
+}
+
+function selectValueCounts(database: LocalDatabase, def: DefKey) {
+  return selectValues(database, def)
+    .select(['value', sql<number>`count(*)`.as('itemCount')])
     .groupBy('value')
     .$narrowType<ValueCount>();
 }
@@ -70,4 +74,15 @@ export async function getSharedValues(
     else sharedValues.mixedDefIds.push(defId);
   }
   return sharedValues;
+}
+
+/** Returns the value of the most recently edited item that has one, or null. */
+export async function getRecentValue(database: LocalDatabase, def: DefKey): Promise<Value | null> {
+  const row = await selectValues(database, def)
+    .select('value')
+    .where('item.deleted', '=', false)
+    .orderBy('item.updatedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.value ?? null;
 }

@@ -1,6 +1,8 @@
-import { toCalendarDate } from '@planner/core/numbers/calendar-date';
+import { getRecentValue } from '@planner/client/queries/attribute-values';
+import { formatCalendarDate, toCalendarDate } from '@planner/core/numbers/calendar-date';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocalQuery } from '../../data/use-local-query';
 import { useServices } from '../../services/services-context';
 import { Chip } from '../../ui/chip';
 import { useTheme } from '../../ui/theme';
@@ -9,7 +11,7 @@ import type { EditorProps } from './editor-props';
 import { EditorRow } from './editor-row';
 import { ValueButton } from './value-button';
 
-// The inline picker on iOS starts at today, and reports no change when today is pressed.
+// The inline picker on iOS reports no change when the date at which it starts is pressed.
 const SHORTCUTS = [
   { id: 'today', label: 'Today', dayOffset: 0 },
   { id: 'tomorrow', label: 'Tomorrow', dayOffset: 1 },
@@ -33,9 +35,20 @@ export function DateEditor(editor: EditorProps): ReactNode {
   );
 }
 
-function DateOptions({ value, setIsExpanded, saveValue, testID }: EditorProps) {
-  const { DatePicker } = useServices();
+function DateOptions({ def, value, setIsExpanded, saveValue, testID }: EditorProps) {
+  const { DatePicker, locale } = useServices();
   const { colors } = useTheme();
+  const { data: recentValue } = useLocalQuery({
+    queryKey: ['recentValue', def.rootId, def.id],
+    queryFn: (database) => getRecentValue(database, def),
+    ignoresDataChanges: true,
+  });
+  if (recentValue === undefined) return null;
+
+  // The dates of a trip are near each other, so an empty field starts at the one used last.
+  const isRecentDateUsed =
+    value === null && typeof recentValue === 'string' && recentValue > getDateFromToday(1);
+  const recentDate = isRecentDateUsed ? recentValue : null;
 
   function selectDate(date: string): void {
     setIsExpanded(false);
@@ -54,9 +67,17 @@ function DateOptions({ value, setIsExpanded, saveValue, testID }: EditorProps) {
             testID={`${testID}.${id}`}
           />
         ))}
+        {recentDate !== null && (
+          <Chip
+            label={formatCalendarDate(recentDate, locale.languageTag)}
+            variant="tinted"
+            onPress={() => selectDate(recentDate)}
+            testID={`${testID}.recent`}
+          />
+        )}
       </View>
       <DatePicker
-        value={value === null ? null : String(value)}
+        value={value === null ? recentDate : String(value)}
         tintColor={colors.tint}
         onSelect={(date) => void saveValue(date)}
         onDismiss={() => setIsExpanded(false)}

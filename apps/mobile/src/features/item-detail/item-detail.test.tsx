@@ -12,6 +12,7 @@ import {
 import { enterText, failStatements } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 import { createTestApis } from '../../../../../test/support/test-apis';
+import type { DatePickerProps } from '../../services/types';
 
 const app = setUpScreenTest();
 
@@ -52,6 +53,12 @@ function waitForItem(itemId: string, expectedFields: Partial<ItemWithValues>): P
       expect.objectContaining(expectedFields),
     ),
   );
+}
+
+async function waitForPickerProps(): Promise<DatePickerProps> {
+  const DatePicker = app.services.DatePicker as jest.Mock;
+  await waitFor(() => expect(DatePicker).toHaveBeenCalled());
+  return DatePicker.mock.lastCall[0];
 }
 
 /** With checkedQuantity above 0, the quantity field has no autosave timer. */
@@ -295,7 +302,7 @@ describe('other attribute types', () => {
     const { itemId } = await openDetails({ extraDef: { id: 'due', name: 'Due', type: 'date' } });
 
     await press('details.values.due.button');
-    const [pickerProps] = (app.services.DatePicker as jest.Mock).mock.lastCall;
+    const pickerProps = await waitForPickerProps();
     await act(() => pickerProps.onSelect('2027-03-01'));
 
     await waitForItem(itemId, { values: { due: '2027-03-01' } });
@@ -309,6 +316,18 @@ describe('other attribute types', () => {
     await press('details.values.due.today');
 
     await waitForItem(itemId, { values: { due: toCalendarDate(new Date()) } });
+  });
+
+  test("an empty date starts at the list's most recent upcoming date", async () => {
+    const { ids } = await createTestList(app.device, {
+      template: 'travel',
+      items: ['Museum', { title: 'Flight', values: { date: '2099-05-14' } }],
+    });
+    await app.renderSignedIn(`/sheets/details/${ids.Museum}`);
+
+    await press('details.values.date.button');
+
+    expect((await waitForPickerProps()).value).toBe('2099-05-14');
   });
 
   test('a boolean stores false', async () => {
