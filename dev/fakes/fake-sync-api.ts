@@ -1,6 +1,7 @@
 import type { SyncApi } from '@planner/client/api/sync-api';
 import { convertChangesToWrites, storeWrites } from '@planner/client/database/row-store';
 import type { LocalDatabase } from '@planner/client/database/schema';
+import { packRows, type RowBatch } from '@planner/core/model/row-batch';
 import type { RowChange } from '@planner/core/model/row-change';
 import { SYNCED_COLUMNS, SYNCED_TABLE_NAMES } from '@planner/core/model/tables';
 import type { Link, User } from '@planner/core/model/types';
@@ -14,7 +15,6 @@ import type {
   PushRequest,
   PushResponse,
   QueuedOperation,
-  RowBatch,
 } from '@planner/core/protocol/sync';
 import {
   createNotFoundError,
@@ -141,7 +141,7 @@ async function applyOperation(
   };
   const outcome = validateOperation(operation) ?? (await runOperation(context, operation));
   if (outcome.status === 'accepted')
-    await storeWrites(database, convertChangesToWrites(outcome.changes));
+    await storeWrites(database, rootId, convertChangesToWrites(outcome.changes));
   return outcome;
 }
 
@@ -160,12 +160,8 @@ async function getSnapshot(
       .selectAll()
       .where('rootId', '=', rootId)
       .execute();
-    batches.push({
-      table,
-      rows: rows
-        .filter((row) => table !== 'link' || row.toRootId === rootId)
-        .map((row) => SYNCED_COLUMNS[table].map((column) => row[column])),
-    });
+    const ownRows = rows.filter((row) => table !== 'link' || row.toRootId === rootId);
+    if (ownRows.length > 0) batches.push(packRows(table, SYNCED_COLUMNS[table], ownRows));
   }
   const crossListLinks = await getCrossListLinks(transaction, rootId);
   return {

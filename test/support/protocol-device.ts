@@ -3,12 +3,8 @@ import { createSyncApi } from '@planner/client/api/sync-api';
 import { splitIntoChunks } from '@planner/core/collections';
 import { MAX_ITEMS_PER_OPERATION } from '@planner/core/limits';
 import { generateId } from '@planner/core/model/ids';
-import {
-  KEY_COLUMNS,
-  SYNCED_COLUMNS,
-  type SyncedTableName,
-  type SyncedTables,
-} from '@planner/core/model/tables';
+import { unpackRows } from '@planner/core/model/row-batch';
+import { KEY_COLUMNS, type SyncedTableName, type SyncedTables } from '@planner/core/model/tables';
 import { getTemplateAttributeDefs } from '@planner/core/model/templates';
 import type { LinkKind } from '@planner/core/model/types';
 import type { Operation } from '@planner/core/operations/operation';
@@ -87,10 +83,7 @@ export function getPulledRows<Table extends SyncedTableName>(
 ): SyncedTables[Table][] {
   const rowsByKey = new Map<string, unknown>();
   const batches = pages.flatMap((page) => page.batches).filter((batch) => batch.table === table);
-  for (const values of batches.flatMap((batch) => batch.rows)) {
-    const row = Object.fromEntries(
-      SYNCED_COLUMNS[table].map((name, index) => [name, values[index]]),
-    );
+  for (const row of batches.flatMap(unpackRows)) {
     rowsByKey.set(KEY_COLUMNS[table].map((name) => row[name]).join(), row);
   }
   return [...rowsByKey.values()] as SyncedTables[Table][];

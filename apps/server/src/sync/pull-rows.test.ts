@@ -74,7 +74,7 @@ describe('a pull', () => {
 test('a page ends at MAX_PAGE_BYTES', async () => {
   const { owner, rootId } = fixture;
   const notes = 'x'.repeat(5_000);
-  const items = Array.from({ length: 300 }, () => ({
+  const items = Array.from({ length: 500 }, () => ({
     id: generateId(),
     parentId: rootId,
     title: 'Milk',

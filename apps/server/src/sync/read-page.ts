@@ -1,12 +1,17 @@
-import { KEY_COLUMNS, SYNCED_COLUMNS, SYNCED_TABLE_NAMES } from '@planner/core/model/tables';
-import type { RowBatch } from '@planner/core/protocol/sync';
+import { packRows, type RowBatch } from '@planner/core/model/row-batch';
+import {
+  KEY_COLUMNS,
+  SYNCED_COLUMNS,
+  SYNCED_TABLE_NAMES,
+  type SyncedTableName,
+} from '@planner/core/model/tables';
 import { sql } from 'kysely';
 import type { ServerDatabase } from '../database/schema';
 import type { PullPosition } from './page-token';
 
-export const MAX_PAGE_ROW_COUNT = 2_000;
-/** A page ends with the row that reaches this size. */
-export const MAX_PAGE_BYTES = 1024 * 1024;
+export const MAX_PAGE_ROW_COUNT = 5_000;
+/** A page ends with the row that reaches this size, measured before `packRows`. */
+export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 /** Bounds the memory of one query, since one row can exceed 20 kB. */
 const QUERY_ROW_LIMIT = 500;
 
@@ -28,7 +33,7 @@ export async function readPage(
   list: { rootId: string; changeSequence: number },
   startPosition: PullPosition,
 ): Promise<Page> {
-  const batches: RowBatch[] = [];
+  const rowsByTable = new Map<SyncedTableName, VersionedRow[]>();
   let rowCount = 0;
   let byteCount = 0;
 
@@ -37,13 +42,17 @@ export async function readPage(
     const { table } = position;
     const rows = await readRows(transaction, list.rootId, position);
     for (const row of rows) {
-      const values = SYNCED_COLUMNS[table].map((column) => row[column]);
-      if (batches.at(-1)?.table !== table) batches.push({ table, rows: [] });
-      batches.at(-1)?.rows.push(values);
+      // A row of a later round replaces one with the same key, so each table keeps its order.
+      const tableRows = rowsByTable.get(table) ?? [];
+      rowsByTable.set(table, tableRows);
+      tableRows.push(row);
       rowCount += 1;
-      byteCount += Buffer.byteLength(JSON.stringify(values));
+      byteCount += Buffer.byteLength(JSON.stringify(Object.values(row)));
       if (rowCount >= MAX_PAGE_ROW_COUNT || byteCount >= MAX_PAGE_BYTES) {
-        return { batches, nextPosition: getPositionAfterRow(position, row) };
+        return {
+          batches: packTables(rowsByTable),
+          nextPosition: getPositionAfterRow(position, row),
+        };
       }
     }
     const lastRow = rows[QUERY_ROW_LIMIT - 1];
@@ -51,7 +60,11 @@ export async function readPage(
       ? getPositionAfterRow(position, lastRow)
       : getPositionAfterTable(position, list.changeSequence);
   }
-  return { batches, nextPosition: null };
+  return { batches: packTables(rowsByTable), nextPosition: null };
+}
+
+function packTables(rowsByTable: Map<SyncedTableName, VersionedRow[]>): RowBatch[] {
+  return Array.from(rowsByTable, ([table, rows]) => packRows(table, SYNCED_COLUMNS[table], rows));
 }
 
 function getPositionAfterRow(position: PullPosition, row: VersionedRow): PullPosition {

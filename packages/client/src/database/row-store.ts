@@ -1,53 +1,41 @@
-import { splitIntoChunks } from '@planner/core/collections';
+import { packRows, type RowBatch } from '@planner/core/model/row-batch';
 import { groupChanges, type RowChange } from '@planner/core/model/row-change';
-import {
-  JSON_COLUMNS,
-  KEY_COLUMNS,
-  SYNCED_COLUMNS,
-  type SyncedTableName,
-} from '@planner/core/model/tables';
-import type { RowBatch } from '@planner/core/protocol/sync';
+import { JSON_COLUMNS, KEY_COLUMNS, SYNCED_COLUMNS } from '@planner/core/model/tables';
 import { CompiledQuery } from 'kysely';
 import type { LocalDatabase } from './schema';
 
-const ROWS_PER_STATEMENT = 2_000;
-
-/** Rows to store with one statement. Each row is an array in the order of `columns`. */
-export interface RowWrite {
-  table: SyncedTableName;
+/** Rows to store with one statement. */
+export interface RowWrite extends RowBatch {
   eventType: RowChange['eventType'];
-  columns: readonly string[];
-  rows: unknown[][];
 }
 
 export function convertChangesToWrites(changes: readonly RowChange[]): RowWrite[] {
-  return groupChanges(changes).map(({ table, eventType, columns: changedColumns, rows }) => {
-    const storedColumns: readonly string[] =
-      eventType === 'DELETE' ? KEY_COLUMNS[table] : SYNCED_COLUMNS[table];
-    const columns = storedColumns.filter((column) => changedColumns.includes(column));
-    return {
-      table,
-      eventType,
-      columns,
-      rows: rows.map((row) => columns.map((column) => row[column])),
-    };
-  });
+  return groupChanges(changes).map(({ table, eventType, columns, rows }) => ({
+    ...packRows(table, eventType === 'DELETE' ? KEY_COLUMNS[table] : columns, rows),
+    eventType,
+  }));
 }
 
-export function convertBatchToWrite({ table, rows }: RowBatch): RowWrite {
-  return { table, eventType: 'INSERT', columns: SYNCED_COLUMNS[table], rows };
+export function convertBatchToWrite(batch: RowBatch): RowWrite {
+  return { ...batch, eventType: 'INSERT' };
 }
 
-/** An INSERT replaces a row that has the same key. */
+/** Stores rows of the list `rootId`. An INSERT replaces a row that has the same key. */
 export async function storeWrites(
   database: LocalDatabase,
+  rootId: string,
   writes: readonly RowWrite[],
 ): Promise<void> {
-  for (const write of writes) {
-    const statement = buildStatement(write);
-    for (const rows of splitIntoChunks(write.rows, ROWS_PER_STATEMENT)) {
-      await database.executeQuery(CompiledQuery.raw(statement, [JSON.stringify(rows)]));
-    }
+  for (const write of writes) await database.executeQuery(compileWrite(write));
+
+  // Values decide the grouping. A trigger, as on `item`, would double the time to store them.
+  if (writes.some((write) => write.table === 'attributeValue')) {
+    await database.executeQuery(
+      CompiledQuery.raw(
+        'update list set structure_version = structure_version + 1 where root_id = ?',
+        [rootId],
+      ),
+    );
   }
 }
 
@@ -59,35 +47,57 @@ export async function deleteListRows(database: LocalDatabase, rootId: string): P
   }
 }
 
-/** The rows are one JSON parameter, which SQLite unpacks off the JavaScript thread. */
-function buildStatement({ table, eventType, columns }: RowWrite): string {
-  const keyColumns: readonly string[] = KEY_COLUMNS[table];
-  const fields = columns.map((column, index) => ({
-    name: convertToSnakeCase(column),
-    isKey: keyColumns.includes(column),
-    source: JSON_COLUMNS.has(column)
-      ? `nullif(source.value -> ${index}, 'null')`
-      : `source.value ->> ${index}`,
-  }));
+function compileWrite(write: RowWrite): CompiledQuery {
+  const { table, eventType, constants } = write;
+  // Only known names reach the SQL, so a column that a newer server sends is ignored.
+  const columns = SYNCED_COLUMNS[table].filter(
+    (column) => column in constants || write.columns.includes(column),
+  );
+  const source = compileSource(write, columns);
   const tableName = convertToSnakeCase(table);
-  const dataFields = fields.filter((field) => !field.isKey);
-  const keyFields = fields.filter((field) => field.isKey);
-  const keyNames = keyFields.map((field) => field.name).join();
-  const keySources = keyFields.map((field) => field.source).join();
+  const names = columns.map(convertToSnakeCase);
+  const keyNames = KEY_COLUMNS[table].map(convertToSnakeCase);
+  const dataNames = names.filter((name) => !keyNames.includes(name));
 
-  switch (eventType) {
-    case 'INSERT':
-      // `where true` keeps SQLite from parsing `on conflict` as a join condition.
-      return `insert into ${tableName} (${fields.map((field) => field.name).join()})
-        select ${fields.map((field) => field.source).join()} from json_each(?) as source where true
-        on conflict do update set ${dataFields.map(({ name }) => `${name} = excluded.${name}`).join()}`;
-    case 'UPDATE':
-      return `update ${tableName} set ${dataFields.map(({ name, source }) => `${name} = ${source}`).join()}
-        from json_each(?) as source
-        where ${keyFields.map(({ name, source }) => `${tableName}.${name} = ${source}`).join(' and ')}`;
-    case 'DELETE':
-      return `delete from ${tableName} where (${keyNames}) in (select ${keySources} from json_each(?) as source)`;
+  function buildStatement(): string {
+    switch (eventType) {
+      case 'INSERT':
+        // `where true` keeps SQLite from parsing `on conflict` as a join condition.
+        return `insert into ${tableName} (${names.join()}) select * from source where true
+          on conflict do update set ${dataNames.map((name) => `${name} = excluded.${name}`).join()}`;
+      case 'UPDATE':
+        return `update ${tableName} set ${dataNames.map((name) => `${name} = source.${name}`).join()}
+          from source where ${keyNames.map((name) => `${tableName}.${name} = source.${name}`).join(' and ')}`;
+      case 'DELETE':
+        return `delete from ${tableName} where (${names.join()}) in (select * from source)`;
+    }
   }
+
+  return CompiledQuery.raw(
+    `with source (${names.join()}) as (${source.sql}) ${buildStatement()}`,
+    source.parameters,
+  );
+}
+
+/** Selects `columns` of the batch. Its rows are one JSON parameter, which SQLite unpacks natively. */
+function compileSource(
+  batch: RowBatch,
+  columns: readonly string[],
+): { sql: string; parameters: unknown[] } {
+  const parameters: unknown[] = [];
+  const expressions = columns.map((column) => {
+    const isJson = JSON_COLUMNS.has(column);
+    const index = batch.columns.indexOf(column);
+    if (index >= 0) return isJson ? `nullif(value -> ${index}, 'null')` : `value ->> ${index}`;
+
+    const constant = batch.constants[column];
+    parameters.push(isJson && constant !== null ? JSON.stringify(constant) : constant);
+    return '?';
+  });
+  return {
+    sql: `select ${expressions.join()} from jsonb_each(?)`,
+    parameters: [...parameters, JSON.stringify(batch.rows)],
+  };
 }
 
 function convertToSnakeCase(name: string): string {

@@ -30,7 +30,7 @@ export interface PendingOpRow {
   payload: string;
   /** Set if the operation reads other lists. Earlier operations on this list must arrive first. */
   prerequisiteRootId: string | null;
-  /** The `RowWrite[]` that undoes the operation's local effect, as JSON. */
+  /** The `RowWrite`s that undo the operation's local effect, one JSON text per line. */
   undoWrites: string;
   /** Set once the server has accepted the operation. It stays queued until the cursor gets there. */
   acceptedSequence: number | null;

@@ -19,7 +19,11 @@ export function isNextCommit(list: ListState, commit: Commit): boolean {
 
 /** Stores the rows of the commit that follows the cursor. Call it within `rebaseList`. */
 export async function storeCommit(transaction: LocalTransaction, commit: Commit): Promise<void> {
-  await storeWrites(transaction.database, commit.changeSets.flatMap(convertChangesToWrites));
+  await storeWrites(
+    transaction.database,
+    commit.rootId,
+    commit.changeSets.flatMap(convertChangesToWrites),
+  );
   await updateListState(transaction.database, commit.rootId, {
     cursor: commit.changeSequence,
     // A stale fingerprint would match again once the user loses the link's target.

@@ -1,7 +1,7 @@
 import { purgeDeletedItems } from '@planner/core/model/purge';
+import { unpackRows, type RowBatch } from '@planner/core/model/row-batch';
 import type { RowChange } from '@planner/core/model/row-change';
-import { SYNCED_COLUMNS } from '@planner/core/model/tables';
-import type { PullCompletion, RowBatch } from '@planner/core/protocol/sync';
+import type { PullCompletion } from '@planner/core/protocol/sync';
 import {
   convertBatchToWrite,
   convertChangesToWrites,
@@ -16,7 +16,6 @@ import { markAccepted } from './operation-results';
 import { rebaseList } from './rebase';
 
 const MAX_HIGHLIGHTED_ITEMS = 50;
-const ID_INDEX = SYNCED_COLUMNS.item.indexOf('id');
 
 export interface CompletedPull {
   rootId: string;
@@ -63,7 +62,7 @@ export async function applyPull(
 
   await rebaseList(transaction, rootId, async () => {
     if (pull.replacesRows) await deleteListRows(database, rootId);
-    await storeWrites(database, batches.map(convertBatchToWrite));
+    await storeWrites(database, rootId, batches.map(convertBatchToWrite));
     await replaceCrossListLinks(transaction, pull);
     if (completion.purgedBefore) await purgeDeletedItems(database, rootId, completion.purgedBefore);
     await updateListState(database, rootId, {
@@ -101,10 +100,12 @@ async function replaceCrossListLinks(
     new: link,
     old: null,
   }));
-  await storeWrites(database, convertChangesToWrites(changes));
+  await storeWrites(database, rootId, convertChangesToWrites(changes));
 }
 
 function getHighlightedItemIds(batches: RowBatch[]): string[] {
-  const rows = batches.flatMap((batch) => (batch.table === 'item' ? batch.rows : []));
-  return rows.length > MAX_HIGHLIGHTED_ITEMS ? [] : rows.map((row) => row[ID_INDEX] as string);
+  const itemBatches = batches.filter((batch) => batch.table === 'item');
+  const itemCount = itemBatches.reduce((count, batch) => count + batch.rows.length, 0);
+  if (itemCount > MAX_HIGHLIGHTED_ITEMS) return [];
+  return itemBatches.flatMap(unpackRows).map((item) => item.id as string);
 }

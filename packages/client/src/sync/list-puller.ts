@@ -1,4 +1,5 @@
-import type { PullRequest, PullResponse, RowBatch } from '@planner/core/protocol/sync';
+import type { RowBatch } from '@planner/core/model/row-batch';
+import type { PullRequest, PullResponse } from '@planner/core/protocol/sync';
 import { ApiError } from '../api/errors';
 import { convertBatchToWrite, deleteListRows, storeWrites } from '../database/row-store';
 import { applyPull } from './apply-pull';
@@ -38,7 +39,7 @@ export function createListPuller(
     await runTransaction(async ({ database }) => {
       if (!(await getListState(database, rootId))) return;
       if (pageToken === undefined) await deleteListRows(database, rootId);
-      await storeWrites(database, batches.map(convertBatchToWrite));
+      await storeWrites(database, rootId, batches.map(convertBatchToWrite));
     });
   }
 

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@planner/core/collections';
 import { generateId } from '@planner/core/model/ids';
 import { getItemCountDelta, invertChanges } from '@planner/core/model/row-change';
 import {
@@ -12,9 +13,12 @@ import {
   type WarningCode,
 } from '@planner/core/operations/outcome';
 import type { QueuedOperation } from '@planner/core/protocol/sync';
-import { convertChangesToWrites, storeWrites } from '../database/row-store';
+import { convertChangesToWrites, storeWrites, type RowWrite } from '../database/row-store';
 import type { ExecutionResult } from '../types';
 import { getListState, type ListState, type LocalTransaction } from './local-transaction';
+
+/** Each statement ends a JavaScript task, so this bounds the time for which the UI is blocked. */
+const CHANGES_PER_TASK = 1_000;
 
 /** Thrown to roll back the transaction of a rejected operation. */
 export class RejectionError extends Error {
@@ -32,7 +36,7 @@ export async function applyOperation(
   list: ListState,
   operation: QueuedOperation,
   timestamp: string,
-): Promise<OperationOutcome> {
+): Promise<{ outcome: OperationOutcome; undoWrites: string }> {
   const { rootId, role, itemCount } = list;
   const outcome = await runOperation(
     {
@@ -47,16 +51,28 @@ export async function applyOperation(
     },
     operation,
   );
-  if (outcome.status === 'accepted') {
-    await storeWrites(database, convertChangesToWrites(outcome.changes));
-    list.itemCount += getItemCountDelta(outcome.changes, rootId);
+  if (outcome.status === 'rejected') return { outcome, undoWrites: '' };
+
+  // An operation changes each row at most once, so its writes can be undone in any order.
+  const undoLines: string[] = [];
+  for (const changes of splitIntoChunks(outcome.changes, CHANGES_PER_TASK)) {
+    await storeWrites(database, rootId, convertChangesToWrites(changes));
+    for (const write of convertChangesToWrites(invertChanges(changes))) {
+      undoLines.push(JSON.stringify(write));
+    }
+    list.itemCount += getItemCountDelta(changes, rootId);
   }
-  return outcome;
+  return { outcome, undoWrites: undoLines.join('\n') };
 }
 
-export function serializeUndoWrites(outcome: OperationOutcome): string {
-  const changes = outcome.status === 'accepted' ? outcome.changes : [];
-  return JSON.stringify(convertChangesToWrites(invertChanges(changes)));
+export async function undoOperation(
+  { database }: LocalTransaction,
+  rootId: string,
+  undoWrites: string,
+): Promise<void> {
+  for (const line of undoWrites.split('\n').filter(Boolean)) {
+    await storeWrites(database, rootId, [JSON.parse(line) as RowWrite]);
+  }
 }
 
 /** Applies and queues validated operations. Throws `RejectionError` at the first rejected one. */
@@ -75,7 +91,12 @@ export async function enqueueOperations(
   let warning: WarningCode | undefined;
   for (const operation of operations) {
     const queuedOperation = { ...operation, id: generateId(), baseVersion: list.cursor };
-    const outcome = await applyOperation(transaction, list, queuedOperation, createdAt);
+    const { outcome, undoWrites } = await applyOperation(
+      transaction,
+      list,
+      queuedOperation,
+      createdAt,
+    );
     if (outcome.status === 'rejected') throw new RejectionError(outcome);
     operationIds.push(queuedOperation.id);
     warning ??= outcome.warning;
@@ -88,7 +109,7 @@ export async function enqueueOperations(
         rootId,
         payload: JSON.stringify(queuedOperation),
         prerequisiteRootId: getPrerequisiteRootId(rootId, operation),
-        undoWrites: serializeUndoWrites(outcome),
+        undoWrites,
         attempts: 0,
         createdAt,
       })

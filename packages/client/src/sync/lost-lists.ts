@@ -1,7 +1,6 @@
 import type { ItemDraft, ListContent } from '@planner/core/model/drafts';
-import { SYNCED_COLUMNS } from '@planner/core/model/tables';
+import { findRow, type RowBatch } from '@planner/core/model/row-batch';
 import type { Operation } from '@planner/core/operations/operation';
-import type { RowBatch } from '@planner/core/protocol/sync';
 import {
   createLinkOperation,
   createRootOperations,
@@ -14,9 +13,6 @@ import { getList, type ListOverview } from '../queries/lists';
 import { enqueueOperations, RejectionError } from './local-execution';
 import { updateListState, type ListState, type LocalTransaction } from './local-transaction';
 import { removeList } from './remove-list';
-
-const ID_INDEX = SYNCED_COLUMNS.item.indexOf('id');
-const CREATED_AT_INDEX = SYNCED_COLUMNS.item.indexOf('createdAt');
 
 /**
  * Queues the upload of owned lists that a restored server lacks. Their rows, with the effects of
@@ -58,14 +54,15 @@ export async function getContentOfReuploadedList(
 ): Promise<ListContent | null> {
   if (role !== 'owner' || !isDownloaded || syncEpoch === null) return null;
   const serverRoot = snapshot
-    .flatMap((batch) => (batch.table === 'item' ? batch.rows : []))
-    .find((row) => row[ID_INDEX] === rootId);
+    .filter((batch) => batch.table === 'item')
+    .map((batch) => findRow(batch, 'id', rootId))
+    .find(Boolean);
   const localRoot = await database
     .selectFrom('item')
     .select('createdAt')
     .where('id', '=', rootId)
     .executeTakeFirst();
-  if (localRoot?.createdAt === serverRoot?.[CREATED_AT_INDEX]) return null;
+  if (localRoot?.createdAt === serverRoot?.createdAt) return null;
   return getListContent(database, rootId, [rootId]);
 }
 

@@ -1,7 +1,6 @@
 import { splitIntoChunks } from '@planner/core/collections';
 import type { QueuedOperation } from '@planner/core/protocol/sync';
-import { storeWrites, type RowWrite } from '../database/row-store';
-import { applyOperation, serializeUndoWrites } from './local-execution';
+import { applyOperation, undoOperation } from './local-execution';
 import { getListState, type LocalTransaction } from './local-transaction';
 
 const OPERATIONS_PER_QUERY = 50;
@@ -50,7 +49,7 @@ async function revertPendingOperations(
       .orderBy('queueIndex', 'desc')
       .execute();
     for (const { undoWrites } of rows) {
-      await storeWrites(database, JSON.parse(undoWrites) as RowWrite[]);
+      await undoOperation(transaction, rootId, undoWrites);
     }
   }
   return chunks.length > 0;
@@ -74,9 +73,7 @@ async function replayPendingOperations(
       .execute();
     for (const row of rows) {
       const operation = JSON.parse(row.payload) as QueuedOperation;
-      const undoWrites = serializeUndoWrites(
-        await applyOperation(transaction, list, operation, row.createdAt),
-      );
+      const { undoWrites } = await applyOperation(transaction, list, operation, row.createdAt);
       if (undoWrites !== row.undoWrites) {
         await database
           .updateTable('pendingOp')

@@ -45,7 +45,7 @@ export interface ChangeGroup {
 export function groupChanges(changes: readonly RowChange[]): ChangeGroup[] {
   const groups = new Map<string, ChangeGroup>();
   for (const change of changes) {
-    const row = { ...(change.new ?? change.old) };
+    const row = (change.new ?? change.old) as Record<string, unknown>;
     const columns = Object.keys(row);
     const signature = `${change.table} ${change.eventType} ${columns.join()}`;
     const group = groups.get(signature);

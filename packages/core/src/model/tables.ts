@@ -21,7 +21,6 @@ type ColumnsByTable = { [Table in SyncedTableName]: readonly (keyof SyncedTables
 
 export const SYNCED_TABLE_NAMES = ['attributeDef', 'item', 'attributeValue', 'link'] as const;
 
-/** The order is part of the protocol: a pull sends each row as an array in this order. */
 export const SYNCED_COLUMNS = {
   item: [
     'id',

@@ -2,6 +2,7 @@ import type { RowChange } from '../model/row-change';
 import { SYNCED_COLUMNS } from '../model/tables';
 import type { AttributeDef, AttributeValue, Value } from '../model/types';
 import type { OperationContext } from './definition';
+import { mapItemPages } from './item-pages';
 
 /** Returns the list's definitions in display order, deleted ones included. */
 export function getAllAttributeDefs(context: OperationContext): Promise<AttributeDef[]> {
@@ -37,17 +38,28 @@ export function getItemValues(
     .execute();
 }
 
-/** Returns every value of `defId` in the list, those of deleted items included. */
-export function getDefValues(context: OperationContext, defId: string): Promise<AttributeValue[]> {
-  return context.database
-    .selectFrom('item')
-    .crossJoin('attributeValue')
-    .select(['itemId', 'defId', 'attributeValue.rootId', 'value'])
-    .where('item.rootId', '=', context.rootId)
-    .whereRef('itemId', '=', 'item.id')
-    .where('defId', '=', defId)
-    .where('value', 'is not', null)
-    .execute();
+/**
+ * Returns the updates that set values of `defId` to `newValue`, those of deleted items included.
+ * With `oldValue`, only equal values change.
+ */
+export function replaceDefValues(
+  context: OperationContext,
+  { defId, oldValue, newValue }: { defId: string; oldValue?: Value; newValue: Value | null },
+): Promise<RowChange[]> {
+  const { database, rootId } = context;
+  const itemIdQuery = database.selectFrom('item').select('id').where('rootId', '=', rootId);
+  return mapItemPages(context, itemIdQuery, async (itemIds) => {
+    const rows = await database
+      .selectFrom('attributeValue')
+      .select(SYNCED_COLUMNS.attributeValue)
+      .where('itemId', 'in', itemIds)
+      .where('defId', '=', defId)
+      .where('value', 'is not', null)
+      .execute();
+    return rows
+      .filter((row) => oldValue === undefined || row.value === oldValue)
+      .map((row) => createValueUpdate(row, newValue));
+  });
 }
 
 export function createValueInsert(row: AttributeValue): RowChange {

@@ -1,11 +1,6 @@
 import { MAX_OPTIONS_PER_CHOICE } from '../limits';
 import { choiceOptionSchema, defIdSchema } from '../model/field-schemas';
-import {
-  createValueUpdate,
-  diffAttributeDef,
-  getActiveAttributeDef,
-  getDefValues,
-} from './attribute-rows';
+import { diffAttributeDef, getActiveAttributeDef, replaceDefValues } from './attribute-rows';
 import { createArgsSchema, type OperationDefinition } from './definition';
 import { acceptChanges, rejectOperation } from './outcome';
 
@@ -36,12 +31,11 @@ export const changeChoiceOption: OperationDefinition<ChangeChoiceOptionArgs> = {
     const options = replaceOption([...def.options, newOption]);
     if (options.length > MAX_OPTIONS_PER_CHOICE) return rejectOperation('tooManyOptions');
 
-    const rows = oldOption === null ? [] : await getDefValues(context, defId);
-    return acceptChanges([
-      ...diffAttributeDef(def, { options, groupOrder: replaceOption(def.groupOrder) }),
-      ...rows
-        .filter((row) => row.value === oldOption)
-        .map((row) => createValueUpdate(row, newOption)),
-    ]);
+    const valueChanges =
+      oldOption === null
+        ? []
+        : await replaceDefValues(context, { defId, oldValue: oldOption, newValue: newOption });
+    const groupOrder = replaceOption(def.groupOrder);
+    return acceptChanges(diffAttributeDef(def, { options, groupOrder }).concat(valueChanges));
   },
 };

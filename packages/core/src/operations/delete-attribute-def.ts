@@ -1,10 +1,5 @@
 import { defIdSchema } from '../model/field-schemas';
-import {
-  createValueUpdate,
-  diffAttributeDef,
-  getAllAttributeDefs,
-  getDefValues,
-} from './attribute-rows';
+import { diffAttributeDef, getAllAttributeDefs, replaceDefValues } from './attribute-rows';
 import { createArgsSchema, type OperationDefinition } from './definition';
 import { acceptChanges, rejectOperation } from './outcome';
 
@@ -18,12 +13,9 @@ export const deleteAttributeDef: OperationDefinition<DeleteAttributeDefArgs> = {
   async run(context, { defId }) {
     const def = (await getAllAttributeDefs(context)).find((candidate) => candidate.id === defId);
     if (!def) return rejectOperation('attributeNotFound');
-    const rows = await getDefValues(context, defId);
+    const valueChanges = await replaceDefValues(context, { defId, newValue: null });
     // The tombstone is never purged, so it keeps no user text.
     const tombstone = { deleted: true, name: '', semanticType: null, options: [], groupOrder: [] };
-    return acceptChanges([
-      ...diffAttributeDef(def, tombstone),
-      ...rows.map((row) => createValueUpdate(row, null)),
-    ]);
+    return acceptChanges(diffAttributeDef(def, tombstone).concat(valueChanges));
   },
 };

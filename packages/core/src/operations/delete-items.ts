@@ -1,5 +1,6 @@
 import { selectSubtreeIds } from '../model/tree-queries';
 import { createArgsSchema, itemIdsSchema, type OperationDefinition } from './definition';
+import { mapItemPages } from './item-pages';
 import { createItemUpdate, getItems } from './item-rows';
 import { acceptChanges, rejectOperation } from './outcome';
 
@@ -26,12 +27,15 @@ export const deleteItems: OperationDefinition<DeleteItemsArgs> = {
     const topIds = (await getItems(context, itemIds)).map((item) => item.id);
     if (topIds.length === 0) return rejectOperation('itemNotFound');
 
-    const items = await context.database
-      .selectFrom('item')
-      .select(DELETION_COLUMNS)
-      .where('id', 'in', selectSubtreeIds(topIds))
-      .execute();
     const fields = { deleted: true, deletedAt: context.timestamp, deletionId: context.operationId };
-    return acceptChanges(items.map((item) => createItemUpdate(context, item, fields)));
+    const changes = await mapItemPages(context, selectSubtreeIds(topIds), async (pageIds) => {
+      const items = await context.database
+        .selectFrom('item')
+        .select(DELETION_COLUMNS)
+        .where('id', 'in', pageIds)
+        .execute();
+      return items.map((item) => createItemUpdate(context, item, fields));
+    });
+    return acceptChanges(changes);
   },
 };

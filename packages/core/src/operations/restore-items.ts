@@ -1,3 +1,4 @@
+import type { RawBuilder } from 'kysely';
 import { findPath, getReachableDependencies } from '../model/dependency-graph';
 import { idSchema } from '../model/field-schemas';
 import type { RowChange } from '../model/row-change';
@@ -11,6 +12,7 @@ import {
   type OperationDefinition,
 } from './definition';
 import { DELETION_COLUMNS } from './delete-items';
+import { mapItemPages } from './item-pages';
 import { allocateSortKeys } from './item-position';
 import { createItemUpdate, getItem, getItems } from './item-rows';
 import { createLinkUpdate } from './link-rows';
@@ -40,21 +42,22 @@ export const restoreItems: OperationDefinition<RestoreItemsArgs> = {
       topItems.map((item) => item.id),
       deletionId,
     );
-    const items = await context.database
-      .selectFrom('item')
-      .select([...DELETION_COLUMNS, 'parentId', 'sortKey'])
-      .where('id', 'in', subtreeIds)
-      .execute();
-    const restoredIds = new Set(items.map((item) => item.id));
-    const orphanPositions = await getOrphanPositions(context, topItems, restoredIds);
-    const itemChanges = items.map((item) =>
-      createItemUpdate(context, item, {
-        deleted: false,
-        deletedAt: null,
-        deletionId: null,
-        ...orphanPositions.get(item.id),
-      }),
-    );
+    const orphanPositions = await getOrphanPositions(context, topItems, subtreeIds);
+    const itemChanges = await mapItemPages(context, subtreeIds, async (pageIds) => {
+      const items = await context.database
+        .selectFrom('item')
+        .select([...DELETION_COLUMNS, 'parentId', 'sortKey'])
+        .where('id', 'in', pageIds)
+        .execute();
+      return items.map((item) =>
+        createItemUpdate(context, item, {
+          deleted: false,
+          deletedAt: null,
+          deletionId: null,
+          ...orphanPositions.get(item.id),
+        }),
+      );
+    });
 
     const dependencies = await context.database
       .selectFrom('link')
@@ -66,7 +69,7 @@ export const restoreItems: OperationDefinition<RestoreItemsArgs> = {
       .execute();
     const linkChanges = await deleteCyclicLinks(context, dependencies, deletionId);
     return acceptChanges(
-      [...itemChanges, ...linkChanges],
+      itemChanges.concat(linkChanges),
       linkChanges.length > 0 ? 'cyclicLinkRemoved' : undefined,
     );
   },
@@ -76,17 +79,20 @@ export const restoreItems: OperationDefinition<RestoreItemsArgs> = {
 async function getOrphanPositions(
   context: OperationContext,
   topItems: Item[],
-  restoredIds: ReadonlySet<string>,
+  restoredIdQuery: RawBuilder<string>,
 ): Promise<Map<string, Partial<Pick<Item, 'parentId' | 'sortKey'>>>> {
-  const parents = await getItems(
-    context,
-    topItems.map((item) => item.parentId ?? context.rootId),
-  );
-  const deletedParentIds = new Set<string | null>(
-    parents
-      .filter((parent) => parent.deleted && !restoredIds.has(parent.id))
-      .map((parent) => parent.id),
-  );
+  const deletedParents = await context.database
+    .selectFrom('item')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      topItems.map((item) => item.parentId ?? context.rootId),
+    )
+    .where('deleted', '=', true)
+    .where('id', 'not in', restoredIdQuery)
+    .execute();
+  const deletedParentIds = new Set<string | null>(deletedParents.map((parent) => parent.id));
   const orphanIds = topItems
     .filter((item) => deletedParentIds.has(item.parentId))
     .map((item) => item.id)

@@ -1,5 +1,5 @@
+import type { RowBatch } from '../model/row-batch';
 import type { RowChange } from '../model/row-change';
-import type { SyncedTableName } from '../model/tables';
 import type { Link, Role } from '../model/types';
 import type { FieldWrite } from '../operations/conflicts';
 import type { Operation } from '../operations/operation';
@@ -81,12 +81,6 @@ export interface PullRequest {
   /** The epoch of `cursor`. */
   syncEpoch?: string;
   pageToken?: string;
-}
-
-/** Rows of one table. Each row is an array in the order of `SYNCED_COLUMNS[table]`. */
-export interface RowBatch {
-  table: SyncedTableName;
-  rows: unknown[][];
 }
 
 /** The state of the list when the last page was read. */

@@ -33,7 +33,6 @@ export const CREATE_TABLES = [
     updated_by text not null
   ) strict`,
   `create index item_children on item (parent_id, sort_key, id, deleted, checked)`,
-  `create index item_list on item (root_id)`,
   `create index item_last_edit on item (root_id, updated_at)`,
   `create index item_trash on item (root_id, deleted_at) where deleted_at is not null`,
 
@@ -82,15 +81,6 @@ export const CREATE_TABLES = [
     value text,
     primary key (item_id, def_id)
   ) strict, without rowid`,
-  `create trigger version_inserted_value after insert on attribute_value begin
-    update list set structure_version = structure_version + 1 where root_id = new.root_id;
-  end`,
-  `create trigger version_updated_value after update on attribute_value begin
-    update list set structure_version = structure_version + 1 where root_id = new.root_id;
-  end`,
-  `create trigger version_removed_value after delete on attribute_value begin
-    update list set structure_version = structure_version + 1 where root_id = old.root_id;
-  end`,
 
   `create table link (
     id text not null primary key,
@@ -169,7 +159,6 @@ export const CREATE_TABLES = [
   `insert into sqlite_stat1 (tbl, idx, stat) values
     ('item', 'sqlite_autoindex_item_1', '100000 1'),
     ('item', 'item_children', '100000 10 1 1 1 1'),
-    ('item', 'item_list', '100000 10000'),
     ('item', 'item_last_edit', '100000 10000 10'),
     ('item', 'item_trash', '1000 100 10'),
     ('attribute_value', 'attribute_value', '300000 3 1'),
