@@ -12,8 +12,8 @@ import {
 import { startPreviewHarness, type PreviewHarness } from '../../dev/driver/preview-harness';
 import { waitUntil } from '../support/wait-until';
 
-/** The hook builds the bundle, on a cold Metro cache in CI. */
-const BUNDLE_TIMEOUT_MS = 400_000;
+/** For building the bundle on a cold Metro cache, and for syncing 10,000 items. */
+const LONG_TIMEOUT_MS = 400_000;
 const ROW_HEIGHT = 48;
 const INDENT = 28;
 
@@ -25,7 +25,7 @@ beforeAll(async () => {
   harness = await startPreviewHarness();
   app = await harness.openApp({ account: 'kim' });
   page = app.page;
-}, BUNDLE_TIMEOUT_MS);
+}, LONG_TIMEOUT_MS);
 
 afterEach(() => expect(app.errors.splice(0)).toEqual([]));
 
@@ -199,14 +199,18 @@ describe('scroll', () => {
     expect(await getCenter(getRow(page, 'Item 45'))).toEqual(position);
   });
 
-  test('reaches the last of 10,000 children', async () => {
-    await openList(createTitles(10_000));
+  test(
+    'reaches the last of 10,000 children',
+    async () => {
+      await openList(createTitles(10_000));
 
-    await waitUntil('the last row to render', async () => {
-      await scrollTo(10_000 * ROW_HEIGHT);
-      return getRow(page, 'Item 10000').isVisible();
-    });
-  });
+      await waitUntil('the last row to render', async () => {
+        await scrollTo(10_000 * ROW_HEIGHT);
+        return getRow(page, 'Item 10000').isVisible();
+      });
+    },
+    LONG_TIMEOUT_MS,
+  );
 
   test('follows an item added beyond the first page', async () => {
     await openList(createTitles(500));

@@ -6,6 +6,7 @@ import {
   createTestList,
   executeOperation,
   getChildTitles,
+  type TestItem,
   type TestListOptions,
 } from '../../../../../test/support/list-builder';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
@@ -143,6 +144,16 @@ describe('selection', () => {
     expect(await screen.findByText('2 of 3 done')).toBeOnTheScreen();
   });
 
+  test('"Set value" opens the editor for the selected rows', async () => {
+    const { getRowTestID } = await openList({ template: 'shopping', items: ['Milk', 'Eggs'] });
+    await longPress(getRowTestID('Milk', 'open'));
+    await press(getRowTestID('Eggs', 'open'));
+
+    await press('action-bar.attributes');
+
+    expect(await screen.findByText('Set for 2 items')).toBeOnTheScreen();
+  });
+
   test('ends when another device deletes the selected row', async () => {
     const { rootId, ids, getRowTestID } = await openList({ items: ['Milk', 'Eggs'] });
     await longPress(getRowTestID('Milk', 'open'));
@@ -278,6 +289,21 @@ describe('the item page', () => {
 
     expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
+  test('reaches an ancestor that the breadcrumb omits', async () => {
+    const levelTitles = Array.from({ length: 40 }, (_, index) => `Step ${index + 1}`);
+    const items = levelTitles.reduceRight<TestItem[]>(
+      (children, title) => [{ title, children }],
+      [],
+    );
+    const { ids } = await createTestList(app.device, { items });
+    await app.renderSignedIn(`/items/${ids['Step 40']}`);
+    await press('breadcrumb.all');
+
+    await press(`ancestors.${ids['Step 2']}`);
+
+    await waitFor(() => expect(screen.getByTestId('item.title')).toHaveTextContent('Step 2'));
   });
 
   test('renames the list from the menu', async () => {
