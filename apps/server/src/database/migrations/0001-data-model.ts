@@ -149,6 +149,11 @@ async function createSyncedTables(database: Kysely<unknown>): Promise<void> {
     create index on link (from_id);
     create index on link (root_id, to_root_id) where to_root_id <> root_id;
     create index on link (to_root_id) where to_root_id <> root_id;
+
+    -- Where one item has most of the children or links, measured statistics make a recursive query
+    -- compare every row with every other. A fixed estimate of 10 rows a key keeps the index lookup.
+    alter table item alter parent_id set (n_distinct = -0.1);
+    alter table link alter from_id set (n_distinct = -0.1);
   `.execute(database);
 }
 
