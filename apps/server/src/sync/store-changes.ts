@@ -1,7 +1,11 @@
+import { splitIntoChunks } from '@planner/core/collections';
 import { groupChanges, type ChangeGroup, type RowChange } from '@planner/core/model/row-change';
 import { KEY_COLUMNS } from '@planner/core/model/tables';
 import { CompiledQuery } from 'kysely';
 import type { ServerDatabase } from '../database/schema';
+
+/** Bounds the time for which serializing a large subtree delays other requests. */
+const MAX_ROWS_PER_STATEMENT = 2_000;
 
 /** Stores the changes of one operation and stamps the rows with `version`. */
 export async function storeChanges(
@@ -9,9 +13,11 @@ export async function storeChanges(
   changes: readonly RowChange[],
   version: number,
 ): Promise<void> {
-  for (const group of groupChanges(changes)) {
-    const parameters = [serializeRows(group), version];
-    await transaction.executeQuery(CompiledQuery.raw(buildStatement(group), parameters));
+  for (const chunk of splitIntoChunks(changes, MAX_ROWS_PER_STATEMENT)) {
+    for (const group of groupChanges(chunk)) {
+      const parameters = [serializeRows(group), version];
+      await transaction.executeQuery(CompiledQuery.raw(buildStatement(group), parameters));
+    }
   }
 }
 
@@ -19,7 +25,11 @@ export async function storeChanges(
 function serializeRows({ columns, rows }: ChangeGroup): string {
   const columnNames = columns.map((column) => [column, convertToSnakeCase(column)] as const);
   return JSON.stringify(
-    rows.map((row) => Object.fromEntries(columnNames.map(([key, name]) => [name, row[key]]))),
+    rows.map((row) => {
+      const record: Record<string, unknown> = {};
+      for (const [key, name] of columnNames) record[name] = row[key];
+      return record;
+    }),
   );
 }
 
