@@ -2,7 +2,7 @@ import { toCalendarDate, toLocalDate } from '@planner/core/numbers/calendar-date
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useStableCallback } from '../features/outline/use-stable-callback';
+import { useStableCallback } from '../hooks/use-stable-callback';
 import type { DatePickerProps } from '../services/types';
 
 export function DatePicker(props: DatePickerProps): ReactNode {

@@ -1,8 +1,8 @@
 import { getValidationError } from '@planner/core/model/field-schemas';
 import { useRef, useState } from 'react';
 import type { Schema } from 'yup';
-import { useDebouncedCallback } from '../features/outline/use-debounced-callback';
-import { useStableCallback } from '../features/outline/use-stable-callback';
+import { useDebouncedCallback } from '../hooks/use-debounced-callback';
+import { useStableCallback } from '../hooks/use-stable-callback';
 import { useUnsavedTextGuard } from './unsaved-text-guard';
 import { useFlushOnExit } from './use-flush-on-exit';
 

@@ -10,7 +10,7 @@ import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { useRowLimit } from '../import-export/use-row-limit';
+import { useRowLimit } from '../../ui/use-row-limit';
 import { InputRow } from './input-row';
 import type { AttributeActions } from './use-attribute-actions';
 

@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCurrentTime } from '../../data/use-current-time';
+import { useCurrentTime } from '../../hooks/use-current-time';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/icon-button';

@@ -3,6 +3,7 @@ import { formatNumber } from '@planner/core/numbers/format-number';
 import { formatRelativeTime } from '@planner/core/text/relative-time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HIGHLIGHT_DURATION_MS, useRemoteHighlights } from '../../data/use-remote-highlights';
 import { useServices } from '../../services/services-context';
 import { Avatar } from '../../ui/avatar';
 import { FadingHighlight } from '../../ui/fading-highlight';
@@ -12,7 +13,6 @@ import { TemplateIcon } from '../../ui/template-icon';
 import { Text } from '../../ui/text';
 import { TintProvider } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { HIGHLIGHT_DURATION_MS, useRemoteHighlights } from '../outline/use-remote-highlights';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'showActions', label: 'Show actions' }];
 const AVATAR_SIZE = 28;

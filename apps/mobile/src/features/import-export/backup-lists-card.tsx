@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services-context';
 import { Card, CardRow } from '../../ui/card';
 import { TemplateIcon } from '../../ui/template-icon';
+import { useRowLimit } from '../../ui/use-row-limit';
 import { countItems } from './count-items';
-import { useRowLimit } from './use-row-limit';
 
 const INITIAL_LIST_COUNT = 12;
 

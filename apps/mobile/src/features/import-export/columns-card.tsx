@@ -6,8 +6,8 @@ import { ActionMenu } from '../../ui/action-menu';
 import { Card, CardRow } from '../../ui/card';
 import { useTheme } from '../../ui/theme';
 import { size } from '../../ui/tokens';
+import { useRowLimit } from '../../ui/use-row-limit';
 import { getRoleHint, ROLE_LABELS } from './column-role-labels';
-import { useRowLimit } from './use-row-limit';
 
 const INITIAL_COLUMN_COUNT = 8;
 const MAX_EXAMPLE_LENGTH = 28;

@@ -11,6 +11,7 @@ import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAvailableItemPage } from '../../data/use-available-item-page';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
@@ -22,7 +23,6 @@ import { TintProvider } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { createItemFile, type ExportFormat } from './create-export-file';
 import { IconTile } from './icon-tile';
-import { useAvailableItemPage } from './use-available-item-page';
 import { useShareFile } from './use-share-file';
 
 const MAX_SHOWN_TITLE_LENGTH = 80;

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAvailableItemPage } from '../../data/use-available-item-page';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Sheet } from '../../ui/sheet';
 import { TintProvider } from '../../ui/theme';
 import { ReadingIndicator } from './import-progress';
 import { PreviewSheet } from './preview-sheet';
 import { SourcePicker } from './source-picker';
-import { useAvailableItemPage } from './use-available-item-page';
 import { useImportCommand } from './use-import-command';
 import { useImportPreview } from './use-import-preview';
 

@@ -12,7 +12,7 @@ import { Card } from '../../ui/card';
 import { CheckMark } from '../../ui/checkbox';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { useRowLimit } from './use-row-limit';
+import { useRowLimit } from '../../ui/use-row-limit';
 
 const INITIAL_ITEM_COUNT = 6;
 const INDENT_WIDTH = 20;

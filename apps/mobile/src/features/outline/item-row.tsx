@@ -1,6 +1,7 @@
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HIGHLIGHT_DURATION_MS } from '../../data/use-remote-highlights';
 import { Checkbox, CheckMark } from '../../ui/checkbox';
 import { FadingHighlight } from '../../ui/fading-highlight';
 import { Pressable } from '../../ui/pressable';
@@ -11,7 +12,6 @@ import { getAccessibilityActions, type RowAction } from './row-actions';
 import { ChildCount, QuantityBadge, RowTexts } from './row-content';
 import { getRowSummary, type RowFormat } from './row-summary';
 import type { SelectionMode } from './use-selection';
-import { HIGHLIGHT_DURATION_MS } from './use-remote-highlights';
 import { SwipeableRow } from './swipeable-row';
 
 const CHECKBOX_TARGET_WIDTH = size.checkbox + 2 * spacing.md;

@@ -13,6 +13,8 @@ import {
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { AnimatedRef, SharedValue } from 'react-native-reanimated';
+import { useRemoteHighlights } from '../../data/use-remote-highlights';
+import { useStableCallback } from '../../hooks/use-stable-callback';
 import { useServices } from '../../services/services-context';
 import { Text } from '../../ui/text';
 import { size, spacing } from '../../ui/tokens';
@@ -26,11 +28,9 @@ import { RowPreview } from './row-content';
 import { getRowSummary, type RowFormat } from './row-summary';
 import type { OutlineData } from './use-outline';
 import type { OutlineSettings } from './use-outline-settings';
-import { useRemoteHighlights } from './use-remote-highlights';
 import type { Restructure } from './use-restructure';
 import { useRowDrag } from './use-row-drag';
 import type { Selection } from './use-selection';
-import { useStableCallback } from './use-stable-callback';
 
 /** The scroll offset at which the large title has left the viewport. */
 const TITLE_SCROLL_OFFSET = 64;

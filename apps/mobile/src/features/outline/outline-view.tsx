@@ -4,6 +4,7 @@ import type { GroupEntry } from '@planner/client/queries/outline-structure';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import { useStableCallback } from '../../hooks/use-stable-callback';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import type { TextInputHandle } from '../../ui/text-input';
 import { spacing } from '../../ui/tokens';
@@ -29,7 +30,6 @@ import { useRestructure } from './use-restructure';
 import { useScrollAnchoring } from './use-scroll-anchoring';
 import { useScrollToItem } from './use-scroll-to-item';
 import { useSelection } from './use-selection';
-import { useStableCallback } from './use-stable-callback';
 
 /** Unlike the other views it renders the top bar too, which a selection replaces. */
 export function OutlineView({ page, renderHeader }: ItemViewProps): ReactNode {

@@ -8,9 +8,9 @@ import { MAX_ITEMS_PER_LIST } from '@planner/core/limits';
 import type { Item } from '@planner/core/model/types';
 import { useState } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
+import { useDebouncedCallback } from '../../hooks/use-debounced-callback';
 import { useServices } from '../../services/services-context';
 import { useDataChange } from '../../data/use-data-change';
-import { useDebouncedCallback } from './use-debounced-callback';
 import type { OutlineSettings } from './use-outline-settings';
 
 const FIRST_PAGE_SIZE = 200;

@@ -12,6 +12,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStableCallback } from '../../hooks/use-stable-callback';
 import { useServices } from '../../services/services-context';
 import { spacing } from '../../ui/tokens';
 import {
@@ -25,7 +26,6 @@ import {
 } from './drag-geometry';
 import { findRowIndex, getRowTop, type OutlineListHandle } from './list-layout';
 import { getSubtreeEndIndex, type DragSource, type DropSlot } from './outline-moves';
-import { useStableCallback } from './use-stable-callback';
 
 /** Below this distance a long press only selects the row. */
 const MIN_DRAG_DISTANCE = 10;

@@ -6,7 +6,7 @@ import { parseNumberInput } from '@planner/core/numbers/parse-number';
 import { getQuantityStep, type Amount } from '@planner/core/quantity/item-quantity';
 import { useState } from 'react';
 import { useExecute } from '../../data/use-execute';
-import { useTaskQueue } from '../../data/use-task-queue';
+import { useTaskQueue } from '../../hooks/use-task-queue';
 import { useServices } from '../../services/services-context';
 
 const QUANTITY_DEF = createSemanticDefDraft('quantity', '');

@@ -16,7 +16,7 @@ import type { Operation } from '@planner/core/operations/operation';
 import type { QuickAddEntry } from '@planner/core/quick-add/parse-quick-add-text';
 import { formatCount } from '@planner/core/text/format-count';
 import { useExecute } from '../../data/use-execute';
-import { useTaskQueue } from '../../data/use-task-queue';
+import { useTaskQueue } from '../../hooks/use-task-queue';
 import { useServices } from '../../services/services-context';
 import { showToast } from '../../ui/toast';
 import { quoteTitle } from '../item-page/use-item-actions';

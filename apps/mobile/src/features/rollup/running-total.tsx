@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDataChange } from '../../data/use-data-change';
 import { useLocalQuery } from '../../data/use-local-query';
+import { useDebouncedCallback } from '../../hooks/use-debounced-callback';
 import { useServices } from '../../services/services-context';
 import { Text } from '../../ui/text';
-import { useDebouncedCallback } from '../outline/use-debounced-callback';
 import { formatCosts, formatSpentCost } from './rollup-wording';
 
 const REFRESH_DELAY_MS = 200;

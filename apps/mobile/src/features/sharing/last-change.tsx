@@ -2,12 +2,12 @@ import type { Item } from '@planner/core/model/types';
 import { formatRelativeTime } from '@planner/core/text/relative-time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentTime } from '../../hooks/use-current-time';
 import { useServices } from '../../services/services-context';
 import { useSession } from '../../session/account-context';
 import { Avatar } from '../../ui/avatar';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { useCurrentTime } from '../../data/use-current-time';
 import { useListSharing } from './use-list-sharing';
 
 const AVATAR_SIZE = 20;

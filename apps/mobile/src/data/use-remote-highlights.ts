@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useDataChange } from '../../data/use-data-change';
-import { useDebouncedCallback } from './use-debounced-callback';
+import { useDebouncedCallback } from '../hooks/use-debounced-callback';
+import { useDataChange } from './use-data-change';
 
 export const HIGHLIGHT_DURATION_MS = 1_600;
 

@@ -1,7 +1,7 @@
 import { formatNumber } from '@planner/core/numbers/format-number';
 import { useState, type ReactNode } from 'react';
-import { useServices } from '../../services/services-context';
-import { CardRow } from '../../ui/card';
+import { useServices } from '../services/services-context';
+import { CardRow } from './card';
 
 const ROWS_PER_EXPANSION = 50;
 
