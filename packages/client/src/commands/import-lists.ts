@@ -1,3 +1,4 @@
+import { countItems } from '@planner/core/import/count-items';
 import type { ImportedList } from '@planner/core/import/types';
 import type { LinkDraft } from '@planner/core/model/drafts';
 import type { Rejection } from '@planner/core/operations/outcome';
@@ -42,7 +43,7 @@ export async function importAsNewLists(
   onProgress?: ProgressListener,
 ): Promise<ImportReceipt | Rejection> {
   const receipt: ImportReceipt = { status: 'accepted', insertions: [], skippedLinkCount: 0 };
-  const totalCount = lists.reduce((sum, list) => sum + list.content.items.length, 0);
+  const totalCount = countItems(lists);
   const resultsByListId = new Map<string, InsertedContent>();
   let storedCount = 0;
   for (const list of lists) {

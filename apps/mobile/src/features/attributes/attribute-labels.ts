@@ -1,4 +1,5 @@
 import type { AttributeDef, AttributeType } from '@planner/core/model/types';
+import { joinDetails } from '@planner/core/text/join-details';
 
 const MAX_SUMMARY_OPTION_COUNT = 5;
 
@@ -15,11 +16,9 @@ export const TYPE_LABELS: Record<AttributeType, string> = {
 export function describeAttribute(def: AttributeDef): string {
   const hiddenOptionCount = def.options.length - MAX_SUMMARY_OPTION_COUNT;
   const optionsText = def.options.slice(0, MAX_SUMMARY_OPTION_COUNT).join(', ');
-  return [
+  return joinDetails([
     def.currencyCode ? `${TYPE_LABELS[def.type]}, ${def.currencyCode}` : TYPE_LABELS[def.type],
     def.semanticType && 'used in totals',
     hiddenOptionCount > 0 ? `${optionsText} and ${hiddenOptionCount} more` : optionsText,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

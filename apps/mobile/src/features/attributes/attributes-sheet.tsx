@@ -1,6 +1,7 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { MAX_ATTRIBUTES_PER_LIST } from '@planner/core/limits';
 import { REJECTION_MESSAGES } from '@planner/core/operations/outcome';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
@@ -9,7 +10,6 @@ import { Button } from '../../ui/button';
 import { Card, CardRow } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { EditingSheet } from '../item-detail/editing-sheet';
-import { quoteTitle } from '../item-page/use-item-actions';
 import { AttributeList } from './attribute-list';
 
 export function AttributesSheet(): ReactNode {

@@ -7,6 +7,7 @@ import { formatNumberForInput, formatQuantity } from '@planner/core/numbers/form
 import { formatAttributeValue } from '@planner/core/numbers/format-value';
 import { parseNumberInput } from '@planner/core/numbers/parse-number';
 import { getAmount, getImpliedPackSize, getPackSize } from '@planner/core/quantity/item-quantity';
+import { joinDetails } from '@planner/core/text/join-details';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useExecute } from '../../data/use-execute';
@@ -47,7 +48,7 @@ export function FillInRow(props: FillInRowProps): ReactNode {
 
   const priceBasis =
     def.semanticType === 'price' ? describePriceBasis(page.defs, item, locale) : null;
-  const caption = [parentTitle, priceBasis].filter(Boolean).join(' · ');
+  const caption = joinDetails([parentTitle, priceBasis]);
   const testID = `fill-in.row.${item.id}`;
   return (
     <View testID={testID}>

@@ -1,4 +1,5 @@
 import type { Group } from '@planner/core/protocol/sharing';
+import { joinDetails } from '@planner/core/text/join-details';
 import { formatMemberCount } from '../sharing/sharing-labels';
 
 export function getOwnerName({ members: [owner] }: Group): string {
@@ -8,11 +9,9 @@ export function getOwnerName({ members: [owner] }: Group): string {
 /** Returns a text such as "4 members · 1 invited" or "3 members · from Jo". */
 export function formatGroupSummary(group: Group, currentUserId: string): string {
   const pendingCount = group.members.filter((member) => member.status === 'pending').length;
-  return [
+  return joinDetails([
     formatMemberCount(group.members.length - pendingCount),
     pendingCount > 0 && `${pendingCount} invited`,
     group.ownerId !== currentUserId && `from ${getOwnerName(group)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

@@ -1,5 +1,6 @@
 import type { ListOverview } from '@planner/client/queries/lists';
-import { formatNumber } from '@planner/core/numbers/format-number';
+import { formatCount } from '@planner/core/text/format-count';
+import { joinDetails } from '@planner/core/text/join-details';
 import { formatRelativeTime } from '@planner/core/text/relative-time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -48,7 +49,7 @@ export function ListRow({ list, currentTime, onOpen, onShowActions }: ListRowPro
           {list.title}
         </Text>
         <Text variant="caption" color="secondaryText" numberOfLines={2}>
-          {details.join(' · ')}
+          {joinDetails(details)}
         </Text>
       </View>
       {list.role !== 'owner' && <Avatar name={list.ownerName} size={AVATAR_SIZE} />}
@@ -75,7 +76,7 @@ function RemoteHighlight({ list }: { list: ListOverview }): ReactNode {
 function getListDetails(list: ListOverview, currentTime: Date, locale: string): string[] {
   const { itemCount, ownerName, role, updatedAt } = list;
   return [
-    `${formatNumber(itemCount, locale)} ${itemCount === 1 ? 'item' : 'items'}`,
+    formatCount(itemCount, 'item', locale),
     formatRelativeTime(updatedAt, currentTime, locale),
     ...(role === 'owner' ? [] : [`from ${ownerName}`]),
     ...(role === 'view' ? ['View only'] : []),

@@ -1,21 +1,24 @@
+import { countItems } from '@planner/core/import/count-items';
 import type { ImportedList } from '@planner/core/import/types';
 import { formatCount } from '@planner/core/text/format-count';
+import { joinDetails } from '@planner/core/text/join-details';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/services-context';
 import { Card, CardRow } from '../../ui/card';
 import { TemplateIcon } from '../../ui/template-icon';
 import { useRowLimit } from '../../ui/use-row-limit';
-import { countItems } from './count-items';
 
 const INITIAL_LIST_COUNT = 12;
 
 export function BackupListsCard({ lists }: { lists: ImportedList[] }): ReactNode {
   const { languageTag } = useServices().locale;
   const { rowLimit, moreRow } = useRowLimit(lists.length, INITIAL_LIST_COUNT, 'import.lists.more');
-  const format = (count: number, noun: string) => formatCount(count, noun, languageTag);
   return (
     <Card
-      title={`${format(lists.length, 'list')} · ${format(countItems(lists), 'item')}`}
+      title={joinDetails([
+        formatCount(lists.length, 'list', languageTag),
+        formatCount(countItems(lists), 'item', languageTag),
+      ])}
       footer="These are added as new lists that only you can see. The lists you have stay as they are."
       testID="import.lists"
     >
@@ -24,10 +27,10 @@ export function BackupListsCard({ lists }: { lists: ImportedList[] }): ReactNode
           key={id}
           leading={<TemplateIcon template={template} size={32} />}
           title={title}
-          subtitle={
-            format(items.length, 'item') +
-            (links.length > 0 ? ` · ${format(links.length, 'link')}` : '')
-          }
+          subtitle={joinDetails([
+            formatCount(items.length, 'item', languageTag),
+            links.length > 0 && formatCount(links.length, 'link', languageTag),
+          ])}
         />
       ))}
       {moreRow}

@@ -4,6 +4,7 @@ import { getItemDepths } from '@planner/core/model/item-depths';
 import type { Item } from '@planner/core/model/types';
 import { formatNumber } from '@planner/core/numbers/format-number';
 import { formatCount } from '@planner/core/text/format-count';
+import { joinDetails } from '@planner/core/text/join-details';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,13 +36,11 @@ interface DestinationCardProps {
 function describeItems(items: readonly ItemDraft[], locale: string): string {
   const maxDepth = getItemDepths(items).reduce((deepest, depth) => Math.max(deepest, depth), 0);
   const checkedCount = items.filter((item) => item.checked).length;
-  return [
+  return joinDetails([
     formatCount(items.length, 'item', locale),
     maxDepth > 1 && formatCount(maxDepth, 'level', locale),
     checkedCount > 0 && `${formatNumber(checkedCount, locale)} ticked`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function DestinationCard(props: DestinationCardProps): ReactNode {

@@ -4,6 +4,7 @@ import { getItemDepths } from '@planner/core/model/item-depths';
 import type { SemanticType } from '@planner/core/model/types';
 import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
 import { formatAttributeValue } from '@planner/core/numbers/format-value';
+import { joinDetails } from '@planner/core/text/join-details';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
@@ -42,7 +43,7 @@ function describeItem(props: PreviewRowProps, locale: string): string {
     return def.type === 'date' ? formatAttributeValue(def, value, locale) : '';
   });
   const levelText = depth > MAX_INDENTED_DEPTH ? `Level ${formatNumber(depth, locale)}` : '';
-  return [levelText, ...valueTexts, item.notes?.split('\n', 1)[0]].filter(Boolean).join(' · ');
+  return joinDetails([levelText, ...valueTexts, item.notes?.split('\n', 1)[0]]);
 }
 
 function PreviewRow(props: PreviewRowProps): ReactNode {

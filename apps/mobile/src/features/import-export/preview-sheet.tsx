@@ -1,3 +1,4 @@
+import { countItems } from '@planner/core/import/count-items';
 import { getPreviewError } from '@planner/core/import/create-preview';
 import { chooseColumnRole } from '@planner/core/import/mapping/resolve-columns';
 import type { ImportedList } from '@planner/core/import/types';
@@ -9,7 +10,6 @@ import { Banner } from '../../ui/banner';
 import { Sheet } from '../../ui/sheet';
 import { BackupListsCard } from './backup-lists-card';
 import { ColumnsCard } from './columns-card';
-import { countItems } from './count-items';
 import { DestinationCard } from './destination-card';
 import { ImportProgress } from './import-progress';
 import { ItemsCard } from './items-card';

@@ -4,6 +4,7 @@ import {
   undoImport,
   type ImportReceipt,
 } from '@planner/client/commands/import-lists';
+import { countItems } from '@planner/core/import/count-items';
 import type { ImportedList } from '@planner/core/import/types';
 import type { Item } from '@planner/core/model/types';
 import { formatCount } from '@planner/core/text/format-count';
@@ -12,7 +13,6 @@ import { useExecute } from '../../data/use-execute';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { showToast } from '../../ui/toast';
-import { countItems } from './count-items';
 
 export interface ImportCommand {
   /** From 0 to 1, or null while no import runs. */
@@ -37,12 +37,14 @@ export function useImportCommand(): ImportCommand {
   }, []);
 
   function showUndoToast(lists: ImportedList[], receipt: ImportReceipt): void {
-    const format = (count: number, noun: string) => formatCount(count, noun, locale.languageTag);
+    const { languageTag } = locale;
     const { skippedLinkCount } = receipt;
-    const listText = lists.length > 1 ? ` in ${format(lists.length, 'list')}` : '';
-    const linkText = skippedLinkCount > 0 ? `, without ${format(skippedLinkCount, 'link')}` : '';
+    const listText =
+      lists.length > 1 ? ` in ${formatCount(lists.length, 'list', languageTag)}` : '';
+    const linkText =
+      skippedLinkCount > 0 ? `, without ${formatCount(skippedLinkCount, 'link', languageTag)}` : '';
     showToast({
-      message: `Imported ${format(countItems(lists), 'item')}${listText}${linkText}`,
+      message: `Imported ${formatCount(countItems(lists), 'item', languageTag)}${listText}${linkText}`,
       action: {
         label: 'Undo',
         onPress: () => void executeCommand((client) => undoImport(client, receipt)),

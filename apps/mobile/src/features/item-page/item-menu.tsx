@@ -1,6 +1,7 @@
 import { duplicateList } from '@planner/client/commands/duplicate';
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { createSemanticDefDraft, findSemanticDef } from '@planner/core/attributes/semantic-defs';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { useRouter } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -30,7 +31,7 @@ import { ActionMenu, type MenuAction } from '../../ui/action-menu';
 import { getTypedDefs } from '../fill-in/fill-in-sheet';
 import { useOutlineSettings } from '../outline/use-outline-settings';
 import { RenamePanel } from './rename-panel';
-import { quoteTitle, useItemActions } from './use-item-actions';
+import { useItemActions } from './use-item-actions';
 
 interface ItemMenuProps {
   page: ItemPage;

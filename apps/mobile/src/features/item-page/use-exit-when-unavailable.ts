@@ -1,4 +1,5 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDataChange } from '../../data/use-data-change';
@@ -6,7 +7,6 @@ import { useIsScreenVisible } from '../../navigation/screen-visibility';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useClient } from '../../session/account-context';
 import { showToast } from '../../ui/toast';
-import { quoteTitle } from './use-item-actions';
 
 /**
  * Leaves the page once its item is deleted or its list has left the device. `page` is the last one

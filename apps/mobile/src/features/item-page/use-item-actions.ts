@@ -9,12 +9,11 @@ import type { ItemPage } from '@planner/client/queries/item-page';
 import { getDescendantStates } from '@planner/client/queries/subtrees';
 import type { Operation } from '@planner/core/operations/operation';
 import { formatCount } from '@planner/core/text/format-count';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { useRouter } from 'expo-router';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
 import { showToast } from '../../ui/toast';
-
-const MAX_QUOTED_TITLE_LENGTH = 32;
 
 export interface ItemActions {
   setChecked(itemIds: string[], checked: boolean): Promise<void>;
@@ -26,12 +25,6 @@ export interface ItemActions {
   openDetails(itemId: string): void;
   openMovePicker(itemIds: string[], mode: 'move' | 'copy'): void;
   openAttributeEditor(itemIds: string[]): void;
-}
-
-export function quoteTitle(title: string): string {
-  const characters = Array.from(title);
-  if (characters.length <= MAX_QUOTED_TITLE_LENGTH) return `“${title}”`;
-  return `“${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('').trimEnd()}…”`;
 }
 
 /** The actions that the rows, the action bar and the menus of a page share. */

@@ -2,6 +2,7 @@ import type { ItemLink } from '@planner/client/queries/links';
 import type { MapGraph, MapItem } from '@planner/client/queries/map';
 import { groupByKey } from '@planner/core/collections';
 import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
+import { formatCount } from '@planner/core/text/format-count';
 import { getRelationText } from '../links/link-wording';
 
 const MAX_LINK_NODE_COUNT_BY_DEPTH = [12, 3, 2];
@@ -109,7 +110,7 @@ function createItemNode(
     text,
     item.checked && 'done',
     parent && `in ${parent.title}`,
-    item.childCount > 0 && `${item.childCount} ${item.childCount === 1 ? 'item' : 'items'}`,
+    item.childCount > 0 && formatCount(item.childCount, 'item', locale),
     ...internalLinks.map(describeLink),
   ];
   return {

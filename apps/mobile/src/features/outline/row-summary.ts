@@ -3,6 +3,7 @@ import type { AttributeDef, Value } from '@planner/core/model/types';
 import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
 import { formatAttributeValue } from '@planner/core/numbers/format-value';
 import { getAmount, getPackSize } from '@planner/core/quantity/item-quantity';
+import { joinDetails } from '@planner/core/text/join-details';
 
 export interface RowFormat {
   defs: readonly AttributeDef[];
@@ -61,9 +62,9 @@ export function getRowSummary(
     ];
   });
   const notes = row.notesPreview.replace(/\s+/g, ' ').trim();
-  const parts = [showsParent ? row.parentTitle : null, ...valueTexts, notes].filter(Boolean);
+  const details = joinDetails([showsParent ? row.parentTitle : null, ...valueTexts, notes]);
   return {
-    subtitle: parts.length > 0 ? parts.join(' · ') : null,
+    subtitle: details || null,
     dependencyText: getDependencyText(row),
     quantityText,
   };

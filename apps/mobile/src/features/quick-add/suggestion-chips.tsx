@@ -2,6 +2,7 @@ import { deleteHistoryTitle } from '@planner/client/queries/item-history';
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { getSuggestions, type Suggestion } from '@planner/client/queries/suggestions';
 import type { QuickAddEntry } from '@planner/core/quick-add/parse-quick-add-text';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import History from 'lucide-react-native/icons/history';
 import Square from 'lucide-react-native/icons/square';
@@ -14,7 +15,6 @@ import { Chip } from '../../ui/chip';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { COMPACT_FONT_SCALE, spacing } from '../../ui/tokens';
-import { quoteTitle } from '../item-page/use-item-actions';
 import { getSuggestionWording } from './suggestion-wording';
 
 const ICONS = { create: History, raise: CirclePlus, uncheck: Square };

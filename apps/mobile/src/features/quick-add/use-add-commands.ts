@@ -15,11 +15,11 @@ import type { ItemPosition } from '@planner/core/operations/item-position';
 import type { Operation } from '@planner/core/operations/operation';
 import type { QuickAddEntry } from '@planner/core/quick-add/parse-quick-add-text';
 import { formatCount } from '@planner/core/text/format-count';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { useExecute } from '../../data/use-execute';
 import { useTaskQueue } from '../../hooks/use-task-queue';
 import { useServices } from '../../services/services-context';
 import { showToast } from '../../ui/toast';
-import { quoteTitle } from '../item-page/use-item-actions';
 
 export interface AddTarget {
   parentId: string;

@@ -4,13 +4,11 @@ import { getSpentAmount } from '@planner/core/rollup/costs';
 import { getOccurrencePath } from '@planner/core/rollup/occurrences';
 import type { Cost, Occurrence, Part, UnitPrice } from '@planner/core/rollup/types';
 import type { WorkStep } from '@planner/core/rollup/work-plan';
+import { formatCount } from '@planner/core/text/format-count';
+import { joinDetails } from '@planner/core/text/join-details';
 
 const MAX_FORMULA_FACTOR_COUNT = 12;
 const MAX_LISTED_NAME_COUNT = 2;
-
-export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** Returns "A", "A and B" or "A, B and 3 more". */
 function joinNames(names: readonly string[]): string {
@@ -44,12 +42,8 @@ export function formatRemainingCost(costs: readonly Cost[], locale: string): str
   return formatNonZeroAmounts(costs, (cost) => cost.remainingAmount, locale);
 }
 
-export function formatPartCount(count: number, locale: string): string {
-  return `${formatNumber(count, locale)} ${count === 1 ? 'part' : 'parts'}`;
-}
-
 export function describeUnpricedParts(count: number, locale: string): string {
-  return `${formatPartCount(count, locale)} ${count === 1 ? 'has' : 'have'} no price`;
+  return `${formatCount(count, 'part', locale)} ${count === 1 ? 'has' : 'have'} no price`;
 }
 
 export function describeUnitPrice(price: UnitPrice, unit: string | null, locale: string): string {

@@ -1,6 +1,7 @@
 import { createShoppingList } from '@planner/client/commands/create-shopping-list';
 import { isZero } from '@planner/core/numbers/decimal';
 import type { Rollup } from '@planner/core/rollup/types';
+import { formatCount } from '@planner/core/text/format-count';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactNode, useState } from 'react';
 import { useExecute } from '../../data/use-execute';
@@ -8,7 +9,6 @@ import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { Button } from '../../ui/button';
 import { showToast } from '../../ui/toast';
-import { formatPartCount } from './rollup-wording';
 
 interface ShopButtonProps {
   itemTitle: string;
@@ -31,7 +31,7 @@ export function ShopButton({ itemTitle, rollup }: ShopButtonProps): ReactNode {
     if (!result) return;
     haptics.playEffect('success');
     openItem(result.rootId);
-    const partCountText = formatPartCount(result.topItemIds.length, locale.languageTag);
+    const partCountText = formatCount(result.topItemIds.length, 'part', locale.languageTag);
     showToast({ message: `New list with ${partCountText} to buy` });
   }
 

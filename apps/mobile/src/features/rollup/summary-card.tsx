@@ -1,4 +1,6 @@
 import type { Cost, Rollup } from '@planner/core/rollup/types';
+import { formatCount } from '@planner/core/text/format-count';
+import { joinDetails } from '@planner/core/text/join-details';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../services/services-context';
@@ -10,10 +12,8 @@ import {
   describeExcludedAssemblies,
   describeUnpricedParts,
   formatCosts,
-  formatPartCount,
   formatRemainingCost,
   formatSpentCost,
-  joinDetails,
 } from './rollup-wording';
 
 /** A longer headline, in characters at the default text size, has the Shop button below it. */
@@ -48,7 +48,7 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const locale = useServices().locale.languageTag;
   const isPriced = totals.length > 0;
-  const [headline = formatPartCount(parts.length, locale), ...otherTotals] = formatCosts(
+  const [headline = formatCount(parts.length, 'part', locale), ...otherTotals] = formatCosts(
     totals,
     locale,
   );

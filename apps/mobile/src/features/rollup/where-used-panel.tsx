@@ -1,16 +1,12 @@
 import { isZero } from '@planner/core/numbers/decimal';
 import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
 import type { Part } from '@planner/core/rollup/types';
+import { joinDetails } from '@planner/core/text/join-details';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/services-context';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Card, CardRow } from '../../ui/card';
-import {
-  describeMultiplication,
-  describeUnitPrice,
-  formatCosts,
-  joinDetails,
-} from './rollup-wording';
+import { describeMultiplication, describeUnitPrice, formatCosts } from './rollup-wording';
 
 const MAX_OCCURRENCE_COUNT = 50;
 

@@ -1,7 +1,7 @@
+import { quoteTitle } from '@planner/core/text/quote-title';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/empty-state';
-import { quoteTitle } from '../item-page/use-item-actions';
 
 export function NoResults({
   searchText,

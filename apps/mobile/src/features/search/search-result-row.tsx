@@ -1,5 +1,6 @@
 import type { SearchResult } from '@planner/client/queries/search';
 import { foldText, splitSearchTerms } from '@planner/core/text/fold-text';
+import { joinDetails } from '@planner/core/text/join-details';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -31,9 +32,7 @@ export function SearchResultRow({
 }: SearchResultRowProps): ReactNode {
   const { colors } = useTheme();
   const { title, notes, checked, path, role, template } = result;
-  const location = [path.join(' › ') || 'List', role === 'view' && 'View only']
-    .filter(Boolean)
-    .join(' · ');
+  const location = joinDetails([path.join(' › ') || 'List', role === 'view' && 'View only']);
   const isNotesMatch =
     notes !== '' && splitSearchTerms(searchText).some((term) => !foldText(title).includes(term));
 

@@ -1,3 +1,4 @@
+import { formatCount } from '@planner/core/text/format-count';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/services-context';
@@ -6,7 +7,6 @@ import { useClient } from '../../session/account-context';
 import { countUnsyncedChanges } from '../../session/count-unsynced-changes';
 import { useSessionActions } from '../../session/session-context';
 import { CardRow } from '../../ui/card';
-import { formatChangeCount } from '../sync-status/format-change-count';
 
 export function SignOutRow(): ReactNode {
   const client = useClient();
@@ -38,7 +38,7 @@ function getConfirmationRequest(unsyncedCount: number, locale: string): Confirma
       confirmLabel: 'Sign out',
     };
   }
-  const changes = formatChangeCount(unsyncedCount, locale);
+  const changes = formatCount(unsyncedCount, 'change', locale);
   return {
     title: `${changes} ${unsyncedCount === 1 ? "hasn't" : "haven't"} synced`,
     message: `If you sign out now, ${unsyncedCount === 1 ? 'it' : 'they'} will be lost.`,

@@ -1,4 +1,5 @@
 import type { SyncStatus } from '@planner/client/types';
+import { formatCount } from '@planner/core/text/format-count';
 import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
@@ -12,7 +13,6 @@ import { useServices } from '../../services/services-context';
 import { useClient } from '../../session/account-context';
 import { BarButton } from '../../ui/bar-button';
 import { Card, CardRow, type CardRowProps } from '../../ui/card';
-import { formatChangeCount } from '../sync-status/format-change-count';
 import { useUnsyncedTexts } from '../sync-status/use-unsynced-texts';
 
 const CONNECTION_ROWS: Record<SyncStatus['connection'], CardRowProps> = {
@@ -39,7 +39,7 @@ export function SyncCard(): ReactNode {
         subtitle={
           pendingOperationCount === 0
             ? 'No changes waiting'
-            : `${formatChangeCount(pendingOperationCount, locale.languageTag)} waiting on this phone`
+            : `${formatCount(pendingOperationCount, 'change', locale.languageTag)} waiting on this phone`
         }
         trailing={
           connection === 'sessionExpired' ? (

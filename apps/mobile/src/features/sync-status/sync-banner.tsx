@@ -1,3 +1,4 @@
+import { formatCount } from '@planner/core/text/format-count';
 import { useRouter } from 'expo-router';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -7,7 +8,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useSyncStatus } from '../../data/use-sync-status';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
-import { formatChangeCount } from './format-change-count';
 
 /** Says why changes are not syncing. Renders nothing while online. */
 export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
@@ -15,7 +15,9 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNo
   const { locale } = useServices();
   const router = useRouter();
   const changes =
-    pendingOperationCount > 0 ? formatChangeCount(pendingOperationCount, locale.languageTag) : null;
+    pendingOperationCount > 0
+      ? formatCount(pendingOperationCount, 'change', locale.languageTag)
+      : null;
 
   switch (connection) {
     case 'online':

@@ -1,10 +1,10 @@
+import { formatCount } from '@planner/core/text/format-count';
 import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
-import { formatChangeCount } from './format-change-count';
 import { useUnsyncedTexts } from './use-unsynced-texts';
 
 /** Leads to the text of rejected operations, which the rejection's toast does not mention. */
@@ -16,7 +16,7 @@ export function UnsyncedTextsBanner({ style }: { style?: StyleProp<ViewStyle> })
   return (
     <Banner
       icon={CircleAlert}
-      message={`${formatChangeCount(textCount, locale.languageTag)} couldn't sync.`}
+      message={`${formatCount(textCount, 'change', locale.languageTag)} couldn't sync.`}
       action={{ label: 'View', onPress: () => router.navigate('/settings/unsynced') }}
       style={style}
       testID="unsynced-banner"

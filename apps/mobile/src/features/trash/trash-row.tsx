@@ -1,6 +1,7 @@
 import type { TrashEntry } from '@planner/client/queries/trash';
 import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import { formatCount } from '@planner/core/text/format-count';
+import { joinDetails } from '@planner/core/text/join-details';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
@@ -35,7 +36,7 @@ export function TrashRow({ entry, currentTime, onRestore }: TrashRowProps): Reac
           {title}
         </Text>
         <Text variant="caption" color="secondaryText" numberOfLines={3}>
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </Text>
       </View>
       <Chip

@@ -1,5 +1,6 @@
 import { getTrashEntries, type TrashEntry } from '@planner/client/queries/trash';
 import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -14,7 +15,6 @@ import { Screen, ScreenTitle, TopBar } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
-import { quoteTitle } from '../item-page/use-item-actions';
 import { TrashRow } from './trash-row';
 
 const INITIAL_LIMIT = 100;
