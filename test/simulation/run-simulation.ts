@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY_MS } from '@planner/core/durations';
 import { MAX_NUMERIC_VALUE, TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import { getLists } from '@planner/client/queries/lists';
 import { purgeExpiredData } from '@planner/server/sync/purge';
@@ -14,7 +15,6 @@ import { assertValidRows } from './tree-invariants';
 
 const STEP_COUNT = 200;
 const USER_COUNT = 3;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const INITIAL_ITEMS = [
   { title: COUNTER_TITLE, values: { quantity: MAX_NUMERIC_VALUE } },
   'A',

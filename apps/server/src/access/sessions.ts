@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@planner/core/durations';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { PREPARED } from '../database/prepared-statements';
 import type { ServerDatabase } from '../database/schema';
 import { HttpError } from '../http/errors';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** A session expires after this long without use. */
 const SESSION_LIFETIME_MS = 180 * DAY_MS;
 const SESSION_RENEWAL_INTERVAL_MS = DAY_MS;

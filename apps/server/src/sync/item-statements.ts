@@ -1,11 +1,10 @@
 // The read and the write around an item buffer. Both can be part of a larger statement.
 import type { PartialRow } from '@planner/core/model/row-change';
-import { SYNCED_COLUMNS } from '@planner/core/model/tables';
+import { convertToSnakeCase, SYNCED_COLUMNS } from '@planner/core/model/tables';
 import type { Item } from '@planner/core/model/types';
 import { sql, type RawBuilder } from 'kysely';
 import { PREPARED } from '../database/prepared-statements';
 import type { ServerDatabase } from '../database/schema';
-import { convertToSnakeCase } from './store-changes';
 
 /** The columns that `buildItemUpdate` stores. None is nullable. */
 const EDITED_COLUMNS = new Set([

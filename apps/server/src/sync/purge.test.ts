@@ -1,3 +1,4 @@
+import { DAY_MS } from '@planner/core/durations';
 import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import {
   buildDelete,
@@ -9,7 +10,6 @@ import { setUpProtocolFixture } from '../../../../test/support/protocol-fixture'
 import { purgeExpiredData } from './purge';
 import { MAX_PAGE_ROW_COUNT } from './read-page';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const fixture = setUpProtocolFixture();
 
 function purgeAfterDays(dayCount = TRASH_RETENTION_DAYS + 1): Promise<void> {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@planner/core/durations';
 import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import { purgeDeletedItems } from '@planner/core/model/purge';
 import type { SyncedDatabase } from '@planner/core/model/tables';
@@ -7,7 +8,7 @@ import type { EventHub } from '../realtime/event-hub';
 import { deleteLists } from './delete-lists';
 import { lockList } from './list-lock';
 
-const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+const RETENTION_MS = TRASH_RETENTION_DAYS * DAY_MS;
 
 interface PurgeDependencies {
   database: ServerDatabase;

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@planner/core/collections';
 import { groupChanges, type ChangeGroup, type RowChange } from '@planner/core/model/row-change';
-import { KEY_COLUMNS } from '@planner/core/model/tables';
+import { convertToSnakeCase, KEY_COLUMNS } from '@planner/core/model/tables';
 import { CompiledQuery } from 'kysely';
 import type { ServerDatabase } from '../database/schema';
 
@@ -55,8 +55,4 @@ function buildStatement(group: ChangeGroup): string {
     case 'DELETE':
       throw new Error(`An operation returned a DELETE on "${table}", which no pull could convey`);
   }
-}
-
-export function convertToSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }

@@ -1,6 +1,11 @@
 import { packRows, type RowBatch } from '@planner/core/model/row-batch';
 import { groupChanges, type RowChange } from '@planner/core/model/row-change';
-import { JSON_COLUMNS, KEY_COLUMNS, SYNCED_COLUMNS } from '@planner/core/model/tables';
+import {
+  convertToSnakeCase,
+  JSON_COLUMNS,
+  KEY_COLUMNS,
+  SYNCED_COLUMNS,
+} from '@planner/core/model/tables';
 import { CompiledQuery } from 'kysely';
 import type { LocalDatabase } from './schema';
 
@@ -98,8 +103,4 @@ function compileSource(
     sql: `select ${expressions.join()} from jsonb_each(?)`,
     parameters: [...parameters, JSON.stringify(batch.rows)],
   };
-}
-
-function convertToSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }

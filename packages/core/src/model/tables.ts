@@ -65,3 +65,8 @@ export const KEY_COLUMNS = {
 
 /** Columns stored as jsonb in PostgreSQL and as JSON text in SQLite. */
 export const JSON_COLUMNS: ReadonlySet<string> = new Set(['value', 'options', 'groupOrder']);
+
+/** Returns the SQL name of a table or column, for statements that Kysely does not build. */
+export function convertToSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}

@@ -1,6 +1,5 @@
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
+
 const DAYS_PER_WEEK = 7;
 
 /** Formats the ISO 8601 `timestamp` as "2 min ago", "Yesterday", "Monday" or "4 Jan". */

@@ -1,4 +1,5 @@
 import type { TrashEntry } from '@planner/client/queries/trash';
+import { DAY_MS } from '@planner/core/durations';
 import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import { formatCount } from '@planner/core/text/format-count';
 import { joinDetails } from '@planner/core/text/join-details';
@@ -9,8 +10,6 @@ import { Chip } from '../../ui/chip';
 import { TemplateIcon } from '../../ui/template-icon';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface TrashRowProps {
   entry: TrashEntry;
