@@ -1,8 +1,7 @@
 import { getChildren } from '@planner/client/queries/items';
-import { generateId } from '@planner/core/model/ids';
 import { changeSyncEpoch } from '@planner/server/sync/sync-epoch';
 import { sql } from 'kysely';
-import { createTestList, executeOperation, getChildTitles } from '../support/list-builder';
+import { addItem, createTestList, executeOperation, getChildTitles } from '../support/list-builder';
 import { setUpSyncTests, syncInOrder } from '../sync/sync-fixture';
 
 const { getServer, startDevice, createSharedList } = setUpSyncTests();
@@ -37,12 +36,6 @@ async function createBackup() {
   };
 }
 
-function addItem(device, rootId, title) {
-  return executeOperation(device, rootId, 'createItems', {
-    items: [{ id: generateId(), parentId: rootId, title }],
-  });
-}
-
 test('a device takes the restored rows and keeps its queued operations', async () => {
   const { owner, editor, rootId } = await createSharedList({ items: ['In the backup'] });
   const restoreBackup = await createBackup();
@@ -67,7 +60,7 @@ test('an owner uploads a lost list again, with its queued operations', async () 
   await restoreBackup();
   await syncInOrder(owner);
 
-  const newDevice = await startDevice({ session: ownerSession });
+  const newDevice = await startDevice(ownerSession);
   await newDevice.waitUntilSynced();
   expect(await getChildren(newDevice.database, rootId)).toMatchObject([
     ...items,
@@ -78,7 +71,7 @@ test('an owner uploads a lost list again, with its queued operations', async () 
 test('two devices of an owner upload a lost list once', async () => {
   const restoreBackup = await createBackup();
   const { owner, ownerSession, rootId } = await createSharedList({ items: ['Milk', 'Eggs'] });
-  const secondDevice = await startDevice({ session: ownerSession });
+  const secondDevice = await startDevice(ownerSession);
   await secondDevice.waitUntilSynced();
 
   await restoreBackup();
@@ -90,7 +83,7 @@ test('two devices of an owner upload a lost list once', async () => {
 test("an owner's second device keeps its queued edit of a lost list that the first has uploaded", async () => {
   const restoreBackup = await createBackup();
   const { owner, ownerSession, rootId, ids } = await createSharedList({ items: ['Milk'] });
-  const secondDevice = await startDevice({ session: ownerSession });
+  const secondDevice = await startDevice(ownerSession);
   await secondDevice.waitUntilSynced();
   secondDevice.network.setOnline(false);
   await executeOperation(secondDevice, rootId, 'updateItem', {
@@ -131,7 +124,7 @@ test('an owner uploads a link between two lost lists', async () => {
 test("an owner's second device adds the items that the first did not upload with a lost list", async () => {
   const restoreBackup = await createBackup();
   const { owner, ownerSession, rootId } = await createSharedList({ items: ['Milk'] });
-  const secondDevice = await startDevice({ session: ownerSession });
+  const secondDevice = await startDevice(ownerSession);
   await secondDevice.waitUntilSynced();
   owner.network.setOnline(false);
   await addItem(secondDevice, rootId, 'Eggs');

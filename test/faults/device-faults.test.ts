@@ -42,7 +42,7 @@ test('pushes a write after the app was killed before its push', async () => {
   await once(child, 'exit');
 
   const session = await server.createTestUser();
-  const device = await startDevice({ session, connection: openSqliteConnection(databasePath) });
+  const device = await startDevice(session, { connection: openSqliteConnection(databasePath) });
   await device.waitUntilSynced();
 
   const items = await server.database

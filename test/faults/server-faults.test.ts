@@ -11,7 +11,7 @@ const { getServer, startDevice } = setUpSyncTests();
 /** Starts a push of two increments that stops between them, because the test locks the second item. */
 async function startBlockedBatch() {
   const { database, createTestUser } = getServer();
-  const device = await startDevice({ session: await createTestUser() });
+  const device = await startDevice(await createTestUser());
   const items = ['First', 'Second'].map((title) => ({ title, values: { quantity: 10 } }));
   const { rootId, ids } = await createTestList(device, { template: 'shopping', items });
   await device.waitUntilSynced();

@@ -3,6 +3,7 @@ import { insertContent } from '@planner/client/commands/insert-content';
 import { getChildren } from '@planner/client/queries/items';
 import type { PlannerClient } from '@planner/client/types';
 import type { ItemDraft } from '@planner/core/model/drafts';
+import { generateId } from '@planner/core/model/ids';
 import type { Template, ValuesByDefId } from '@planner/core/model/types';
 import type { OperationArgs, OperationName, Operation } from '@planner/core/operations/operation';
 
@@ -61,6 +62,12 @@ export function executeOperation<Name extends OperationName>(
   args: OperationArgs<Name>,
 ) {
   return client.executeOperations(rootId, [{ name, args } as Operation]);
+}
+
+/** Appends an item to the root of the list. */
+export function addItem(client: PlannerClient, rootId: string, title: string, notes?: string) {
+  const items = [{ id: generateId(), parentId: rootId, title, notes }];
+  return executeOperation(client, rootId, 'createItems', { items });
 }
 
 export async function getChildTitles(client: PlannerClient, parentId: string): Promise<string[]> {

@@ -1,10 +1,12 @@
 import type { ShareRole } from '@planner/core/model/types';
 import type { ServerConfig } from '@planner/server/config';
 import { createProtocolDevice, type ProtocolDevice } from './protocol-device';
+import { createTestApis, type TestApis } from './test-apis';
 import { startTestServer, type TestServer } from './test-server';
 
 export interface ProtocolFixture {
   server: TestServer;
+  api: TestApis;
   /** A new user for each test. */
   owner: ProtocolDevice;
   /** The owner's list, at changeSequence 2. */
@@ -28,6 +30,7 @@ export function setUpProtocolFixture(overrides?: Partial<ServerConfig>): Protoco
 
   beforeAll(async () => {
     fixture.server = await startTestServer(overrides);
+    fixture.api = createTestApis(fixture.server);
   });
   beforeEach(async () => {
     fixture.owner = await fixture.addUser();

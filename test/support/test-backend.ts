@@ -1,22 +1,24 @@
 import type { Session } from '@planner/core/protocol/auth';
 import { startNetworkProxy, type NetworkProxy } from './network-proxy';
-import { startTestDevice, type TestDevice } from './test-device';
+import { startTestDevice, type TestDevice, type TestDeviceOptions } from './test-device';
 import { startTestServer, type TestServer } from './test-server';
+
+type DeviceOverrides = Omit<TestDeviceOptions, 'serverUrl' | 'session'>;
 
 export interface TestBackend {
   server: TestServer;
   /** The app's connection to `server`. Headless devices bypass it. */
   network: NetworkProxy;
   /** Starts a headless device, which is closed after the test. */
-  startDevice(session: Session): Promise<TestDevice>;
+  startDevice(session: Session, options?: DeviceOverrides): Promise<TestDevice>;
 }
 
 /** Registers Jest hooks that run one server for the file. The fields are set inside tests only. */
 export function setUpTestBackend(proxyPort = 0): TestBackend {
   const devices: TestDevice[] = [];
   const backend = {
-    async startDevice(session) {
-      const device = await startTestDevice({ serverUrl: backend.server.url, session });
+    async startDevice(session, options) {
+      const device = await startTestDevice({ serverUrl: backend.server.url, session, ...options });
       devices.push(device);
       return device;
     },

@@ -2,17 +2,11 @@ import { ApiError, NetworkError } from '@planner/client/api/errors';
 import { getItem } from '@planner/client/queries/items';
 import { getLists } from '@planner/client/queries/lists';
 import { generateId } from '@planner/core/model/ids';
-import { createTestList, executeOperation, getChildTitles } from '../support/list-builder';
+import { addItem, createTestList, executeOperation, getChildTitles } from '../support/list-builder';
 import { waitUntil } from '../support/wait-until';
 import { setUpSyncTests, syncInOrder } from './sync-fixture';
 
 const { getServer, startDevice, createSharedList } = setUpSyncTests();
-
-function addItem(device, rootId, title) {
-  return executeOperation(device, rootId, 'createItems', {
-    items: [{ id: generateId(), parentId: rootId, title }],
-  });
-}
 
 function checkItem(device, rootId, itemId) {
   return executeOperation(device, rootId, 'setChecked', { itemIds: [itemId], checked: true });
@@ -84,7 +78,7 @@ test('applies an operation once, without a notice, when its response is lost', a
 });
 
 test('keeps a list created offline when GET /lists answers before the push', async () => {
-  const device = await startDevice({ session: await getServer().createTestUser() });
+  const device = await startDevice(await getServer().createTestUser());
   device.network.interceptors.pushOperations = rejectOffline;
   device.network.setOnline(false);
   await createTestList(device, { title: 'Offline list' });
@@ -129,7 +123,7 @@ test('syncs other lists while the server keeps failing on one', async () => {
   expect(owner.getSyncStatus().pendingOperationCount).toBeGreaterThan(0);
 });
 
-test('reports offline while requests fail, and shows the new row', async () => {
+test('keeps a new row once failed pushes have set the status to offline', async () => {
   const { owner, rootId } = await createSharedList({ items: ['Cached'] });
   owner.network.interceptors.pushOperations = rejectOffline;
 

@@ -17,8 +17,7 @@ test('sends 20 operations queued under an expired session after sign-in', async 
   const server = getServer();
   const session = await server.createTestUser();
   const databasePath = join(databaseDirectory, 'device.sqlite');
-  const expiredDevice = await startDevice({
-    session,
+  const expiredDevice = await startDevice(session, {
     connection: openSqliteConnection(databasePath),
   });
   const { rootId } = await createTestList(expiredDevice);
@@ -37,13 +36,12 @@ test('sends 20 operations queued under an expired session after sign-in', async 
   await expiredDevice.close();
 
   const newSession = { ...session, token: await createSession(server.database, session.user.id) };
-  const device = await startDevice({
-    session: newSession,
+  const device = await startDevice(newSession, {
     connection: openSqliteConnection(databasePath),
   });
   await device.waitUntilSynced();
 
-  const otherDevice = await startDevice({ session: newSession });
+  const otherDevice = await startDevice(newSession);
   await otherDevice.waitUntilSynced();
   expect(await getChildTitles(otherDevice, rootId)).toEqual(titles);
 });

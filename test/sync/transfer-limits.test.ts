@@ -1,17 +1,10 @@
 import { ApiError, NetworkError } from '@planner/client/api/errors';
 import { getLists } from '@planner/client/queries/lists';
 import { getUnsyncedTexts } from '@planner/client/queries/unsynced-texts';
-import { generateId } from '@planner/core/model/ids';
-import { createTestList, executeOperation, getChildTitles } from '../support/list-builder';
+import { addItem, createTestList, getChildTitles } from '../support/list-builder';
 import { setUpSyncTests, syncInOrder } from './sync-fixture';
 
 const { getServer, startDevice, createSharedList } = setUpSyncTests();
-
-function addItem(device, rootId, title, notes = '') {
-  return executeOperation(device, rootId, 'createItems', {
-    items: [{ id: generateId(), parentId: rootId, title, notes }],
-  });
-}
 
 describe.each([400, 413])('a push that the server keeps refusing with %i', (status) => {
   async function pushQueueWithRefusedOperation() {
@@ -76,13 +69,13 @@ test('sends a long queue over a connection on which large requests time out', as
 
 test('downloads many lists with at most 3 requests at a time', async () => {
   const session = await getServer().createTestUser();
-  const firstDevice = await startDevice({ session });
+  const firstDevice = await startDevice(session);
   for (let index = 0; index < 12; index += 1) await createTestList(firstDevice);
   await firstDevice.waitUntilSynced();
   let activeCount = 0;
   let maxActiveCount = 0;
 
-  const newDevice = await startDevice({ session });
+  const newDevice = await startDevice(session);
   newDevice.network.interceptors.pullRows = (sendRequest) => {
     activeCount += 1;
     maxActiveCount = Math.max(maxActiveCount, activeCount);

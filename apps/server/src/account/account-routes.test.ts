@@ -8,26 +8,18 @@ import {
   type ProtocolDevice,
 } from '../../../../test/support/protocol-device';
 import { setUpProtocolFixture } from '../../../../test/support/protocol-fixture';
-import {
-  createTestApis,
-  generateEmail,
-  TEST_PASSWORD,
-  type TestApis,
-} from '../../../../test/support/test-apis';
+import { generateEmail, TEST_PASSWORD } from '../../../../test/support/test-apis';
 import { getMailedLinkToken } from '../../../../test/support/test-mailbox';
 
 const NEW_PASSWORD = 'cedar hinge lantern';
 
 const fixture = setUpProtocolFixture();
-let api: TestApis;
-
-beforeEach(() => {
-  api = createTestApis(fixture.server);
-});
 
 describe('changing the display name', () => {
   test('returns the trimmed name', async () => {
-    const { user } = await api.updateAccount(fixture.owner.session.token, { displayName: ' Sam ' });
+    const { user } = await fixture.api.updateAccount(fixture.owner.session.token, {
+      displayName: ' Sam ',
+    });
 
     expect(user.displayName).toBe('Sam');
   });
@@ -35,7 +27,7 @@ describe('changing the display name', () => {
   test("notifies the members of the user's lists", async () => {
     const socket = await (await fixture.addUser('view')).connect(fixture.rootId);
 
-    await api.updateAccount(fixture.owner.session.token, { displayName: 'Sam' });
+    await fixture.api.updateAccount(fixture.owner.session.token, { displayName: 'Sam' });
 
     expect(await socket.takeMessage('accessChanged')).toBeDefined();
   });
@@ -47,25 +39,31 @@ describe('setting a password', () => {
 
   beforeEach(async () => {
     email = generateEmail();
-    await api.completeSignUp(email);
-    passwordSession = await api.logIn({ email, password: TEST_PASSWORD });
+    await fixture.api.completeSignUp(email);
+    passwordSession = await fixture.api.logIn({ email, password: TEST_PASSWORD });
   });
 
   async function changePassword(newPassword = NEW_PASSWORD): Promise<void> {
-    await api.setPassword(passwordSession.token, { currentPassword: TEST_PASSWORD, newPassword });
+    await fixture.api.setPassword(passwordSession.token, {
+      currentPassword: TEST_PASSWORD,
+      newPassword,
+    });
   }
 
   test('makes the new password valid', async () => {
     await changePassword();
 
-    expect((await api.logIn({ email, password: NEW_PASSWORD })).user.email).toBe(email);
+    expect((await fixture.api.logIn({ email, password: NEW_PASSWORD })).user.email).toBe(email);
   });
 
   test.each([undefined, 'wrong password'])(
     'rejects currentPassword %j',
     async (currentPassword) => {
       await expect(
-        api.setPassword(passwordSession.token, { currentPassword, newPassword: NEW_PASSWORD }),
+        fixture.api.setPassword(passwordSession.token, {
+          currentPassword,
+          newPassword: NEW_PASSWORD,
+        }),
       ).rejects.toMatchObject({ status: 400, field: 'currentPassword' });
     },
   );
@@ -75,7 +73,7 @@ describe('setting a password', () => {
   });
 
   test('needs no currentPassword for an account without one', async () => {
-    const account = await api.setPassword(fixture.owner.session.token, {
+    const account = await fixture.api.setPassword(fixture.owner.session.token, {
       newPassword: NEW_PASSWORD,
     });
 
@@ -83,42 +81,44 @@ describe('setting a password', () => {
   });
 
   test('needs no currentPassword right after a magic link', async () => {
-    const { token } = await api.completeMagicLink(email);
+    const { token } = await fixture.api.completeMagicLink(email);
 
-    await api.setPassword(token, { newPassword: NEW_PASSWORD });
+    await fixture.api.setPassword(token, { newPassword: NEW_PASSWORD });
 
-    expect((await api.logIn({ email, password: NEW_PASSWORD })).user.email).toBe(email);
+    expect((await fixture.api.logIn({ email, password: NEW_PASSWORD })).user.email).toBe(email);
   });
 
   test('needs currentPassword once the magic link is older than the reset window', async () => {
-    const { token } = await api.completeMagicLink(email);
+    const { token } = await fixture.api.completeMagicLink(email);
     await sql`
       update session
       set mail_verified_at = mail_verified_at - make_interval(mins => ${PASSWORD_RESET_WINDOW_MINUTES})
     `.execute(fixture.server.database);
 
-    await expect(api.setPassword(token, { newPassword: NEW_PASSWORD })).rejects.toMatchObject({
+    await expect(
+      fixture.api.setPassword(token, { newPassword: NEW_PASSWORD }),
+    ).rejects.toMatchObject({
       field: 'currentPassword',
     });
   });
 
   test('ends the other sessions and their sockets', async () => {
-    const otherSession = await api.logIn({ email, password: TEST_PASSWORD });
+    const otherSession = await fixture.api.logIn({ email, password: TEST_PASSWORD });
     const socket = await createProtocolDevice(fixture.server.url, otherSession).connect();
 
     await changePassword();
 
     expect((await socket.waitForClose()).code).toBe(CLOSE_CODES.sessionEnded);
-    await expect(api.getAccount(otherSession.token)).rejects.toMatchObject({ status: 401 });
+    await expect(fixture.api.getAccount(otherSession.token)).rejects.toMatchObject({ status: 401 });
   });
 
   test('cancels an unused magic link', async () => {
-    await api.requestMagicLink(email);
+    await fixture.api.requestMagicLink(email);
     const linkToken = getMailedLinkToken(await fixture.server.mailbox.takeMail(email));
 
     await changePassword();
 
-    await expect(api.verifyAttempt({ linkToken })).rejects.toMatchObject({
+    await expect(fixture.api.verifyAttempt({ linkToken })).rejects.toMatchObject({
       code: 'attemptExpired',
     });
   });
@@ -126,7 +126,7 @@ describe('setting a password', () => {
 
 describe('deleting an account', () => {
   function deleteAccount(device: ProtocolDevice): Promise<void> {
-    return api.deleteAccount(device.session.token);
+    return fixture.api.deleteAccount(device.session.token);
   }
 
   /** Searches every table, so that a table added later is covered too. */
@@ -146,12 +146,12 @@ describe('deleting an account', () => {
     const { owner, rootId } = fixture;
     const { token, user } = owner.session;
     const friend = await fixture.addUser('edit');
-    const ownGroup = await api.createGroup(token, 'Family');
-    await api.addGroupMember(token, ownGroup.id, friend.session.user.email);
-    const friendGroup = await api.createGroup(friend.session.token, 'Club');
-    await api.addGroupMember(friend.session.token, friendGroup.id, user.email);
+    const ownGroup = await fixture.api.createGroup(token, 'Family');
+    await fixture.api.addGroupMember(token, ownGroup.id, friend.session.user.email);
+    const friendGroup = await fixture.api.createGroup(friend.session.token, 'Club');
+    await fixture.api.addGroupMember(friend.session.token, friendGroup.id, user.email);
     await fixture.server.grantShare(await friend.createList(), user.id, 'view');
-    await api.requestMagicLink(user.email);
+    await fixture.api.requestMagicLink(user.email);
     const texts = [user.id, user.email, rootId];
     expect(await getTablesContaining(texts)).toContain('item');
 
@@ -190,7 +190,7 @@ describe('deleting an account', () => {
     const editor = await fixture.addUser('edit');
     await deleteAccount(editor);
 
-    const session = await api.completeSignUp(editor.session.user.email);
+    const session = await fixture.api.completeSignUp(editor.session.user.email);
 
     expect(await createProtocolDevice(fixture.server.url, session).getLists()).toEqual([]);
   });

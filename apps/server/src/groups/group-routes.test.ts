@@ -9,24 +9,22 @@ import {
   type ProtocolDevice,
 } from '../../../../test/support/protocol-device';
 import { setUpProtocolFixture } from '../../../../test/support/protocol-fixture';
-import { createTestApis, generateEmail, type TestApis } from '../../../../test/support/test-apis';
+import { generateEmail } from '../../../../test/support/test-apis';
 
 const fixture = setUpProtocolFixture();
-let api: TestApis;
 let ownerToken: string;
 let groupId: string;
 let member: ProtocolDevice;
 
 beforeEach(async () => {
-  api = createTestApis(fixture.server);
   ownerToken = fixture.owner.session.token;
-  groupId = (await api.createGroup(ownerToken, 'Family')).id;
-  await api.createShare(ownerToken, fixture.rootId, { groupId, role: 'edit' });
+  groupId = (await fixture.api.createGroup(ownerToken, 'Family')).id;
+  await fixture.api.createShare(ownerToken, fixture.rootId, { groupId, role: 'edit' });
   member = await fixture.addUser();
 });
 
 function addMember(email = member.session.user.email): Promise<Group> {
-  return api.addGroupMember(ownerToken, groupId, email);
+  return fixture.api.addGroupMember(ownerToken, groupId, email);
 }
 
 async function getRootIds(device: ProtocolDevice): Promise<string[]> {
@@ -35,25 +33,29 @@ async function getRootIds(device: ProtocolDevice): Promise<string[]> {
 
 describe('a group', () => {
   test('starts with its owner as the only member', async () => {
-    expect(await api.getGroups(ownerToken)).toMatchObject([
+    expect(await fixture.api.getGroups(ownerToken)).toMatchObject([
       { name: 'Family', members: [{ userId: fixture.owner.userId }] },
     ]);
   });
 
   test('is renamed to the trimmed name', async () => {
-    expect((await api.renameGroup(ownerToken, groupId, ' Flatmates ')).name).toBe('Flatmates');
+    expect((await fixture.api.renameGroup(ownerToken, groupId, ' Flatmates ')).name).toBe(
+      'Flatmates',
+    );
   });
 
   test.each([' ', 'x'.repeat(MAX_GROUP_NAME_LENGTH + 1)])('rejects the name %j', async (name) => {
-    await expect(api.createGroup(ownerToken, name)).rejects.toMatchObject({ field: 'name' });
+    await expect(fixture.api.createGroup(ownerToken, name)).rejects.toMatchObject({
+      field: 'name',
+    });
   });
 
   test('is refused past MAX_GROUPS_PER_OWNER', async () => {
     for (let count = 1; count < MAX_GROUPS_PER_OWNER; count += 1) {
-      await api.createGroup(ownerToken, 'Club');
+      await fixture.api.createGroup(ownerToken, 'Club');
     }
 
-    await expect(api.createGroup(ownerToken, 'Club')).rejects.toMatchObject({
+    await expect(fixture.api.createGroup(ownerToken, 'Club')).rejects.toMatchObject({
       code: 'tooManyGroups',
     });
   });
@@ -62,13 +64,13 @@ describe('a group', () => {
     await addMember();
     await addMember(generateEmail());
 
-    const [group] = await api.getGroups(member.session.token);
+    const [group] = await fixture.api.getGroups(member.session.token);
 
     expect(group?.members.map(({ email }) => email)).toEqual([null, member.session.user.email]);
   });
 
   test('cannot be left by its owner', async () => {
-    await expect(api.leaveGroup(ownerToken, groupId)).rejects.toMatchObject({
+    await expect(fixture.api.leaveGroup(ownerToken, groupId)).rejects.toMatchObject({
       code: 'memberIsOwner',
     });
   });
@@ -94,7 +96,10 @@ describe('adding a member', () => {
     await addMember(email);
     await fixture.server.mailbox.takeMail(email);
 
-    const invitee = createProtocolDevice(fixture.server.url, await api.completeSignUp(email));
+    const invitee = createProtocolDevice(
+      fixture.server.url,
+      await fixture.api.completeSignUp(email),
+    );
 
     expect(await getRootIds(invitee)).toEqual([fixture.rootId]);
   });
@@ -117,9 +122,9 @@ describe('adding a member', () => {
 });
 
 describe.each<[string, (memberId: string) => Promise<unknown>]>([
-  ['removing a member', (memberId) => api.removeGroupMember(ownerToken, groupId, memberId)],
-  ['leaving', () => api.leaveGroup(member.session.token, groupId)],
-  ['deleting the group', () => api.deleteGroup(ownerToken, groupId)],
+  ['removing a member', (memberId) => fixture.api.removeGroupMember(ownerToken, groupId, memberId)],
+  ['leaving', () => fixture.api.leaveGroup(member.session.token, groupId)],
+  ['deleting the group', () => fixture.api.deleteGroup(ownerToken, groupId)],
 ])('%s', (_description, endMembership) => {
   let memberId: string;
 
@@ -142,7 +147,7 @@ describe.each<[string, (memberId: string) => Promise<unknown>]>([
   });
 
   test("ends the group's access to the member's own lists", async () => {
-    await api.createShare(member.session.token, await member.createList(), {
+    await fixture.api.createShare(member.session.token, await member.createList(), {
       groupId,
       role: 'view',
     });

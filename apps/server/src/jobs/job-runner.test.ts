@@ -2,7 +2,7 @@ import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import { sql } from 'kysely';
 import { buildDelete } from '../../../../test/support/protocol-device';
 import { setUpProtocolFixture } from '../../../../test/support/protocol-fixture';
-import { createTestApis, generateEmail } from '../../../../test/support/test-apis';
+import { generateEmail } from '../../../../test/support/test-apis';
 import { REFUSED_DOMAIN } from '../../../../test/support/test-mailbox';
 import { waitUntil } from '../../../../test/support/wait-until';
 
@@ -12,9 +12,9 @@ const fixture = setUpProtocolFixture();
 
 /** Returns the id of the new share. */
 async function inviteEmail(email: string): Promise<string> {
-  const { server, owner, rootId } = fixture;
+  const { owner, rootId } = fixture;
   const request = { email, role: 'view' } as const;
-  const { shares } = await createTestApis(server).createShare(owner.session.token, rootId, request);
+  const { shares } = await fixture.api.createShare(owner.session.token, rootId, request);
   return shares[0]?.id ?? '';
 }
 
@@ -48,7 +48,7 @@ describe('an invite mail', () => {
     const { server, owner, rootId } = fixture;
     const email = generateEmail();
     const shareId = await inviteDuringOutage(email);
-    await createTestApis(server).revokeShare(owner.session.token, rootId, shareId);
+    await fixture.api.revokeShare(owner.session.token, rootId, shareId);
 
     server.mailbox.setAvailable(true);
     await waitUntilQueueIsEmpty();
@@ -86,7 +86,7 @@ describe('the daily maintenance', () => {
     'deletes expired rows of %s',
     async (table) => {
       const { database } = fixture.server;
-      await createTestApis(fixture.server).requestMagicLink(generateEmail());
+      await fixture.api.requestMagicLink(generateEmail());
       await database.updateTable(table).set({ expiresAt: PAST_TIMESTAMP }).execute();
 
       await runMaintenanceJob();

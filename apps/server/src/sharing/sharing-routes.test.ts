@@ -7,27 +7,20 @@ import {
   type ProtocolDevice,
 } from '../../../../test/support/protocol-device';
 import { setUpProtocolFixture } from '../../../../test/support/protocol-fixture';
-import {
-  createTestApis,
-  generateEmail,
-  TEST_PASSWORD,
-  type TestApis,
-} from '../../../../test/support/test-apis';
+import { generateEmail, TEST_PASSWORD } from '../../../../test/support/test-apis';
 import { getMailedCode } from '../../../../test/support/test-mailbox';
 
 const INVITES_PER_DAY = 5;
 
 const fixture = setUpProtocolFixture({ invitesPerDay: INVITES_PER_DAY });
-let api: TestApis;
 let grantee: ProtocolDevice;
 
 beforeEach(async () => {
-  api = createTestApis(fixture.server);
   grantee = await fixture.addUser();
 });
 
 function inviteEmail(email: string, role: ShareRole = 'edit'): Promise<ListSharing> {
-  return api.createShare(fixture.owner.session.token, fixture.rootId, { email, role });
+  return fixture.api.createShare(fixture.owner.session.token, fixture.rootId, { email, role });
 }
 
 /** Returns the id of the new share. */
@@ -36,14 +29,14 @@ async function createShare(email = grantee.session.user.email): Promise<string> 
 }
 
 function revokeShare(shareId: string): Promise<ListSharing> {
-  return api.revokeShare(fixture.owner.session.token, fixture.rootId, shareId);
+  return fixture.api.revokeShare(fixture.owner.session.token, fixture.rootId, shareId);
 }
 
 async function shareThroughGroup(role: ShareRole): Promise<ListSharing> {
   const { token } = fixture.owner.session;
-  const group = await api.createGroup(token, 'Family');
-  await api.addGroupMember(token, group.id, grantee.session.user.email);
-  return api.createShare(token, fixture.rootId, { groupId: group.id, role });
+  const group = await fixture.api.createGroup(token, 'Family');
+  await fixture.api.addGroupMember(token, group.id, grantee.session.user.email);
+  return fixture.api.createShare(token, fixture.rootId, { groupId: group.id, role });
 }
 
 async function getRoles(device: ProtocolDevice): Promise<Role[]> {
@@ -52,7 +45,7 @@ async function getRoles(device: ProtocolDevice): Promise<Role[]> {
 
 async function signUpInvitee(email: string): Promise<ProtocolDevice> {
   await fixture.server.mailbox.takeMail(email);
-  return createProtocolDevice(fixture.server.url, await api.completeSignUp(email));
+  return createProtocolDevice(fixture.server.url, await fixture.api.completeSignUp(email));
 }
 
 describe('inviting a registered address', () => {
@@ -125,7 +118,10 @@ describe('inviting an unknown address', () => {
     await fixture.server.mailbox.takeMail(email);
     await revokeShare(shareId);
 
-    const invitee = createProtocolDevice(fixture.server.url, await api.completeSignUp(email));
+    const invitee = createProtocolDevice(
+      fixture.server.url,
+      await fixture.api.completeSignUp(email),
+    );
 
     expect(await getRoles(invitee)).toEqual([]);
   });
@@ -133,12 +129,19 @@ describe('inviting an unknown address', () => {
   test('during its sign-up leaves no share pending', async () => {
     for (let index = 0; index < INVITES_PER_DAY; index += 1) {
       const email = generateEmail();
-      const attempt = await api.signUp({ email, displayName: 'Lee', password: TEST_PASSWORD });
+      const attempt = await fixture.api.signUp({
+        email,
+        displayName: 'Lee',
+        password: TEST_PASSWORD,
+      });
       const code = getMailedCode(await fixture.server.mailbox.takeMail(email));
-      await Promise.all([api.verifyAttempt({ ...attempt, code }), inviteEmail(email)]);
+      await Promise.all([fixture.api.verifyAttempt({ ...attempt, code }), inviteEmail(email)]);
     }
 
-    const { shares } = await api.getListSharing(fixture.owner.session.token, fixture.rootId);
+    const { shares } = await fixture.api.getListSharing(
+      fixture.owner.session.token,
+      fixture.rootId,
+    );
 
     expect(shares.filter((share) => share.grantee.type === 'pending')).toEqual([]);
   });
@@ -168,7 +171,7 @@ describe('limits', () => {
 describe('changing a share', () => {
   test('to view rejects the next operation', async () => {
     const { owner, rootId, itemId } = fixture;
-    await api.setShareRole(owner.session.token, rootId, await createShare(), 'view');
+    await fixture.api.setShareRole(owner.session.token, rootId, await createShare(), 'view');
 
     const response = await grantee.push(rootId, buildRename(itemId, 'Oat milk'));
 
@@ -203,7 +206,7 @@ describe('leaving a list', () => {
   test("revokes the caller's share", async () => {
     await createShare();
 
-    await api.leaveList(grantee.session.token, fixture.rootId);
+    await fixture.api.leaveList(grantee.session.token, fixture.rootId);
 
     expect(await getRoles(grantee)).toEqual([]);
   });
@@ -211,7 +214,9 @@ describe('leaving a list', () => {
   test('is refused when access comes from a group only', async () => {
     await shareThroughGroup('view');
 
-    await expect(api.leaveList(grantee.session.token, fixture.rootId)).rejects.toMatchObject({
+    await expect(
+      fixture.api.leaveList(grantee.session.token, fixture.rootId),
+    ).rejects.toMatchObject({
       code: 'noOwnShare',
     });
   });
@@ -234,7 +239,7 @@ describe('members', () => {
     await inviteEmail(generateEmail());
     await fixture.addUser('edit');
 
-    const sharing = await api.getListSharing(grantee.session.token, fixture.rootId);
+    const sharing = await fixture.api.getListSharing(grantee.session.token, fixture.rootId);
 
     expect(JSON.stringify(sharing).match(/[\w-]+@example\.com/g)).toEqual([
       grantee.session.user.email,
@@ -244,7 +249,7 @@ describe('members', () => {
   test('come with the group that gives a grantee access', async () => {
     await shareThroughGroup('view');
 
-    const { shares } = await api.getListSharing(grantee.session.token, fixture.rootId);
+    const { shares } = await fixture.api.getListSharing(grantee.session.token, fixture.rootId);
 
     expect(shares).toMatchObject([{ grantee: { type: 'group', name: 'Family', memberCount: 2 } }]);
   });

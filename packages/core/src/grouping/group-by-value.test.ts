@@ -9,10 +9,16 @@ function getGroupValues(values: (Value | null)[], def: Partial<AttributeDef> = {
 }
 
 describe('groupByValue', () => {
-  test('orders text naturally, merges case and whitespace variants, and puts null last', () => {
-    const groupValues = getGroupValues([null, '10', '2', 'Bakery', 'bakery ', '2B']);
+  test('orders text naturally', () => {
+    expect(getGroupValues(['10', '2', 'Bakery', '2B'])).toEqual(['2', '2B', '10', 'Bakery']);
+  });
 
-    expect(groupValues).toEqual(['2', '2B', '10', 'Bakery', null]);
+  test('merges texts that differ only in case or whitespace', () => {
+    expect(getGroupValues(['Bakery', 'bakery '])).toEqual(['Bakery']);
+  });
+
+  test('puts null last', () => {
+    expect(getGroupValues([null, '2', 'Bakery'])).toEqual(['2', 'Bakery', null]);
   });
 
   test.each<[Partial<AttributeDef>, Value[], Value[]]>([
