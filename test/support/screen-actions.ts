@@ -1,6 +1,6 @@
 import type { User } from '@planner/core/model/types';
 import { hashSecret } from '@planner/server/auth/secrets';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import type { Services } from '../../apps/mobile/src/services/types';
 import { TEST_PASSWORD } from './test-apis';
 import type { TestServer } from './test-server';
@@ -9,8 +9,18 @@ export async function pressElement(testID: string): Promise<void> {
   await fireEvent.press(await screen.findByTestId(testID));
 }
 
+/** Sends the full event sequence of a touch, which takes longer than `pressElement`. */
+export async function pressAsUser(testID: string): Promise<void> {
+  await userEvent.press(await screen.findByTestId(testID));
+}
+
 export async function enterText(testID: string, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByTestId(testID), text);
+}
+
+export async function enterTextAndBlur(testID: string, text: string): Promise<void> {
+  await enterText(testID, text);
+  await fireEvent(screen.getByTestId(testID), 'blur');
 }
 
 export async function setTestPassword(server: TestServer, user: User): Promise<void> {

@@ -1,4 +1,6 @@
+import { getItem, type ItemWithValues } from '@planner/client/queries/items';
 import type { Session } from '@planner/core/protocol/auth';
+import { waitFor } from '@testing-library/react-native';
 import { installApp, type AppInstallation } from './app-installation';
 import type { Services } from '../../apps/mobile/src/services/types';
 import { writeStoredSession } from '../../apps/mobile/src/session/stored-session';
@@ -16,6 +18,8 @@ export interface ScreenTest extends TestBackend {
   renderSignedIn(path?: string): Promise<void>;
   /** Renders the app at `path` with whatever it has stored: at first, no session. */
   launch(path?: string): Promise<void>;
+  /** Waits until the item on `device` has `expectedFields`. Each field is compared as a whole. */
+  waitForItem(itemId: string, expectedFields: Partial<ItemWithValues>): Promise<void>;
 }
 
 /**
@@ -58,6 +62,13 @@ export function setUpScreenTest(): ScreenTest {
     await writeStoredSession(app.services.secureStorage, app.session);
     await app.launch(path);
   };
+
+  app.waitForItem = (itemId, expectedFields) =>
+    waitFor(async () =>
+      expect(await getItem(app.device.database, itemId)).toEqual(
+        expect.objectContaining(expectedFields),
+      ),
+    );
 
   return app;
 }

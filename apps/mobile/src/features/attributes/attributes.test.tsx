@@ -1,11 +1,10 @@
 import { getAttributeDefs } from '@planner/client/queries/attribute-defs';
-import { getItem } from '@planner/client/queries/items';
 import { MAX_ATTRIBUTES_PER_LIST, MAX_OPTIONS_PER_CHOICE } from '@planner/core/limits';
 import type { AttributeDefDraft } from '@planner/core/model/drafts';
-import type { AttributeDef, ValuesByDefId } from '@planner/core/model/types';
+import type { AttributeDef } from '@planner/core/model/types';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestList } from '../../../../../test/support/list-builder';
-import { enterText } from '../../../../../test/support/screen-actions';
+import { enterText, pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 
 const app = setUpScreenTest();
@@ -37,10 +36,6 @@ async function openAttributes(extraDefs: AttributeDefDraft[] = []) {
   return { rootId, itemId: ids.Dune! };
 }
 
-async function press(testID: string): Promise<void> {
-  await fireEvent.press(await screen.findByTestId(testID));
-}
-
 function waitForDef(rootId: string, expectedFields: Partial<AttributeDef>): Promise<void> {
   return waitFor(async () =>
     expect(await getAttributeDefs(app.device.database, rootId)).toContainEqual(
@@ -56,12 +51,6 @@ function waitForDefNames(rootId: string, expectedNames: string[]): Promise<void>
   });
 }
 
-function waitForValues(itemId: string, expectedValues: ValuesByDefId): Promise<void> {
-  return waitFor(async () =>
-    expect((await getItem(app.device.database, itemId))?.values).toEqual(expectedValues),
-  );
-}
-
 function waitForConfirmation(expectedText: string): Promise<void> {
   return waitFor(() =>
     expect(app.services.dialogs.requestConfirmation).toHaveBeenCalledWith(
@@ -74,11 +63,11 @@ describe('adding', () => {
   test('creates a choice with one option per line', async () => {
     const { rootId } = await openAttributes();
 
-    await press('attributes.add');
+    await pressElement('attributes.add');
     await enterText('new-attribute.name', ' Format ');
-    await press('new-attribute.type.choice');
+    await pressElement('new-attribute.type.choice');
     await enterText('new-attribute.options', 'Paper\n\n Audio \nPaper');
-    await press('new-attribute.confirm');
+    await pressElement('new-attribute.confirm');
 
     await waitForDef(rootId, { name: 'Format', type: 'choice', options: ['Paper', 'Audio'] });
   });
@@ -86,11 +75,11 @@ describe('adding', () => {
   test('takes the semantic type from the definition that had it', async () => {
     const { rootId } = await openAttributes([PRICE_DEF]);
 
-    await press('attributes.add');
+    await pressElement('attributes.add');
     await enterText('new-attribute.name', 'Cost');
-    await press('new-attribute.type.currency');
-    await press('new-attribute.totals.price');
-    await press('new-attribute.confirm');
+    await pressElement('new-attribute.type.currency');
+    await pressElement('new-attribute.totals.price');
+    await pressElement('new-attribute.confirm');
 
     await waitForDef(rootId, { name: 'Cost', semanticType: 'price', currencyCode: 'EUR' });
     await waitForDef(rootId, { name: 'Price', semanticType: null });
@@ -99,12 +88,12 @@ describe('adding', () => {
   test('uses a price in a second currency in totals by default', async () => {
     const { rootId } = await openAttributes([PRICE_DEF]);
 
-    await press('attributes.add');
+    await pressElement('attributes.add');
     await enterText('new-attribute.name', 'Price');
-    await press('new-attribute.type.currency');
-    await press('new-attribute.currency');
-    await press('new-attribute.currency.USD');
-    await press('new-attribute.confirm');
+    await pressElement('new-attribute.type.currency');
+    await pressElement('new-attribute.currency');
+    await pressElement('new-attribute.currency.USD');
+    await pressElement('new-attribute.confirm');
 
     await waitForDef(rootId, { currencyCode: 'USD', semanticType: 'price' });
   });
@@ -116,9 +105,9 @@ describe('adding', () => {
   ])('refuses the name "%s"', async (name, expectedMessage) => {
     await openAttributes();
 
-    await press('attributes.add');
+    await pressElement('attributes.add');
     await enterText('new-attribute.name', name);
-    await press('new-attribute.confirm');
+    await pressElement('new-attribute.confirm');
 
     expect(await screen.findByTestId('new-attribute.name.error')).toHaveTextContent(
       expectedMessage,
@@ -143,9 +132,9 @@ describe('editing', () => {
   test('renames a definition when its sheet closes', async () => {
     const { rootId } = await openAttributes();
 
-    await press('attributes.row.category');
+    await pressElement('attributes.row.category');
     await enterText('attribute.name', 'Genre');
-    await press('attribute.confirm');
+    await pressElement('attribute.confirm');
 
     await waitForDefNames(rootId, ['Genre', 'Priority']);
   });
@@ -163,10 +152,10 @@ describe('editing', () => {
   test('sets a typed currency code', async () => {
     const { rootId } = await openAttributes([PRICE_DEF]);
 
-    await press('attributes.row.price-EUR');
-    await press('attribute.currency');
+    await pressElement('attributes.row.price-EUR');
+    await pressElement('attribute.currency');
     await enterText('attribute.currency.search', 'sek');
-    await press('attribute.currency.SEK');
+    await pressElement('attribute.currency.SEK');
 
     await waitForDef(rootId, { name: 'Price', currencyCode: 'SEK' });
   });
@@ -174,8 +163,8 @@ describe('editing', () => {
   test('removes a definition from totals', async () => {
     const { rootId } = await openAttributes([PRICE_DEF]);
 
-    await press('attributes.row.price-EUR');
-    await press('attribute.totals.none');
+    await pressElement('attributes.row.price-EUR');
+    await pressElement('attribute.totals.none');
 
     await waitForDef(rootId, { name: 'Price', semanticType: null });
   });
@@ -185,8 +174,8 @@ describe('deleting', () => {
   test('confirms with the number of values', async () => {
     const { rootId } = await openAttributes();
 
-    await press('attributes.row.priority');
-    await press('attribute.delete');
+    await pressElement('attributes.row.priority');
+    await pressElement('attribute.delete');
 
     await waitForConfirmation('3 values');
     await waitForDefNames(rootId, ['Category']);
@@ -195,9 +184,9 @@ describe('deleting', () => {
   test('keeps the definition when the user cancels', async () => {
     const { rootId } = await openAttributes();
     jest.mocked(app.services.dialogs.requestConfirmation).mockResolvedValue(false);
-    await press('attributes.row.priority');
+    await pressElement('attributes.row.priority');
 
-    await press('attribute.delete');
+    await pressElement('attribute.delete');
     await waitForConfirmation('3 values');
     await enterText('attribute.name', 'Rank');
 
@@ -207,7 +196,7 @@ describe('deleting', () => {
 
 describe('choice options', () => {
   async function submitOption(defId: string, option: string): Promise<void> {
-    await press(`attributes.row.${defId}`);
+    await pressElement(`attributes.row.${defId}`);
     await enterText('attribute.new-option', option);
     await fireEvent(screen.getByTestId('attribute.new-option'), 'submitEditing');
   }
@@ -240,20 +229,20 @@ describe('choice options', () => {
   test('renaming an option renames its values', async () => {
     const { itemId } = await openAttributes();
 
-    await press('attributes.row.priority');
+    await pressElement('attributes.row.priority');
     await enterText('attribute.option.High', 'Urgent');
     await fireEvent(screen.getByTestId('attribute.option.High'), 'blur');
 
-    await waitForValues(itemId, { priority: 'Urgent' });
+    await app.waitForItem(itemId, { values: { priority: 'Urgent' } });
   });
 
   test('removing an option confirms with the number of items and clears their values', async () => {
     const { itemId } = await openAttributes();
 
-    await press('attributes.row.priority');
-    await press('attribute.option.High.remove');
+    await pressElement('attributes.row.priority');
+    await pressElement('attribute.option.High.remove');
 
     await waitForConfirmation('2 items');
-    await waitForValues(itemId, {});
+    await app.waitForItem(itemId, { values: {} });
   });
 });

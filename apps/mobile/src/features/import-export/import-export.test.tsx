@@ -2,6 +2,7 @@ import { getLists } from '@planner/client/queries/lists';
 import { MAX_IMPORT_FILE_BYTES } from '@planner/core/limits';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestList, getChildTitles } from '../../../../../test/support/list-builder';
+import { pressAsUser } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 import type { SharedFile } from '../../services/types';
 
@@ -9,14 +10,10 @@ const app = setUpScreenTest();
 
 const PARTS_CSV = 'Level,Item,Code,Qty\n1,Shelf,A-1,2\n2,Screw,B-2,4\n,TOTAL,,6';
 
-async function press(testID: string): Promise<void> {
-  await userEvent.press(await screen.findByTestId(testID));
-}
-
 async function pickFile(name: string, text: string, sizeBytes = text.length): Promise<void> {
   const readBytes = async () => new TextEncoder().encode(text);
   jest.mocked(app.services.files.pickFile).mockResolvedValue({ name, sizeBytes, readBytes });
-  await press('import.file');
+  await pressAsUser('import.file');
 }
 
 async function previewFile(name: string, text: string, path = '/sheets/import'): Promise<void> {
@@ -51,8 +48,8 @@ describe('the import preview', () => {
   test('applies a changed column role', async () => {
     await previewFile('Parts.csv', PARTS_CSV);
 
-    await press('import.column.Code');
-    await press('import.role.title');
+    await pressAsUser('import.column.Code');
+    await pressAsUser('import.role.title');
 
     expect(await screen.findByTestId('import.item.B-2')).toBeOnTheScreen();
   });
@@ -60,8 +57,8 @@ describe('the import preview', () => {
   test('disables Import without a title column', async () => {
     await previewFile('Parts.csv', PARTS_CSV);
 
-    await press('import.column.Item');
-    await press('import.role.skip');
+    await pressAsUser('import.column.Item');
+    await pressAsUser('import.role.skip');
 
     await screen.findByText(/No column holds the titles/);
     expect(screen.getByTestId('import.confirm')).toBeDisabled();
@@ -70,7 +67,7 @@ describe('the import preview', () => {
   test('applies the answer about an ambiguous number', async () => {
     await previewFile('Parts.csv', 'Item,Qty\nRope,"1,500"');
 
-    await press('import.question.decimalSeparator.,');
+    await pressAsUser('import.question.decimalSeparator.,');
 
     expect(await screen.findByLabelText('Rope, level 1, 1.5')).toBeOnTheScreen();
   });
@@ -89,7 +86,7 @@ describe('an import', () => {
     await previewFile('Parts.csv', PARTS_CSV);
     app.network.setOnline(false);
 
-    await press('import.confirm');
+    await pressAsUser('import.confirm');
 
     await screen.findByText('Imported 2 items');
     await waitFor(() => expect(screen.queryByTestId('import')).toBeNull());
@@ -101,8 +98,8 @@ describe('an import', () => {
     jest.mocked(app.services.clipboard.getText).mockResolvedValue('Dairy\n  Milk');
     await app.renderSignedIn(`/sheets/import?parentId=${rootId}`);
 
-    await press('import.clipboard');
-    await press('import.confirm');
+    await pressAsUser('import.clipboard');
+    await pressAsUser('import.confirm');
 
     await waitFor(async () =>
       expect(await getChildTitles(app.device, rootId)).toEqual(['Bread', 'Dairy']),
@@ -113,18 +110,18 @@ describe('an import', () => {
     const { rootId } = await createTestList(app.device);
     await previewFile('Parts.csv', PARTS_CSV, `/sheets/import?parentId=${rootId}`);
 
-    await press('import.destination.new-list');
+    await pressAsUser('import.destination.new-list');
     await waitFor(() => expect(screen.getByTestId('import.confirm')).toBeEnabled());
-    await press('import.confirm');
+    await pressAsUser('import.confirm');
 
     await waitFor(async () => expect(await getListTitles()).toContain('Parts'));
   });
 
   test('is undone by the action of its toast', async () => {
     await previewFile('Parts.csv', PARTS_CSV);
-    await press('import.confirm');
+    await pressAsUser('import.confirm');
 
-    await press('toast.action');
+    await pressAsUser('toast.action');
 
     expect(await screen.findByTestId('home.empty')).toBeOnTheScreen();
   });
@@ -158,8 +155,8 @@ describe('an export', () => {
   ])('shares the format %s', async (format, name, expectedText) => {
     await renderExportSheet();
 
-    await press(`export.format.${format}`);
-    await press('export.share');
+    await pressAsUser(`export.format.${format}`);
+    await pressAsUser('export.share');
 
     expect(await waitForSharedFile()).toMatchObject({
       name,
@@ -170,7 +167,7 @@ describe('an export', () => {
   test('shares the rollup for the format and buildCount of the route', async () => {
     await renderExportSheet('?format=totals&buildCount=3');
 
-    await press('export.share');
+    await pressAsUser('export.share');
 
     expect((await waitForSharedFile())?.content).toContain('Screw,12');
   });
@@ -180,7 +177,7 @@ describe('an export', () => {
     jest.mocked(app.services.crashReporter.reportError).mockImplementation(() => {});
     await renderExportSheet();
 
-    await press('export.share');
+    await pressAsUser('export.share');
 
     expect(await screen.findByTestId('export.error')).toHaveTextContent(/Couldn't export/);
   });
@@ -195,7 +192,7 @@ describe('an export', () => {
     await createTestList(app.device, { title: 'Shed' });
     await app.renderSignedIn('/settings');
 
-    await press('settings.export');
+    await pressAsUser('settings.export');
 
     const backup: unknown = JSON.parse(String((await waitForSharedFile())?.content));
     expect(backup).toMatchObject({ lists: [{ title: 'Shed' }] });

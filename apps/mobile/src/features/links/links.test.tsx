@@ -3,6 +3,7 @@ import type { PlannerClient } from '@planner/client/types';
 import type { LinkKind, ShareRole } from '@planner/core/model/types';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
+import { pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 import { waitUntil } from '../../../../../test/support/wait-until';
 
@@ -39,13 +40,9 @@ async function createSharedLink(role: ShareRole) {
   return { top, saw };
 }
 
-async function press(testID: string): Promise<void> {
-  await fireEvent.press(await screen.findByTestId(testID));
-}
-
 async function selectTarget(title: string): Promise<void> {
   await fireEvent.changeText(await screen.findByTestId('add-link.search'), title);
-  await press(`add-link.result.${title}`);
+  await pressElement(`add-link.result.${title}`);
 }
 
 function waitForLinkCount(itemId: string, expectedCount: number): Promise<boolean> {
@@ -84,7 +81,7 @@ describe('the Links panel', () => {
     await createLink(top, 'uses', await createItem('Tools', 'Saw'));
     await app.renderSignedIn(`/sheets/details/${top.id}`);
 
-    await press('links.outgoing.uses.Saw');
+    await pressElement('links.outgoing.uses.Saw');
 
     expect(await screen.findByRole('heading', { name: 'Saw' })).toBeOnTheScreen();
   });
@@ -93,10 +90,10 @@ describe('the Links panel', () => {
     const top = await createItem('Bench', 'Top');
     await createLink(top, 'uses', await createItem('Tools', 'Saw'));
     await app.renderSignedIn(`/sheets/details/${top.id}`);
-    await press('links.outgoing.uses.Saw.remove');
+    await pressElement('links.outgoing.uses.Saw.remove');
     await waitForLinkCount(top.id, 0);
 
-    await press('toast.action');
+    await pressElement('toast.action');
 
     expect(await waitForLinkCount(top.id, 1)).toBe(true);
   });
@@ -137,22 +134,22 @@ describe('the Add link sheet', () => {
     const top = await createItem('Bench', 'Top');
     await createItem('Tools', 'Saw');
     await app.renderSignedIn(`/sheets/details/${top.id}`);
-    await press('links.others.add');
-    await press('add-link.kind.needs');
+    await pressElement('links.others.add');
+    await pressElement('add-link.kind.needs');
     await selectTarget('Saw');
 
-    await press('add-link.confirm');
+    await pressElement('add-link.confirm');
 
     expect(await screen.findByRole('button', { name: 'Saw, Needs · Tools' })).toBeOnTheScreen();
   });
 
   test('shows the chain of a cycle across three lists and disables Save', async () => {
-    const a = await createItem('First', 'Plan');
-    const b = await createItem('Second', 'Buy');
-    const c = await createItem('Third', 'Measure');
-    await createLink(a, 'dependsOn', b);
-    await createLink(b, 'dependsOn', c);
-    await app.renderSignedIn(`/sheets/add-link/${c.id}?kind=dependsOn`);
+    const plan = await createItem('First', 'Plan');
+    const buy = await createItem('Second', 'Buy');
+    const measure = await createItem('Third', 'Measure');
+    await createLink(plan, 'dependsOn', buy);
+    await createLink(buy, 'dependsOn', measure);
+    await app.renderSignedIn(`/sheets/add-link/${measure.id}?kind=dependsOn`);
 
     await selectTarget('Plan');
 

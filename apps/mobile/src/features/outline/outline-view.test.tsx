@@ -9,6 +9,7 @@ import {
   type TestItem,
   type TestListOptions,
 } from '../../../../../test/support/list-builder';
+import { pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 
 const app = setUpScreenTest();
@@ -22,11 +23,7 @@ async function openList(options: TestListOptions) {
   return { ...list, getRowTestID };
 }
 
-async function press(testID: string): Promise<void> {
-  await fireEvent.press(await screen.findByTestId(testID));
-}
-
-async function longPress(testID: string): Promise<void> {
+async function longPressElement(testID: string): Promise<void> {
   await userEvent.longPress(await screen.findByTestId(testID));
 }
 
@@ -52,7 +49,7 @@ describe('checking', () => {
     // A row passes a new style array to its title in each render.
     const previousStyles = getTitleElements().map((element) => element.props.style);
 
-    await press(getRowTestID('Eggs', 'checkbox'));
+    await pressElement(getRowTestID('Eggs', 'checkbox'));
 
     await screen.findByText('1 of 3 done');
     await screen.findByRole('checkbox', { name: 'Eggs', checked: true });
@@ -65,9 +62,9 @@ describe('checking', () => {
 
   test('with checked items hidden, a second press unchecks the same item', async () => {
     const { getRowTestID } = await openList({ items: ['Milk', 'Eggs'] });
-    await press('item.menu');
-    await press('item-menu.hide-checked');
-    await press(getRowTestID('Milk', 'checkbox'));
+    await pressElement('item.menu');
+    await pressElement('item-menu.hide-checked');
+    await pressElement(getRowTestID('Milk', 'checkbox'));
 
     await fireEvent.press(await screen.findByRole('checkbox', { name: 'Milk', checked: true }));
 
@@ -76,10 +73,10 @@ describe('checking', () => {
 
   test('with checked items hidden, checking the last item ends in the all-done state', async () => {
     const { getRowTestID } = await openList({ items: ['Milk'] });
-    await press('item.menu');
-    await press('item-menu.hide-checked');
+    await pressElement('item.menu');
+    await pressElement('item-menu.hide-checked');
 
-    await press(getRowTestID('Milk', 'checkbox'));
+    await pressElement(getRowTestID('Milk', 'checkbox'));
 
     expect(await screen.findByText('Everything here is ticked.')).toBeOnTheScreen();
   });
@@ -89,7 +86,7 @@ test('keeps an item expanded after a relaunch', async () => {
   const { rootId, getRowTestID } = await openList({
     items: [{ title: 'Shed', children: ['Door'] }],
   });
-  await press(getRowTestID('Shed', 'expand'));
+  await pressElement(getRowTestID('Shed', 'expand'));
   await screen.findByText('Door');
 
   await app.launch(`/items/${rootId}`);
@@ -127,36 +124,36 @@ describe('selection', () => {
 
   test('Indent nests the row under the previous one', async () => {
     const { ids, getRowTestID } = await openList({ items: ['Shed', 'Door'] });
-    await longPress(getRowTestID('Door', 'open'));
+    await longPressElement(getRowTestID('Door', 'open'));
 
-    await press('action-bar.indent');
+    await pressElement('action-bar.indent');
 
     await waitForChildTitles(ids.Shed!, ['Door']);
   });
 
   test('Tick checks every selected row', async () => {
     const { getRowTestID } = await openList({ items: ['Milk', 'Eggs', 'Bread'] });
-    await longPress(getRowTestID('Milk', 'open'));
-    await press(getRowTestID('Bread', 'open'));
+    await longPressElement(getRowTestID('Milk', 'open'));
+    await pressElement(getRowTestID('Bread', 'open'));
 
-    await press('action-bar.check');
+    await pressElement('action-bar.check');
 
     expect(await screen.findByText('2 of 3 done')).toBeOnTheScreen();
   });
 
   test('"Set value" opens the editor for the selected rows', async () => {
     const { getRowTestID } = await openList({ template: 'shopping', items: ['Milk', 'Eggs'] });
-    await longPress(getRowTestID('Milk', 'open'));
-    await press(getRowTestID('Eggs', 'open'));
+    await longPressElement(getRowTestID('Milk', 'open'));
+    await pressElement(getRowTestID('Eggs', 'open'));
 
-    await press('action-bar.attributes');
+    await pressElement('action-bar.attributes');
 
     expect(await screen.findByText('Set for 2 items')).toBeOnTheScreen();
   });
 
   test('ends when another device deletes the selected row', async () => {
     const { rootId, ids, getRowTestID } = await openList({ items: ['Milk', 'Eggs'] });
-    await longPress(getRowTestID('Milk', 'open'));
+    await longPressElement(getRowTestID('Milk', 'open'));
 
     await executeOperation(app.device, rootId, 'deleteItems', { itemIds: [ids.Milk!] });
 
@@ -167,7 +164,7 @@ describe('selection', () => {
     const { getRowTestID } = await openList({ items: ['Milk'] });
     jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await longPress(getRowTestID('Milk', 'open'));
+    await longPressElement(getRowTestID('Milk', 'open'));
     await screen.findByTestId('action-bar');
 
     const isHandled = addListener.mock.lastCall?.[1]({} as never);
@@ -178,9 +175,9 @@ describe('selection', () => {
 
   test('"Add below" inserts consecutive items in typing order', async () => {
     const { rootId, getRowTestID } = await openList({ items: ['First', 'Last'] });
-    await longPress(getRowTestID('First', 'open'));
-    await press('selection.more');
-    await press('selection-menu.add-below');
+    await longPressElement(getRowTestID('First', 'open'));
+    await pressElement('selection.more');
+    await pressElement('selection-menu.add-below');
 
     await addItem('Second');
     await screen.findByText('Second');
@@ -207,15 +204,15 @@ describe('grouping', () => {
       { title: 'Rolls', values: { aisle: 'Bakery' } },
     ];
     const list = await openList({ template: 'shopping', items });
-    await press('group-by.open');
-    await press('group-by.attribute.aisle');
+    await pressElement('group-by.open');
+    await pressElement('group-by.attribute.aisle');
     await screen.findByTestId('outline.group.bakery');
     return list;
   }
 
   test("a header's add button gives the new item the group's value", async () => {
     const { rootId } = await openGroupedList();
-    await press('outline.group.bakery.add');
+    await pressElement('outline.group.bakery.add');
 
     await addItem('Bagels');
 
@@ -226,10 +223,10 @@ describe('grouping', () => {
 
   test('the order of the groups reaches a second device', async () => {
     const { rootId } = await openGroupedList();
-    await press('group-by.open');
-    await press('group-by.reorder');
+    await pressElement('group-by.open');
+    await pressElement('group-by.reorder');
 
-    await press('group-order.bakery.up');
+    await pressElement('group-order.bakery.up');
 
     await waitFor(async () => {
       const [aisleDef] = await getAttributeDefs(app.device.database, rootId);
@@ -257,7 +254,7 @@ describe('grouping', () => {
 describe('the item page', () => {
   test('returns to Home with a message when another device deletes its item', async () => {
     const { rootId, ids, getRowTestID } = await openList({ items: ['Shed'] });
-    await press(getRowTestID('Shed', 'open'));
+    await pressElement(getRowTestID('Shed', 'open'));
     await screen.findByText('Add the first item');
 
     await executeOperation(app.device, rootId, 'deleteItems', { itemIds: [ids.Shed!] });
@@ -281,11 +278,11 @@ describe('the item page', () => {
 
   test('returns to the parent with Undo after Delete in the menu', async () => {
     const { getRowTestID } = await openList({ items: ['Shed', 'Gate'] });
-    await press(getRowTestID('Shed', 'open'));
+    await pressElement(getRowTestID('Shed', 'open'));
     await screen.findByText('Add the first item');
-    await press('item.menu');
+    await pressElement('item.menu');
 
-    await press('item-menu.delete');
+    await pressElement('item-menu.delete');
 
     expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
@@ -299,20 +296,20 @@ describe('the item page', () => {
     );
     const { ids } = await createTestList(app.device, { items });
     await app.renderSignedIn(`/items/${ids['Step 40']}`);
-    await press('breadcrumb.all');
+    await pressElement('breadcrumb.all');
 
-    await press(`ancestors.${ids['Step 2']}`);
+    await pressElement(`ancestors.${ids['Step 2']}`);
 
     await waitFor(() => expect(screen.getByTestId('item.title')).toHaveTextContent('Step 2'));
   });
 
   test('renames the list from the menu', async () => {
     const { rootId } = await openList({ title: 'Garden' });
-    await press('item.menu');
-    await press('item-menu.rename');
+    await pressElement('item.menu');
+    await pressElement('item-menu.rename');
     await fireEvent.changeText(await screen.findByTestId('rename.input'), ' Allotment ');
 
-    await press('rename.confirm');
+    await pressElement('rename.confirm');
 
     await waitFor(async () =>
       expect((await getItem(app.device.database, rootId))?.title).toBe('Allotment'),
@@ -321,20 +318,20 @@ describe('the item page', () => {
 
   test('keeps a list title that is too long in the field, with its limit', async () => {
     await openList({ title: 'Garden' });
-    await press('item.menu');
-    await press('item-menu.rename');
+    await pressElement('item.menu');
+    await pressElement('item-menu.rename');
     await fireEvent.changeText(await screen.findByTestId('rename.input'), 'a'.repeat(121));
 
-    await press('rename.confirm');
+    await pressElement('rename.confirm');
 
     expect(screen.getByText('A list title can have up to 120 characters.')).toBeOnTheScreen();
   });
 
   test('"Add prices" creates a price attribute', async () => {
     const { rootId } = await openList({ template: 'blank' });
-    await press('item.menu');
+    await pressElement('item.menu');
 
-    await press('item-menu.add-prices');
+    await pressElement('item-menu.add-prices');
 
     await waitFor(async () =>
       expect(await getAttributeDefs(app.device.database, rootId)).toMatchObject([

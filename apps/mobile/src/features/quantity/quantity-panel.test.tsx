@@ -1,8 +1,7 @@
-import { getItem } from '@planner/client/queries/items';
 import type { ValuesByDefId } from '@planner/core/model/types';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
-import { enterText } from '../../../../../test/support/screen-actions';
+import { enterText, pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 
 const app = setUpScreenTest();
@@ -12,7 +11,7 @@ async function openPanel(values: ValuesByDefId, checked = false) {
   const { rootId, ids } = await createTestList(app.device, { template: 'bom', items });
   const itemId = ids.Bolt!;
   await app.renderSignedIn(`/items/${rootId}`);
-  await fireEvent.press(await screen.findByTestId(`outline.row.${itemId}.quantity`));
+  await pressElement(`outline.row.${itemId}.quantity`);
   await screen.findByTestId('quantity');
   return { rootId, itemId };
 }
@@ -28,12 +27,6 @@ function waitForSummary(expectedText: string): Promise<void> {
   );
 }
 
-function waitForItem(itemId: string, expectedFields: object): Promise<void> {
-  return waitFor(async () =>
-    expect(await getItem(app.device.database, itemId)).toMatchObject(expectedFields),
-  );
-}
-
 test('adds up the checked quantities of two devices', async () => {
   const { rootId, itemId } = await openPanel({ quantity: 6 });
   await pressRepeatedly('quantity.checked.increment', 1);
@@ -44,13 +37,13 @@ test('adds up the checked quantities of two devices', async () => {
 test('checks the item at the full quantity', async () => {
   const { itemId } = await openPanel({ quantity: 3 });
   await pressRepeatedly('quantity.checked.increment', 3);
-  await waitForItem(itemId, { checked: true });
+  await app.waitForItem(itemId, { checked: true });
 });
 
 test('counts each of many fast presses', async () => {
   const { itemId } = await openPanel({ quantity: 2 });
   await pressRepeatedly('quantity.needed.increment', 10);
-  await waitForItem(itemId, { values: { quantity: 12 } });
+  await app.waitForItem(itemId, { values: { quantity: 12 } });
 });
 
 test('keeps a fractional step past a whole number', async () => {
@@ -72,7 +65,7 @@ test('closing saves the typed quantity and unit', async () => {
   await enterText('quantity.needed.value', '1 1/2');
   await enterText('quantity.unit', 'kg');
   await fireEvent.press(screen.getByTestId('quantity.confirm'));
-  await waitForItem(itemId, { values: { quantity: 1.5, unit: 'kg' } });
+  await app.waitForItem(itemId, { values: { quantity: 1.5, unit: 'kg' } });
 });
 
 test('shows an inline error for an invalid quantity', async () => {

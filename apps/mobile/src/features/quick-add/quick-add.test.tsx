@@ -6,7 +6,11 @@ import {
   executeOperation,
   type TestListOptions,
 } from '../../../../../test/support/list-builder';
-import { enterText, failStatements } from '../../../../../test/support/screen-actions';
+import {
+  enterText,
+  failStatements,
+  pressElement,
+} from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 
 const INPUT = 'quick-add.input';
@@ -67,7 +71,7 @@ test('fast presses on the first suggestion add different items', async () => {
   await executeOperation(app.device, rootId, 'deleteItems', { itemIds: Object.values(ids) });
   await app.renderSignedIn(`/items/${rootId}`);
   await fireEvent(await screen.findByTestId(INPUT), 'focus');
-  await fireEvent.press(await screen.findByTestId('quick-add.suggestion.0'));
+  await pressElement('quick-add.suggestion.0');
   await fireEvent.press(screen.getByTestId('quick-add.suggestion.0'));
   await waitForChildren(rootId, [{ title: 'Eggs' }, { title: 'Milk' }]);
 });
@@ -77,7 +81,7 @@ test('keeps typed text while another view is shown', async () => {
   await enterText(INPUT, '2 mil');
   await fireEvent.press(screen.getByTestId('item.view.totals'));
   await waitFor(() => expect(screen.queryByTestId(INPUT)).toBeNull());
-  await fireEvent.press(await screen.findByTestId('item.view.outline'));
+  await pressElement('item.view.outline');
   expect(await screen.findByDisplayValue('2 mil')).toBeOnTheScreen();
 });
 

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createTestList,
   executeOperation,
   type TestItem,
 } from '../../../../../test/support/list-builder';
+import { pressAsUser } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 
 const app = setUpScreenTest();
@@ -32,10 +33,6 @@ async function renderTotalsWithDependency() {
   await app.renderSignedIn(`/items/${rootId}?view=totals`);
 }
 
-async function press(testID: string): Promise<void> {
-  await userEvent.press(await screen.findByTestId(testID));
-}
-
 test('marks a part without a price', async () => {
   await renderTotals([leg, 'Oil']);
 
@@ -57,7 +54,7 @@ test('shows the empty state for an item without children', async () => {
 test('pressing a part shows its multiplication', async () => {
   await renderTotals();
 
-  await press('totals.part.Screw');
+  await pressAsUser('totals.part.Screw');
 
   expect(await screen.findByText('2 Shelf × 4 Screw = 8')).toBeOnTheScreen();
 });
@@ -65,7 +62,7 @@ test('pressing a part shows its multiplication', async () => {
 test('the build count multiplies the cost', async () => {
   await renderTotals();
 
-  await press('totals.buildCount.increment');
+  await pressAsUser('totals.buildCount.increment');
 
   expect(await screen.findByText('€77.60 left')).toBeOnTheScreen();
 });
@@ -73,7 +70,7 @@ test('the build count multiplies the cost', async () => {
 test('groups parts under their stores', async () => {
   await renderTotals();
 
-  await press('totals.mode.stores');
+  await pressAsUser('totals.mode.stores');
 
   expect(await screen.findByRole('heading', { name: 'Market' })).toBeOnTheScreen();
 });
@@ -95,9 +92,9 @@ test('lists an unmet dependency', async () => {
 
 test('checking a dependency makes the dependent item ready', async () => {
   await renderTotalsWithDependency();
-  await press('totals.mode.steps');
+  await pressAsUser('totals.mode.steps');
 
-  await press('totals.ready.Leg.checkbox');
+  await pressAsUser('totals.ready.Leg.checkbox');
 
   expect(await screen.findByTestId('totals.ready.Shelf')).toBeOnTheScreen();
 });
@@ -105,7 +102,7 @@ test('checking a dependency makes the dependent item ready', async () => {
 test('Shop opens a new list of the remaining parts', async () => {
   await renderTotals([shelf, { ...leg, checked: true }]);
 
-  await press('totals.shop');
+  await pressAsUser('totals.shop');
 
   expect(await screen.findByText('Shopping for Bench')).toBeOnTheScreen();
   expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();

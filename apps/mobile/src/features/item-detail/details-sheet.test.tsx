@@ -1,4 +1,3 @@
-import { getItem, type ItemWithValues } from '@planner/client/queries/items';
 import type { AttributeDefDraft } from '@planner/core/model/drafts';
 import type { ValuesByDefId } from '@planner/core/model/types';
 import { toCalendarDate } from '@planner/core/numbers/calendar-date';
@@ -9,7 +8,12 @@ import {
   executeOperation,
   type TestItem,
 } from '../../../../../test/support/list-builder';
-import { enterText, failStatements } from '../../../../../test/support/screen-actions';
+import {
+  enterText,
+  enterTextAndBlur,
+  failStatements,
+  pressElement,
+} from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 import { createTestApis } from '../../../../../test/support/test-apis';
 import type { DatePickerProps } from '../../services/types';
@@ -38,23 +42,6 @@ async function openDetails({ siblings = [], extraDef, ...fields }: BoltOptions =
   return { rootId, itemId };
 }
 
-async function press(testID: string): Promise<void> {
-  await fireEvent.press(await screen.findByTestId(testID));
-}
-
-async function enterTextAndBlur(testID: string, text: string): Promise<void> {
-  await enterText(testID, text);
-  await fireEvent(screen.getByTestId(testID), 'blur');
-}
-
-function waitForItem(itemId: string, expectedFields: Partial<ItemWithValues>): Promise<void> {
-  return waitFor(async () =>
-    expect(await getItem(app.device.database, itemId)).toEqual(
-      expect.objectContaining(expectedFields),
-    ),
-  );
-}
-
 async function waitForPickerProps(): Promise<DatePickerProps> {
   const DatePicker = app.services.DatePicker as jest.Mock;
   await waitFor(() => expect(DatePicker).toHaveBeenCalled());
@@ -76,16 +63,16 @@ describe('saving', () => {
 
     await enterText('details.title', ' Coach bolt ');
 
-    await waitForItem(itemId, { title: 'Coach bolt' });
+    await app.waitForItem(itemId, { title: 'Coach bolt' });
   });
 
   test('saves notes when the sheet closes', async () => {
     const { itemId } = await openDetails();
 
     await enterText('details.notes', 'Zinc plated');
-    await press('details.confirm');
+    await pressElement('details.confirm');
 
-    await waitForItem(itemId, { notes: 'Zinc plated' });
+    await app.waitForItem(itemId, { notes: 'Zinc plated' });
   });
 
   test('saves when the app leaves the foreground', async () => {
@@ -98,15 +85,15 @@ describe('saving', () => {
       }
     });
 
-    await waitForItem(itemId, { values: { quantity: 12 } });
+    await app.waitForItem(itemId, { values: { quantity: 12 } });
   });
 
   test('checks the item', async () => {
     const { itemId } = await openDetails();
 
-    await press('details.checkbox');
+    await pressElement('details.checkbox');
 
-    await waitForItem(itemId, { checked: true });
+    await app.waitForItem(itemId, { checked: true });
   });
 
   test('keeps the typed text and shows an error when the write fails', async () => {
@@ -135,13 +122,13 @@ describe('invalid text', () => {
   test('stays in the field when the user declines to discard it', async () => {
     const { ids } = await createTestList(app.device, { items: ['Bolt'] });
     await app.renderSignedIn(`/items/${ids.Bolt}`);
-    await press('item.details');
+    await pressElement('item.details');
     const requestConfirmation = jest.mocked(app.services.dialogs.requestConfirmation);
     requestConfirmation.mockResolvedValue(false);
     const notes = 'a'.repeat(5_001);
 
     await enterText('details.notes', notes);
-    await press('details.confirm');
+    await pressElement('details.confirm');
 
     await waitFor(() => expect(requestConfirmation).toHaveBeenCalled());
     expect(screen.getByTestId('details.notes')).toHaveDisplayValue(notes);
@@ -150,11 +137,11 @@ describe('invalid text', () => {
   test('restores the original title when it is erased after an autosave', async () => {
     const { itemId } = await openDetails();
     await enterText('details.title', 'B');
-    await waitForItem(itemId, { title: 'B' });
+    await app.waitForItem(itemId, { title: 'B' });
 
     await enterText('details.title', '');
 
-    await waitForItem(itemId, { title: 'Bolt' });
+    await app.waitForItem(itemId, { title: 'Bolt' });
   });
 });
 
@@ -162,7 +149,7 @@ describe('remote changes', () => {
   test('keep the typed text of a focused field', async () => {
     const { rootId, itemId } = await openDetails();
     await enterText('details.title', 'Coach ');
-    await waitForItem(itemId, { title: 'Coach' });
+    await app.waitForItem(itemId, { title: 'Coach' });
 
     await executeOperation(app.device, rootId, 'updateItem', { itemId, title: 'Nut', notes: 'M8' });
 
@@ -177,15 +164,15 @@ describe('remote changes', () => {
     await screen.findByDisplayValue('Nut');
 
     await fireEvent(screen.getByTestId('details.title'), 'blur');
-    await press('details.checkbox');
+    await pressElement('details.checkbox');
 
-    await waitForItem(itemId, { title: 'Nut', checked: true });
+    await app.waitForItem(itemId, { title: 'Nut', checked: true });
   });
 
   test('show in a field after its edit has ended', async () => {
     const { rootId, itemId } = await openDetails();
     await enterTextAndBlur('details.title', 'Coach bolt');
-    await waitForItem(itemId, { title: 'Coach bolt' });
+    await app.waitForItem(itemId, { title: 'Coach bolt' });
 
     await executeOperation(app.device, rootId, 'updateItem', { itemId, title: 'Nut' });
 
@@ -199,7 +186,7 @@ describe('remote changes', () => {
     await executeOperation(app.device, rootId, 'deleteItems', { itemIds: [itemId] });
 
     await screen.findByTestId('details.deleted');
-    await waitForItem(itemId, { deleted: true, values: { quantity: 12 } });
+    await app.waitForItem(itemId, { deleted: true, values: { quantity: 12 } });
   });
 });
 
@@ -214,7 +201,7 @@ describe('numbers', () => {
 
     await enterTextAndBlur(testID, text);
 
-    await waitForItem(itemId, { values: expectedValues });
+    await app.waitForItem(itemId, { values: expectedValues });
   });
 
   test.each([
@@ -232,11 +219,11 @@ describe('numbers', () => {
   test('the stepper counts each of several quick presses', async () => {
     const { itemId } = await openDetails({ values: { quantity: 0.1 } });
 
-    await press('details.values.quantity.stepper.increment');
-    await press('details.values.quantity.stepper.increment');
-    await press('details.values.quantity.stepper.increment');
+    await pressElement('details.values.quantity.stepper.increment');
+    await pressElement('details.values.quantity.stepper.increment');
+    await pressElement('details.values.quantity.stepper.increment');
 
-    await waitForItem(itemId, { values: { quantity: 3.1 } });
+    await app.waitForItem(itemId, { values: { quantity: 3.1 } });
   });
 
   test('blank text clears the value', async () => {
@@ -244,7 +231,7 @@ describe('numbers', () => {
 
     await enterTextAndBlur(PRICE_INPUT, '');
 
-    await waitForItem(itemId, { values: {} });
+    await app.waitForItem(itemId, { values: {} });
   });
 
   test('a price in a second currency empties the first field', async () => {
@@ -267,10 +254,10 @@ describe('numbers', () => {
   test('"Price per" is added on demand', async () => {
     const { itemId } = await openDetails();
 
-    await press('attribute-shortcuts.add.packSize');
+    await pressElement('attribute-shortcuts.add.packSize');
     await enterTextAndBlur('details.values.pack-size.input', '100');
 
-    await waitForItem(itemId, { values: { 'pack-size': 100 } });
+    await app.waitForItem(itemId, { values: { 'pack-size': 100 } });
   });
 });
 
@@ -282,9 +269,9 @@ describe('other attribute types', () => {
 
     await fireEvent(screen.getByTestId(STORE_INPUT), 'focus');
     await enterText(STORE_INPUT, 'tim');
-    await press('details.values.store.suggestion.Timber yard');
+    await pressElement('details.values.store.suggestion.Timber yard');
 
-    await waitForItem(itemId, { values: { store: 'Timber yard' } });
+    await app.waitForItem(itemId, { values: { store: 'Timber yard' } });
   });
 
   test('a choice saves the pressed option', async () => {
@@ -292,30 +279,30 @@ describe('other attribute types', () => {
       extraDef: { id: 'size', name: 'Size', type: 'choice', options: ['M6', 'M8'] },
     });
 
-    await press('details.values.size.button');
-    await press('details.values.size.option.M8');
+    await pressElement('details.values.size.button');
+    await pressElement('details.values.size.option.M8');
 
-    await waitForItem(itemId, { values: { size: 'M8' } });
+    await app.waitForItem(itemId, { values: { size: 'M8' } });
   });
 
   test('a date is stored as the calendar date that was picked', async () => {
     const { itemId } = await openDetails({ extraDef: { id: 'due', name: 'Due', type: 'date' } });
 
-    await press('details.values.due.button');
+    await pressElement('details.values.due.button');
     const pickerProps = await waitForPickerProps();
     await act(() => pickerProps.onSelect('2027-03-01'));
 
-    await waitForItem(itemId, { values: { due: '2027-03-01' } });
+    await app.waitForItem(itemId, { values: { due: '2027-03-01' } });
     expect(await screen.findByText(/\b1 Mar/)).toBeOnTheScreen();
   });
 
   test('"Today" sets the date at which the picker starts', async () => {
     const { itemId } = await openDetails({ extraDef: { id: 'due', name: 'Due', type: 'date' } });
 
-    await press('details.values.due.button');
-    await press('details.values.due.today');
+    await pressElement('details.values.due.button');
+    await pressElement('details.values.due.today');
 
-    await waitForItem(itemId, { values: { due: toCalendarDate(new Date()) } });
+    await app.waitForItem(itemId, { values: { due: toCalendarDate(new Date()) } });
   });
 
   test("an empty date starts at the list's most recent upcoming date", async () => {
@@ -325,7 +312,7 @@ describe('other attribute types', () => {
     });
     await app.renderSignedIn(`/sheets/details/${ids.Museum}`);
 
-    await press('details.values.date.button');
+    await pressElement('details.values.date.button');
 
     expect((await waitForPickerProps()).value).toBe('2099-05-14');
   });
@@ -335,9 +322,9 @@ describe('other attribute types', () => {
       extraDef: { id: 'ordered', name: 'Ordered', type: 'boolean' },
     });
 
-    await press('details.values.ordered.false');
+    await pressElement('details.values.ordered.false');
 
-    await waitForItem(itemId, { values: { ordered: false } });
+    await app.waitForItem(itemId, { values: { ordered: false } });
   });
 });
 
@@ -391,57 +378,5 @@ describe('a shared list', () => {
     await executeOperation(ownerDevice, rootId, 'deleteItems', { itemIds: [rootId] });
 
     expect(await screen.findByTestId('details.unavailable')).toBeOnTheScreen();
-  });
-});
-
-describe('several selected items', () => {
-  async function openSetAttributes() {
-    const { rootId, ids } = await createTestList(app.device, {
-      template: 'bom',
-      items: [
-        { title: 'Bolt', values: { quantity: 4, store: 'Online' } },
-        { title: 'Nut', values: { quantity: 4 } },
-      ],
-    });
-    await app.renderSignedIn(
-      `/sheets/set-attributes?rootId=${rootId}&itemIds=${ids.Bolt},${ids.Nut}`,
-    );
-    await screen.findByTestId('set-attributes.values');
-    return { boltId: ids.Bolt!, nutId: ids.Nut! };
-  }
-
-  test('show a shared value and mark a differing one', async () => {
-    await openSetAttributes();
-
-    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('4');
-    expect(screen.getByLabelText('Store')).toHaveProp('placeholder', 'Mixed');
-  });
-
-  test('all receive the typed value when the sheet closes', async () => {
-    const { boltId, nutId } = await openSetAttributes();
-
-    await enterText('set-attributes.values.store.input', 'Market');
-    await press('set-attributes.confirm');
-
-    await waitForItem(boltId, { values: { quantity: 4, store: 'Market' } });
-    await waitForItem(nutId, { values: { quantity: 4, store: 'Market' } });
-  });
-
-  test('keep a mixed value when typed text is erased again', async () => {
-    const { boltId } = await openSetAttributes();
-
-    await enterText('set-attributes.values.store.input', 'M');
-    await enterTextAndBlur('set-attributes.values.store.input', '');
-    await press('set-attributes.values.quantity.stepper.increment');
-
-    await waitForItem(boltId, { values: { quantity: 5, store: 'Online' } });
-  });
-
-  test('lose a mixed value when it is cleared', async () => {
-    const { boltId } = await openSetAttributes();
-
-    await press('set-attributes.values.store.clear');
-
-    await waitForItem(boltId, { values: { quantity: 4 } });
   });
 });
