@@ -73,8 +73,8 @@ export interface ListRow {
   rootId: string;
   ownerId: string;
   changeSequence: Generated<number>;
-  /** Incremented with each lock. While it is unchanged, so are the list's rows, results and shares. */
-  lockCount: Generated<number>;
+  /** Incremented when the owner changes a share. */
+  shareSequence: Generated<number>;
   /** Leaves out the root and deleted items. */
   itemCount: Generated<number>;
   /** Equals `deleted` of the root item. */

@@ -8,7 +8,6 @@ import type { ServerDependencies } from '../dependencies';
 import { lockGroup } from '../groups/group-queries';
 import { HttpError } from '../http/errors';
 import { enqueueInviteMail } from '../jobs/invite-mail-jobs';
-import { lockList } from '../sync/list-lock';
 import { requireRole, type ListScope } from './list-sharing';
 
 interface GranteeKey {
@@ -134,18 +133,19 @@ async function changeShares(
   eventHub.publishAccessChange(affectedUserIds);
 }
 
-/** A push holds the same lock, so none commits under a role that the owner has already changed. */
+/** A push takes the same lock and checks shareSequence, so none commits under an earlier role. */
 async function lockOwnedList(
   transaction: ServerDatabase,
   { rootId, userId }: ListScope,
 ): Promise<void> {
   const list = await transaction
-    .selectFrom('list')
-    .select('rootId')
+    .updateTable('list')
+    .set({ shareSequence: sql`share_sequence + 1` })
     .where('rootId', '=', rootId)
     .where('ownerId', '=', userId)
+    .returning('rootId')
     .executeTakeFirst();
-  if (list && (await lockList(transaction, rootId))) return;
+  if (list) return;
   await requireRole(transaction, { rootId, userId });
   throw new HttpError(403, { code: 'forbidden', message: 'Only the owner can share this list.' });
 }

@@ -8,7 +8,12 @@ import { readBatchContext, type BatchContext } from './read-batch-context';
 import { recordBatch } from './record-batch';
 import { runBatch, type Batch } from './run-batch';
 
-const MISSING_LIST: ListState = { changeSequence: 0, lockCount: 0, itemCount: 0, deleted: false };
+const MISSING_LIST: ListState = {
+  changeSequence: 0,
+  shareSequence: 0,
+  itemCount: 0,
+  deleted: false,
+};
 
 export interface BatchOutcome {
   response: PushResponse;
@@ -30,7 +35,7 @@ export function commitWithLock(database: ServerDatabase, batch: Batch): Promise<
 
 /**
  * Commits one group of item edits with one read and one write, and no transaction around them.
- * Throws `StaleListError`, with nothing stored, if the list was locked between the two.
+ * Throws `StaleListError`, with nothing stored, if the list changed between the two.
  */
 export async function commitOptimistically(
   database: ServerDatabase,
@@ -62,7 +67,7 @@ async function commitBatch(
     return unchangedOutcome;
   }
 
-  const conflicts = await recordBatch(database, batch, effects);
+  const conflicts = await recordBatch(database, batch, list, effects);
   const { changeSets } = effects;
   if (changeSets.length === 0) return unchangedOutcome;
 

@@ -56,6 +56,18 @@ test('applies an edit once when two copies of its request overlap', async () => 
   expect(responses.map((response) => response.changeSequence)).toEqual([3, 3]);
 });
 
+test('stores one result when two copies of an edit that changes nothing overlap', async () => {
+  const { owner, rootId, itemId } = fixture;
+  const operation = queueOperation(buildRename(itemId, 'Milk'));
+
+  const responses = await runOverlapping('item', [
+    () => owner.push(rootId, operation),
+    () => owner.push(rootId, operation),
+  ]);
+
+  expect(getResultCodes(...responses)).toEqual(['accepted', 'accepted']);
+});
+
 test('bases an edit on the value that an overlapping edit committed', async () => {
   const { owner, rootId, itemId } = fixture;
 

@@ -7,10 +7,10 @@ const DEPENDENCY_LOCK_KEY = 7_401_001;
 
 export type ListState = Pick<
   Selectable<ListRow>,
-  'changeSequence' | 'lockCount' | 'itemCount' | 'deleted'
+  'changeSequence' | 'shareSequence' | 'itemCount' | 'deleted'
 >;
 
-/** Another transaction locked the list between a read and a write that did not hold the lock. */
+/** The list's rows or shares changed between a read and a write that did not hold the lock. */
 export class StaleListError extends Error {}
 
 /**
@@ -23,10 +23,14 @@ export async function lockDependencyGraph(transaction: ServerDatabase): Promise<
 
 /** Only later statements see all that the previous lock holder committed. False without a list. */
 export async function lockList(transaction: ServerDatabase, rootId: string): Promise<boolean> {
-  const { numAffectedRows } = await sql`
-    ${PREPARED} update list set lock_count = lock_count + 1 where root_id = ${rootId}
-  `.execute(transaction);
-  return numAffectedRows === 1n;
+  const list = await transaction
+    .selectFrom('list')
+    .select('rootId')
+    .where('rootId', '=', rootId)
+    .forNoKeyUpdate()
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
+  return list !== undefined;
 }
 
 /** Inserts a list with changeSequence 0. If another transaction inserts it first, locks that one. */

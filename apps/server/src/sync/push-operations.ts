@@ -32,6 +32,8 @@ export async function pushOperations(
 }
 
 /**
+ * An optimistic attempt that loses a race is repeated under the lock, so a busy list cannot starve it.
+ *
  * The list lock does not exclude a push to another list that uses the same item id or operation id.
  * The next attempt sees that push's rows, and rejects or skips the operation.
  */

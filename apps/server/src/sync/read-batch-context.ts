@@ -36,7 +36,7 @@ export async function readBatchContext(
       sync_epoch,
       (
         select json_build_object(
-          'changeSequence', change_sequence, 'lockCount', lock_count,
+          'changeSequence', change_sequence, 'shareSequence', share_sequence,
           'itemCount', item_count, 'deleted', deleted)
         from list where root_id = ${rootId}
       ) as list,

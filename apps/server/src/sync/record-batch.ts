@@ -4,7 +4,7 @@ import { PREPARED } from '../database/prepared-statements';
 import type { ServerDatabase } from '../database/schema';
 import type { AddressedConflict, Device } from './commit';
 import { buildItemUpdate } from './item-statements';
-import { StaleListError } from './list-lock';
+import { StaleListError, type ListState } from './list-lock';
 import { encodeResult } from './operation-results';
 import type { Batch, BatchEffects } from './run-batch';
 
@@ -12,14 +12,16 @@ const IS_LIST_UPDATED = sql.raw('exists (select from updated_list)');
 
 /**
  * Stores the list's new state, the remaining edits, the results, the field writes and the conflicts
- * in one statement, and returns the conflicts. It locks the list first, and writes nothing and throws
- * `StaleListError` if `list.lockCount` is out of date. All parts of a statement read one snapshot, so
- * the conflict check sees `field_write` as it was before this batch. `limit 1` makes each check one
- * primary key lookup.
+ * in one statement, and returns the conflicts. It locks the list first. If the list has changed since
+ * `previousList` was read, it stores nothing and throws `StaleListError`.
+ *
+ * All parts of a statement read one snapshot, so the conflict check sees `field_write` as it was
+ * before this batch. `limit 1` makes each check one primary key lookup.
  */
 export async function recordBatch(
   database: ServerDatabase,
   { rootId, author: { userId, deviceId } }: Batch,
+  previousList: ListState,
   { list, results, fieldWrites, unstoredEdits }: BatchEffects,
 ): Promise<AddressedConflict[]> {
   const resultsJson = JSON.stringify(results.map(encodeResult));
@@ -30,10 +32,11 @@ export async function recordBatch(
     with updated_list as (
       update list
       set change_sequence = ${list.changeSequence},
-          lock_count = lock_count + 1,
           item_count = ${list.itemCount},
           deleted = ${list.deleted}
-      where root_id = ${rootId} and lock_count = ${list.lockCount}
+      where root_id = ${rootId}
+        and change_sequence = ${previousList.changeSequence}
+        and share_sequence = ${previousList.shareSequence}
       returning root_id
     ),
     updated_item as (${buildItemUpdate(unstoredEdits, list.changeSequence, IS_LIST_UPDATED)}),
@@ -78,7 +81,7 @@ export async function recordBatch(
   `.execute(database);
 
   const [row] = rows;
-  if (!row) throw new StaleListError(`lockCount of list "${rootId}" is not ${list.lockCount}`);
+  if (!row) throw new StaleListError(`List "${rootId}" changed after the batch read it`);
   return (row.conflicts ?? []).map(({ userId, deviceId, ...conflict }) => ({
     loser: { userId, deviceId },
     conflict,

@@ -55,7 +55,7 @@ async function createListTables(database: Kysely<unknown>): Promise<void> {
       root_id text collate "C" primary key,
       owner_id uuid not null references user_account on delete cascade,
       change_sequence bigint not null default 0,
-      lock_count bigint not null default 0,
+      share_sequence bigint not null default 0,
       item_count integer not null default 0,
       deleted boolean not null default false,
       purge_sequence bigint not null default 0,
