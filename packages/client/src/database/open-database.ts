@@ -16,6 +16,8 @@ import { migrateDatabase } from './migrations';
 import type { LocalDatabase, LocalTables } from './schema';
 import type { SqlConnection, SqlParameter } from './sql-connection';
 
+/** Ids are random, so a bulk write touches most pages of an index. The cache fills only on use. */
+const MAX_CACHE_KIB = 16_384;
 const BOOLEAN_COLUMN_PATTERN = /^(checked$|deleted$|is[A-Z]|has[A-Z])/;
 
 /** Migrates the database. If that fails, it closes `connection` and rejects. */
@@ -30,6 +32,7 @@ export async function openLocalDatabase(connection: SqlConnection): Promise<Loca
     plugins: [new RowDecodingPlugin()],
   });
   try {
+    await connection.execute(`pragma cache_size = -${MAX_CACHE_KIB}`, []);
     await migrateDatabase(database);
   } catch (error) {
     await database.destroy();

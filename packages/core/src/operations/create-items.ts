@@ -128,6 +128,7 @@ async function insertValues(
   if (!drafts.some((draft) => draft.values)) return acceptChanges([]);
   const defsById = new Map((await getAllAttributeDefs(context)).map((def) => [def.id, def]));
 
+  const getValueError = createValueValidator();
   const changes: RowChange[] = [];
   for (const draft of drafts) {
     let hasPrice = false;
@@ -135,7 +136,7 @@ async function insertValues(
       const def = defsById.get(defId);
       if (!def) return rejectOperation('attributeNotFound');
       if (isValueObsolete(def, value)) continue;
-      const error = getValidationError(getValueSchema(def), value);
+      const error = getValueError(def, value);
       if (error)
         return rejectOperation('invalid', `values.${defId} of item "${draft.id}": ${error}`);
       if (def.semanticType === 'price') {
@@ -146,6 +147,18 @@ async function insertValues(
     }
   }
   return acceptChanges(changes);
+}
+
+/** Most values of an import repeat, and yup is slow without a JIT, so each is validated once. */
+function createValueValidator(): (def: AttributeDef, value: unknown) => string | null {
+  const validKeys = new Set<string>();
+  return (def, value) => {
+    const key = JSON.stringify([def.id, value]);
+    if (validKeys.has(key)) return null;
+    const error = getValidationError(getValueSchema(def), value);
+    if (error === null) validKeys.add(key);
+    return error;
+  };
 }
 
 /** Another user can remove a definition or option first. The item is then created without the value. */
