@@ -7,13 +7,13 @@ import {
 } from '@planner/core/operations/outcome';
 import { useServices } from '../services/services-context';
 import { useClient } from '../session/account-context';
-import { showToast } from '../ui/toast';
+import { showToast, showUndoToast } from '../ui/toast';
 
 const WRITE_FAILED_MESSAGE = "Couldn't save that. Check your phone's free space and try again.";
 
 type Accepted<Result> = Exclude<Result, Rejection>;
 
-/** Each function resolves to null if nothing was written, after a toast has told the user why. */
+/** Each `execute` function resolves to null if nothing was written, after a toast has told the user why. */
 export interface Executor {
   executeOperations(
     rootId: string,
@@ -23,6 +23,8 @@ export interface Executor {
   executeCommand<Result>(
     command: (client: PlannerClient) => Promise<Result>,
   ): Promise<Accepted<Result> | null>;
+  /** Shows `message` with an action that executes `undoOperations`. */
+  offerUndo(message: string, rootId: string, undoOperations: Operation[]): void;
 }
 
 export function useExecute(): Executor {
@@ -51,9 +53,13 @@ export function useExecute(): Executor {
     return result as Accepted<Result>;
   }
 
-  return {
-    executeCommand,
-    executeOperations: (rootId, operations) =>
-      executeCommand(() => client.executeOperations(rootId, operations)),
-  };
+  function executeOperations(rootId: string, operations: Operation[]) {
+    return executeCommand(() => client.executeOperations(rootId, operations));
+  }
+
+  function offerUndo(message: string, rootId: string, undoOperations: Operation[]): void {
+    showUndoToast(message, () => void executeOperations(rootId, undoOperations));
+  }
+
+  return { executeCommand, executeOperations, offerUndo };
 }

@@ -43,6 +43,10 @@ export function showToast(content: ToastContent): void {
   );
 }
 
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ message, action: { label: 'Undo', onPress: onUndo } });
+}
+
 function ToastMessage({ message, action }: ToastContent) {
   const { colors } = useTheme();
   return (

@@ -14,7 +14,6 @@ import type { ReactNode } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { ActionMenu, type MenuAction } from '../../ui/action-menu';
 import { TintProvider } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
 
 interface ListMenuProps {
   list: ListOverview;
@@ -25,17 +24,14 @@ interface ListMenuProps {
 export function ListMenu({ list, isOpen, onClose }: ListMenuProps): ReactNode {
   const { rootId, role, title } = list;
   const router = useRouter();
-  const { executeOperations } = useExecute();
+  const { executeOperations, offerUndo } = useExecute();
   const openSheet = (sheetName: string) => router.push(`/sheets/${sheetName}/${rootId}`);
 
   async function deleteList(): Promise<void> {
     const result = await executeOperations(rootId, createDeleteOperations([rootId]));
     if (!result) return;
     const undoOperations = createUndoDeleteOperations([rootId], result.operationIds);
-    showToast({
-      message: `Deleted “${title}”`,
-      action: { label: 'Undo', onPress: () => void executeOperations(rootId, undoOperations) },
-    });
+    offerUndo(`Deleted “${title}”`, rootId, undoOperations);
   }
 
   const editActions: MenuAction[] = [

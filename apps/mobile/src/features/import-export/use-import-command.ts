@@ -12,7 +12,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
-import { showToast } from '../../ui/toast';
+import { showUndoToast } from '../../ui/toast';
 
 export interface ImportCommand {
   /** From 0 to 1, or null while no import runs. */
@@ -36,20 +36,17 @@ export function useImportCommand(): ImportCommand {
     };
   }, []);
 
-  function showUndoToast(lists: ImportedList[], receipt: ImportReceipt): void {
+  function showReceipt(lists: ImportedList[], receipt: ImportReceipt): void {
     const { languageTag } = locale;
     const { skippedLinkCount } = receipt;
     const listText =
       lists.length > 1 ? ` in ${formatCount(lists.length, 'list', languageTag)}` : '';
     const linkText =
       skippedLinkCount > 0 ? `, without ${formatCount(skippedLinkCount, 'link', languageTag)}` : '';
-    showToast({
-      message: `Imported ${formatCount(countItems(lists), 'item', languageTag)}${listText}${linkText}`,
-      action: {
-        label: 'Undo',
-        onPress: () => void executeCommand((client) => undoImport(client, receipt)),
-      },
-    });
+    showUndoToast(
+      `Imported ${formatCount(countItems(lists), 'item', languageTag)}${listText}${linkText}`,
+      () => void executeCommand((client) => undoImport(client, receipt)),
+    );
   }
 
   async function startImport(lists: ImportedList[], parent: Item | null): Promise<void> {
@@ -69,7 +66,7 @@ export function useImportCommand(): ImportCommand {
     }
 
     haptics.playEffect('success');
-    showUndoToast(lists, receipt);
+    showReceipt(lists, receipt);
     if (!isMounted.current) return;
     const itemId = parent?.id ?? receipt.insertions[0]?.rootId;
     if (itemId && lists.length === 1) openItem(itemId);

@@ -7,7 +7,6 @@ import {
 } from '@planner/client/commands/set-descendants-checked';
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { getDescendantStates } from '@planner/client/queries/subtrees';
-import type { Operation } from '@planner/core/operations/operation';
 import { formatCount } from '@planner/core/text/format-count';
 import { quoteTitle } from '@planner/core/text/quote-title';
 import { useRouter } from 'expo-router';
@@ -32,15 +31,10 @@ export function useItemActions({ item }: ItemPage): ItemActions {
   const { rootId } = item;
   const router = useRouter();
   const { haptics, locale } = useServices();
-  const { executeOperations, executeCommand } = useExecute();
+  const { executeOperations, executeCommand, offerUndo } = useExecute();
 
   function formatItemCount(count: number): string {
     return formatCount(count, 'item', locale.languageTag);
-  }
-
-  function showUndoToast(message: string, undoOperations: Operation[]): void {
-    const onPress = () => void executeOperations(rootId, undoOperations);
-    showToast({ message, action: { label: 'Undo', onPress } });
   }
 
   function describeDeletion({ title, deletedCount }: Deletion, topCount: number): string {
@@ -52,7 +46,7 @@ export function useItemActions({ item }: ItemPage): ItemActions {
   async function deleteItems(itemIds: string[]): Promise<void> {
     const deletion = await executeCommand((client) => deleteWithUndo(client, rootId, itemIds));
     if (!deletion) return;
-    showUndoToast(describeDeletion(deletion, itemIds.length), deletion.undoOperations);
+    offerUndo(describeDeletion(deletion, itemIds.length), rootId, deletion.undoOperations);
   }
 
   return {
@@ -70,7 +64,8 @@ export function useItemActions({ item }: ItemPage): ItemActions {
       if (!result) return;
       const verb = checked ? 'Ticked' : 'Unticked';
       if (result.changedCount === 0) showToast({ message: 'Nothing to change' });
-      else showUndoToast(`${verb} ${formatItemCount(result.changedCount)}`, result.undoOperations);
+      else
+        offerUndo(`${verb} ${formatItemCount(result.changedCount)}`, rootId, result.undoOperations);
     },
 
     async deleteChecked() {
@@ -85,8 +80,9 @@ export function useItemActions({ item }: ItemPage): ItemActions {
       const result = await executeCommand((client) => duplicateItems(client, rootId, itemIds));
       if (!result) return;
       const { copyIds } = result;
-      showUndoToast(
+      offerUndo(
         `Duplicated ${formatItemCount(copyIds.length)}`,
+        rootId,
         createDeleteOperations(copyIds),
       );
     },

@@ -7,7 +7,6 @@ import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Card, CardRow } from '../../ui/card';
-import { showToast } from '../../ui/toast';
 import { isDependency, LinkRow } from './link-row';
 
 const PAGE_LINK_COUNT = 20;
@@ -27,18 +26,13 @@ interface LinkCardProps extends LinksPanelProps {
 }
 
 function useRemoveLink(): (link: ItemLink) => Promise<void> {
-  const { executeOperations } = useExecute();
+  const { executeOperations, offerUndo } = useExecute();
   return async ({ id, rootId, fromId, toId, toRootId, kind, otherTitle }) => {
     const result = await executeOperations(rootId, [{ name: 'deleteLink', args: { linkId: id } }]);
     if (!result) return;
-    const restoreLink = () =>
-      void executeOperations(rootId, [
-        { name: 'createLink', args: { fromId, toId, toRootId, kind } },
-      ]);
-    showToast({
-      message: `Removed the link to “${otherTitle}”`,
-      action: { label: 'Undo', onPress: restoreLink },
-    });
+    offerUndo(`Removed the link to “${otherTitle}”`, rootId, [
+      { name: 'createLink', args: { fromId, toId, toRootId, kind } },
+    ]);
   };
 }
 

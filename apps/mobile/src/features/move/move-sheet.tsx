@@ -15,7 +15,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import { TintProvider } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import { SearchResultPicker } from '../search/search-result-picker';
 import { useSearchResults } from '../search/use-search-results';
@@ -41,7 +40,7 @@ export function MoveSheet(): ReactNode {
   const isMove = params.mode !== 'copy';
   const mode = isMove ? MODES.move : MODES.copy;
   const { goBack } = useAppNavigation();
-  const { executeCommand, executeOperations } = useExecute();
+  const { executeCommand, offerUndo } = useExecute();
   const [searchText, setSearchText] = useState('');
   const [target, setTarget] = useState<Target>();
   const [isSaving, setIsSaving] = useState(false);
@@ -70,13 +69,11 @@ export function MoveSheet(): ReactNode {
     setIsSaving(false);
     if (!result) return;
     goBack();
-    showToast({
-      message: `${mode.doneText} ${quoteTitle(chosenTarget.title)}`,
-      action: {
-        label: 'Undo',
-        onPress: () => void executeOperations(chosenTarget.rootId, result.undoOperations),
-      },
-    });
+    offerUndo(
+      `${mode.doneText} ${quoteTitle(chosenTarget.title)}`,
+      chosenTarget.rootId,
+      result.undoOperations,
+    );
   }
 
   function getNote({ id }: TreeNode): string | undefined {

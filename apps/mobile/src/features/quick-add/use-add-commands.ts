@@ -12,7 +12,6 @@ import { parsePastedItems } from '@planner/core/import/parse-pasted-items';
 import { generateId } from '@planner/core/model/ids';
 import type { ValuesByDefId } from '@planner/core/model/types';
 import type { ItemPosition } from '@planner/core/operations/item-position';
-import type { Operation } from '@planner/core/operations/operation';
 import type { QuickAddEntry } from '@planner/core/quick-add/parse-quick-add-text';
 import { formatCount } from '@planner/core/text/format-count';
 import { quoteTitle } from '@planner/core/text/quote-title';
@@ -50,15 +49,10 @@ export function useAddCommands(
   { onAdded, onMerged }: AddListeners,
 ): AddCommands {
   const { haptics, locale } = useServices();
-  const { executeCommand, executeOperations } = useExecute();
+  const { executeCommand, offerUndo } = useExecute();
   const enqueueTask = useTaskQueue();
   const { rootId, template } = page.list;
   const destination: Destination = { ...target, rootId, reusesValues: template === 'shopping' };
-
-  function showUndoToast(message: string, undoOperations: Operation[]): void {
-    const onPress = () => void executeOperations(rootId, undoOperations);
-    showToast({ message, action: { label: 'Undo', onPress } });
-  }
 
   function offerMerge(duplicate: Suggestion, entry: QuickAddEntry, newItemId: string): void {
     if (duplicate.type === 'create') return;
@@ -93,7 +87,7 @@ export function useAddCommands(
     onMerged(item.id);
     const title = quoteTitle(item.title);
     const message = item.checked ? `${title} is back on the list` : `Added more ${title}`;
-    showUndoToast(message, merge.undoOperations);
+    offerUndo(message, rootId, merge.undoOperations);
     return true;
   }
 
@@ -119,8 +113,9 @@ export function useAddCommands(
     onAdded(lastItemId);
     const summary = `Added ${formatCount(content.items.length, 'item', languageTag)}`;
     const warningTexts = warnings.map(({ title, count }) => `${title}: ${count}`);
-    showUndoToast(
+    offerUndo(
       [summary, ...warningTexts].join('. '),
+      rootId,
       createDeleteOperations(insertion.topItemIds),
     );
     return true;
