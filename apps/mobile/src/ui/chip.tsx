@@ -53,6 +53,17 @@ export function Chip({
   );
 }
 
+interface RadioChipProps extends Omit<ChipProps, 'role' | 'variant'> {
+  isSelected: boolean;
+  unselectedVariant?: 'neutral' | 'tinted';
+}
+
+/** One option of a `radiogroup`. */
+export function RadioChip({ isSelected, unselectedVariant, ...props }: RadioChipProps): ReactNode {
+  const variant = isSelected ? 'filled' : unselectedVariant;
+  return <Chip {...props} role="radio" aria-checked={isSelected} variant={variant} />;
+}
+
 const styles = StyleSheet.create({
   target: { minHeight: size.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   chip: {

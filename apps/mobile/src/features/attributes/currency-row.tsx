@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { CardRow } from '../../ui/card';
-import { Chip } from '../../ui/chip';
+import { RadioChip } from '../../ui/chip';
 import { SearchField } from '../../ui/search-field';
 import { spacing } from '../../ui/tokens';
 
@@ -55,12 +55,11 @@ export function CurrencyRow({ currencyCode, onChange, testID }: CurrencyRowProps
           />
           <View role="radiogroup" aria-label="Currency" style={styles.codes}>
             {codes.map((code) => (
-              <Chip
+              <RadioChip
                 key={code}
-                role="radio"
                 label={code}
-                aria-checked={code === currencyCode}
-                variant={code === currencyCode ? 'filled' : 'tinted'}
+                isSelected={code === currencyCode}
+                unselectedVariant="tinted"
                 onPress={() => selectCode(code)}
                 testID={`${testID}.${code}`}
               />

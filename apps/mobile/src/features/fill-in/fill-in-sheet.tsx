@@ -4,7 +4,7 @@ import type { AttributeDef } from '@planner/core/model/types';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../ui/chip';
+import { RadioChip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { spacing } from '../../ui/tokens';
 import { EditingSheet } from '../item-detail/editing-sheet';
@@ -48,14 +48,12 @@ function FillInForm({ page, startsAtPrice }: { page: ItemPage; startsAtPrice: bo
     <>
       <View role="radiogroup" style={styles.chips}>
         {defs.map((def) => (
-          <Chip
+          <RadioChip
             key={def.id}
-            role="radio"
-            aria-checked={def === selectedDef}
             label={getChipLabel(def, defs)}
             isDense
             style={styles.chip}
-            variant={def === selectedDef ? 'filled' : 'neutral'}
+            isSelected={def === selectedDef}
             onPress={() => setDefId(def.id)}
             testID={`fill-in.attribute.${def.id}`}
           />

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
-import { Chip } from '../../ui/chip';
+import { Chip, RadioChip } from '../../ui/chip';
 import { SearchField } from '../../ui/search-field';
 import { spacing } from '../../ui/tokens';
 import type { EditorProps } from './editor-props';
@@ -56,12 +56,11 @@ function OptionPicker({ editor: { def, label, value, testID }, onSelect }: Optio
       )}
       <View role="radiogroup" aria-label={label} style={styles.options}>
         {options.slice(0, MAX_SHOWN_OPTION_COUNT).map((option) => (
-          <Chip
+          <RadioChip
             key={option}
-            role="radio"
             label={option}
-            aria-checked={option === value}
-            variant={option === value ? 'filled' : 'tinted'}
+            isSelected={option === value}
+            unselectedVariant="tinted"
             onPress={() => onSelect(option)}
             testID={`${testID}.option.${option}`}
           />

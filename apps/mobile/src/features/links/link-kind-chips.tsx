@@ -1,7 +1,7 @@
 import { LINK_KINDS, type LinkKind } from '@planner/core/model/types';
 import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../ui/chip';
+import { RadioChip } from '../../ui/chip';
 import { spacing } from '../../ui/tokens';
 import { LINK_KIND_LABELS } from './link-wording';
 
@@ -31,12 +31,10 @@ export function LinkKindChips({ kind: selectedKind, onChange }: LinkKindChipsPro
       contentContainerStyle={styles.chips}
     >
       {LINK_KINDS.map((kind) => (
-        <Chip
+        <RadioChip
           key={kind}
-          role="radio"
           label={LINK_KIND_LABELS[kind]}
-          aria-checked={kind === selectedKind}
-          variant={kind === selectedKind ? 'filled' : 'neutral'}
+          isSelected={kind === selectedKind}
           isDense
           onPress={() => onChange(kind)}
           style={styles.chip}
