@@ -9,11 +9,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { spacing } from '../../ui/tokens';
 import { EditingSheet } from '../item-detail/editing-sheet';
 import { FillInCard } from './fill-in-card';
-
-/** Returns the definitions whose values are typed, not picked. */
-export function getTypedDefs(defs: readonly AttributeDef[]): AttributeDef[] {
-  return defs.filter(({ type }) => type === 'text' || type === 'number' || type === 'currency');
-}
+import { getFillInDefs } from './fill-in-defs';
 
 /** Edits one attribute of every item below `itemId`, like a column of a spreadsheet. */
 export function FillInSheet(): ReactNode {
@@ -29,7 +25,7 @@ export function FillInSheet(): ReactNode {
 }
 
 function FillInForm({ page, startsAtPrice }: { page: ItemPage; startsAtPrice: boolean }) {
-  const defs = getTypedDefs(page.defs);
+  const defs = getFillInDefs(page.defs);
   const [defId, setDefId] = useState<string | null>(null);
   // Not the initial state: a price attribute that was just created can arrive after the first render.
   const defaultDef = (startsAtPrice ? findSemanticDef(defs, 'price') : undefined) ?? defs[0];
