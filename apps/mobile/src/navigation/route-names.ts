@@ -1,4 +1,4 @@
-export const ITEM_ROUTE_NAME = 'items/[itemId]';
+const ITEM_ROUTE_NAME = 'items/[itemId]';
 
 interface StackRoute {
   name: string;

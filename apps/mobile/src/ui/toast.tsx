@@ -10,7 +10,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { durationMs, radius, shadow, size, spacing } from './tokens';
 
-export const TOAST_DURATION_MS = 5_000;
+const TOAST_DURATION_MS = 5_000;
 
 /** Clears the add bar, the action bar and Home's round button. */
 const BOTTOM_BAR_CLEARANCE = 88;

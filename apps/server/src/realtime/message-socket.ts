@@ -3,7 +3,7 @@ import type { ServerMessage } from '@planner/core/protocol/realtime';
 import type { FastifyBaseLogger } from 'fastify';
 
 /** A device that reads slower than this fills is disconnected, and pulls after it reconnects. */
-export const MAX_BUFFERED_BYTES = 1024 * 1024;
+const MAX_BUFFERED_BYTES = 1024 * 1024;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 export interface MessageSocket {

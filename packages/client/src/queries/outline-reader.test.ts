@@ -35,7 +35,7 @@ afterEach(() => client.close());
 async function openOutline(items: TestListOptions['items']) {
   const { rootId, ids } = await createTestList(client, { template: 'shopping', items });
   const readOutline = createOutlineReader();
-  const read = (overrides: Partial<OutlineRequest> = {}) =>
+  const readOutline = (overrides: Partial<OutlineRequest> = {}) =>
     readOutline(client.database, {
       rootId,
       itemId: rootId,
@@ -49,7 +49,7 @@ async function openOutline(items: TestListOptions['items']) {
     });
   const checkItem = (title: string) =>
     executeOperation(client, rootId, 'setChecked', { itemIds: [ids[title]!], checked: true });
-  return { rootId, ids, read, checkItem };
+  return { rootId, ids, readOutline, checkItem };
 }
 
 /** A group is `[value]`, and an item its title after one dash per level of depth. */
@@ -69,41 +69,41 @@ describe('structure', () => {
   const TREE = [{ title: 'A', children: [{ title: 'B', children: ['C'] }, 'D'] }, 'E'];
 
   test('lists the children of expanded items in preorder', async () => {
-    const { ids, read } = await openOutline(TREE);
+    const { ids, readOutline } = await openOutline(TREE);
 
-    const outline = await read({ expandedIds: [ids.B!, ids.A!] });
+    const outline = await readOutline({ expandedIds: [ids.B!, ids.A!] });
 
     expect(getLines(outline)).toEqual(['A', '-B', '--C', '-D', 'E']);
   });
 
   test('omits an expanded item whose parent is collapsed', async () => {
-    const { ids, read } = await openOutline(TREE);
+    const { ids, readOutline } = await openOutline(TREE);
 
-    expect(getLines(await read({ expandedIds: [ids.B!] }))).toEqual(['A', 'E']);
+    expect(getLines(await readOutline({ expandedIds: [ids.B!] }))).toEqual(['A', 'E']);
   });
 
   test('reads only limit children and reports the rest', async () => {
-    const { read } = await openOutline(['A', 'B', 'C']);
+    const { readOutline } = await openOutline(['A', 'B', 'C']);
 
-    const outline = await read({ limit: 2 });
+    const outline = await readOutline({ limit: 2 });
 
     expect([getLines(outline), outline.hasMore]).toEqual([['A', 'B'], true]);
   });
 
   test('reflects a move in the next read', async () => {
-    const { rootId, ids, read } = await openOutline(['A', 'B']);
-    await read();
+    const { rootId, ids, readOutline } = await openOutline(['A', 'B']);
+    await readOutline();
 
     const args = { itemId: ids.B!, parentId: rootId, position: 'first' } as const;
     await executeOperation(client, rootId, 'moveItem', args);
 
-    expect(getLines(await read())).toEqual(['B', 'A']);
+    expect(getLines(await readOutline())).toEqual(['B', 'A']);
   });
 
   test('reads the last rows when range lies beyond them', async () => {
-    const { read } = await openOutline(['A', 'B']);
+    const { readOutline } = await openOutline(['A', 'B']);
 
-    const outline = await read({ range: { startIndex: 500, endIndex: 600 } });
+    const outline = await readOutline({ range: { startIndex: 500, endIndex: 600 } });
 
     expect(getLines(outline)).toEqual(['A', 'B']);
   });
@@ -111,11 +111,11 @@ describe('structure', () => {
 
 describe('checking an item', () => {
   async function countRowsReadAfterCheck(itemCount: number): Promise<number> {
-    const { read, checkItem } = await openOutline(createTitles(itemCount));
-    await read({ limit: itemCount });
+    const { readOutline, checkItem } = await openOutline(createTitles(itemCount));
+    await readOutline({ limit: itemCount });
     readRowCount = 0;
     await checkItem('Item 5');
-    await read({ limit: itemCount });
+    await readOutline({ limit: itemCount });
     return readRowCount;
   }
 
@@ -124,12 +124,12 @@ describe('checking an item', () => {
   });
 
   test('changes the identity of that row only', async () => {
-    const { read, checkItem } = await openOutline(['A', 'B', 'C']);
-    const previousRows = [...(await read()).rowsById.values()];
+    const { readOutline, checkItem } = await openOutline(['A', 'B', 'C']);
+    const previousRows = [...(await readOutline()).rowsById.values()];
 
     await checkItem('B');
 
-    const newRows = [...(await read()).rowsById.values()].filter(
+    const newRows = [...(await readOutline()).rowsById.values()].filter(
       (row) => !previousRows.includes(row),
     );
     expect(newRows.map((row) => row.title)).toEqual(['B']);
@@ -139,12 +139,14 @@ describe('checking an item', () => {
     [0, ['A', 'B']],
     [1, ['B']],
   ])('with hidesChecked and filterVersion %d lists %j', async (filterVersion, expectedLines) => {
-    const { read, checkItem } = await openOutline(['A', 'B']);
-    await read({ hidesChecked: true });
+    const { readOutline, checkItem } = await openOutline(['A', 'B']);
+    await readOutline({ hidesChecked: true });
 
     await checkItem('A');
 
-    expect(getLines(await read({ hidesChecked: true, filterVersion }))).toEqual(expectedLines);
+    expect(getLines(await readOutline({ hidesChecked: true, filterVersion }))).toEqual(
+      expectedLines,
+    );
   });
 });
 
@@ -164,29 +166,31 @@ describe('grouping', () => {
   ];
 
   test('groups the children and keeps their order within a group', async () => {
-    const { read } = await openOutline(ITEMS);
+    const { readOutline } = await openOutline(ITEMS);
 
-    const lines = getLines(await read({ grouping: BY_AISLE }));
+    const lines = getLines(await readOutline({ grouping: BY_AISLE }));
 
     expect(lines).toEqual(['[2]', 'Pizza', 'Lemons', '[10]', 'Rice', '[null]', 'Candles']);
   });
 
   test('with includesAllLeaves groups the leaves in outline order', async () => {
-    const { read } = await openOutline(ITEMS);
+    const { readOutline } = await openOutline(ITEMS);
 
-    const lines = getLines(await read({ grouping: { ...BY_AISLE, includesAllLeaves: true } }));
+    const lines = getLines(
+      await readOutline({ grouping: { ...BY_AISLE, includesAllLeaves: true } }),
+    );
 
     expect(lines).toEqual(['[2]', 'Basil', 'Lemons', '[10]', 'Rice', 'Flour', '[null]', 'Candles']);
   });
 
   test('regroups an item when its value changes', async () => {
-    const { rootId, ids, read } = await openOutline(['Salt']);
-    await read({ grouping: BY_AISLE });
+    const { rootId, ids, readOutline } = await openOutline(['Salt']);
+    await readOutline({ grouping: BY_AISLE });
 
     const args = { itemIds: [ids.Salt!], defId: 'aisle', value: '3' };
     await executeOperation(client, rootId, 'setAttributeValue', args);
 
-    expect(getLines(await read({ grouping: BY_AISLE }))).toEqual(['[3]', 'Salt']);
+    expect(getLines(await readOutline({ grouping: BY_AISLE }))).toEqual(['[3]', 'Salt']);
   });
 
   test('counts the unchecked members of each group', async () => {
@@ -204,7 +208,7 @@ describe('dependencies', () => {
     [false, 'Cards'],
     [true, null],
   ])('a target with checked %s gives unmetDependencyTitle %s', async (checked, expectedTitle) => {
-    const { rootId, ids, read } = await openOutline(['Bus', { title: 'Cards', checked }]);
+    const { rootId, ids, readOutline } = await openOutline(['Bus', { title: 'Cards', checked }]);
 
     await executeOperation(client, rootId, 'createLink', {
       fromId: ids.Bus!,
@@ -213,6 +217,6 @@ describe('dependencies', () => {
       kind: 'dependsOn',
     });
 
-    expect((await read()).rowsById.get(ids.Bus!)?.unmetDependencyTitle).toBe(expectedTitle);
+    expect((await readOutline()).rowsById.get(ids.Bus!)?.unmetDependencyTitle).toBe(expectedTitle);
   });
 });

@@ -7,7 +7,7 @@ import { getListDependencies } from './links';
 import { getRollupContent } from './rollup-content';
 
 /** In a larger list, the traversal that follows each write could delay the next write. */
-export const MAX_RUNNING_TOTAL_ITEM_COUNT = 10_000;
+const MAX_RUNNING_TOTAL_ITEM_COUNT = 10_000;
 
 /** Returns the rollup of the subtree at `itemId`, or null if that item is deleted. */
 export async function getRollup(

@@ -4,7 +4,7 @@ import type { AttributeDef, Value } from '../model/types';
 type GroupingDef = Pick<AttributeDef, 'type' | 'options' | 'groupOrder'>;
 
 /** No value has this key, because a text value or an option is never blank. */
-export const UNGROUPED_KEY = '';
+const UNGROUPED_KEY = '';
 
 export interface ValueGroup<Member> {
   key: string;

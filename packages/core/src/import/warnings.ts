@@ -20,7 +20,7 @@ const WARNING_TITLES = {
 
 export type WarningCode = keyof typeof WARNING_TITLES;
 
-export const MAX_DETAILS_PER_WARNING = 100;
+const MAX_DETAILS_PER_WARNING = 100;
 const MAX_QUOTED_LENGTH = 60;
 
 export interface ImportWarning {

@@ -12,7 +12,7 @@ export const MAX_GROUPS_PER_OWNER = 50;
 
 export const shareRoleSchema = yup.string().required().oneOf(SHARE_ROLES);
 
-export const groupNameSchema = createRequiredTextSchema(
+const groupNameSchema = createRequiredTextSchema(
   'A group name',
   MAX_GROUP_NAME_LENGTH,
   'Enter a name.',

@@ -10,12 +10,12 @@ import type { Cost } from './types';
 type Fraction = [numerator: bigint, denominator: bigint];
 
 const toFraction = (value: number): Fraction => [BigInt(Math.round(value * 1000)), 1000n];
-const multiply = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * c, b * d];
-const divide = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * d, b * c];
-const add = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * d + c * b, b * d];
+const multiplyFractions = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * c, b * d];
+const divideFractions = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * d, b * c];
+const addFractions = ([a, b]: Fraction, [c, d]: Fraction): Fraction => [a * d + c * b, b * d];
 const subtractToZero = ([a, b]: Fraction, [c, d]: Fraction): Fraction =>
   a * d > c * b ? [a * d - c * b, b * d] : [0n, 1n];
-const sum = (fractions: Fraction[]): Fraction => fractions.reduce(add, [0n, 1n]);
+const sumFractions = (fractions: Fraction[]): Fraction => fractions.reduce(addFractions, [0n, 1n]);
 
 const CENT_DIGITS = 2;
 const QUANTITY_DIGITS = 30;
@@ -46,9 +46,9 @@ function collectUsages(
   remainingMultiplier: Fraction,
 ): Usage[] {
   const ownQuantity = node.quantity ?? 1;
-  const quantity = multiply(multiplier, toFraction(ownQuantity));
+  const quantity = multiplyFractions(multiplier, toFraction(ownQuantity));
   const remaining = subtractToZero(
-    multiply(remainingMultiplier, toFraction(node.checked ? 0 : ownQuantity)),
+    multiplyFractions(remainingMultiplier, toFraction(node.checked ? 0 : ownQuantity)),
     toFraction(Math.min(node.checkedQuantity ?? 0, ownQuantity)),
   );
   const children = node.children ?? [];
@@ -61,12 +61,12 @@ function collectUsages(
 
 function getCents(usages: Usage[], price: 'euros' | 'dollars', field: 'quantity' | 'remaining') {
   const costs = usages.map((usage) =>
-    divide(
-      multiply(usage[field], toFraction(usage.node[price] ?? 0)),
+    divideFractions(
+      multiplyFractions(usage[field], toFraction(usage.node[price] ?? 0)),
       toFraction(usage.node.packSize ?? 1),
     ),
   );
-  return roundFraction(sum(costs), CENT_DIGITS);
+  return roundFraction(sumFractions(costs), CENT_DIGITS);
 }
 
 function computeExpectedRows(nodes: BomNode[], buildCount: number) {
@@ -76,8 +76,11 @@ function computeExpectedRows(nodes: BomNode[], buildCount: number) {
   return [...new Set(allUsages.map(getKey))].map((key) => {
     const usages = allUsages.filter((usage) => getKey(usage) === key);
     return {
-      quantity: roundFraction(sum(usages.map((usage) => usage.quantity)), QUANTITY_DIGITS),
-      remaining: roundFraction(sum(usages.map((usage) => usage.remaining)), QUANTITY_DIGITS),
+      quantity: roundFraction(sumFractions(usages.map((usage) => usage.quantity)), QUANTITY_DIGITS),
+      remaining: roundFraction(
+        sumFractions(usages.map((usage) => usage.remaining)),
+        QUANTITY_DIGITS,
+      ),
       unpricedCount: usages.filter((usage) => !isPriced(usage.node)).length,
       EUR: [getCents(usages, 'euros', 'quantity'), getCents(usages, 'euros', 'remaining')],
       USD: [getCents(usages, 'dollars', 'quantity'), getCents(usages, 'dollars', 'remaining')],

@@ -27,7 +27,7 @@ function estimateCharacterEms(character: string): number {
 }
 
 /** An upper estimate. Text that turns out wider is truncated, so it never leaves its node. */
-export function estimateTextWidth(text: string, fontSize: number): number {
+function estimateTextWidth(text: string, fontSize: number): number {
   const ems = Array.from(text, estimateCharacterEms).reduce((sum, width) => sum + width, 0);
   return Math.ceil(ems * fontSize);
 }

@@ -33,7 +33,10 @@ function findPrecedingEntry(
   return entries.slice(0, index).findLast((entry) => getDepth(entry) <= depth);
 }
 
-function asSibling(candidate: OutlineEntry | undefined, entry: ItemEntry): ItemEntry | undefined {
+function getSiblingEntry(
+  candidate: OutlineEntry | undefined,
+  entry: ItemEntry,
+): ItemEntry | undefined {
   return candidate?.type === 'item' && candidate.parentId === entry.parentId
     ? candidate
     : undefined;
@@ -53,7 +56,7 @@ export function getStepDestination(
   const index = entries.findIndex((candidate) => candidate.id === itemId);
   const entry = entries[index];
   if (entry?.type !== 'item') return null;
-  const previous = asSibling(findPrecedingEntry(entries, index, entry.depth), entry);
+  const previous = getSiblingEntry(findPrecedingEntry(entries, index, entry.depth), entry);
 
   switch (direction) {
     case 'indent':
@@ -66,13 +69,13 @@ export function getStepDestination(
         : null;
     }
     case 'down': {
-      const next = asSibling(entries[getSubtreeEndIndex(entries, index)], entry);
+      const next = getSiblingEntry(entries[getSubtreeEndIndex(entries, index)], entry);
       return next ? getDestinationAfter(next) : null;
     }
     case 'up': {
       if (!previous) return null;
       const beforePrevious = findPrecedingEntry(entries, entries.indexOf(previous), entry.depth);
-      const anchor = asSibling(beforePrevious, entry);
+      const anchor = getSiblingEntry(beforePrevious, entry);
       return anchor ? getDestinationAfter(anchor) : { parentId: entry.parentId, position: 'first' };
     }
   }

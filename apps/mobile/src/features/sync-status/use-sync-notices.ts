@@ -37,11 +37,11 @@ export function useSyncNotices(): void {
   });
 
   useEffect(() => {
-    const listener = (notice: SyncNotice) => handleNotice(notice);
-    events.on('notice', listener);
+    const forwardNotice = (notice: SyncNotice) => handleNotice(notice);
+    events.on('notice', forwardNotice);
     events.on('syncError', crashReporter.reportError);
     return () => {
-      events.off('notice', listener);
+      events.off('notice', forwardNotice);
       events.off('syncError', crashReporter.reportError);
     };
   }, [crashReporter, events]);
