@@ -15,6 +15,7 @@ export const scenarios: Scenario[] = [
       await captureState('raise-offer', ['small', 'large-text']);
       await page.getByTestId('quick-add.suggestion.0').click();
       await captureState('raised');
+      await page.getByTestId('toast').waitFor({ state: 'detached' });
       await input.fill('lem');
       await captureState('untick-offer');
       await input.fill('5 spice');
@@ -31,6 +32,8 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('toast').waitFor({ state: 'detached' });
       await input.focus();
       await captureState('cleared-items');
+      await page.getByLabel('Add Lemons').click();
+      await getRowControl(page, 'Lemons', 'open').waitFor();
       await input.fill('2 oli');
       await captureState('suggestions');
       await input.fill('Apples and pears. '.repeat(MAX_ITEM_TITLE_LENGTH / 10));

@@ -114,7 +114,8 @@ function describePriceBasis(defs: AttributeDef[], { values }: ItemWithValues, lo
   const packSize = getPackSize(defs, values) ?? getImpliedPackSize(defs, values);
   if (packSize !== null) return `Price for ${formatQuantity(packSize, unit, locale)}`;
   if (quantity === null || quantity === 1) return null;
-  return `${formatQuantity(quantity, unit, locale)}, price for 1`;
+  const isMeasure = unit !== null && !unit.endsWith('s');
+  return isMeasure ? `Price per ${unit}` : 'Price for one';
 }
 
 const styles = StyleSheet.create({

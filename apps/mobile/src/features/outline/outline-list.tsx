@@ -5,6 +5,7 @@ import type { GroupEntry, OutlineEntry } from '@planner/client/queries/outline-s
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
+  Keyboard,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -150,7 +151,7 @@ export function OutlineList(props: OutlineListProps): ReactNode {
           onEndReachedThreshold={4}
           onCommitLayoutEffect={drag.updateGaps}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={Keyboard.dismiss}
           testID="outline.list"
         />
         {liftedEntry && (

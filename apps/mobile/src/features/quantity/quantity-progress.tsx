@@ -6,6 +6,7 @@ import { useServices } from '../../services/services-context';
 import { ProgressBar } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 interface QuantityProgressProps {
   quantity: number;
@@ -20,6 +21,8 @@ export function QuantityProgress(props: QuantityProgressProps): ReactNode {
   const { quantity, checkedQuantity, unit, checked, label } = props;
   const locale = useServices().locale.languageTag;
   const remainingText = formatQuantity(addQuantities(quantity, -checkedQuantity), unit, locale);
+  const summaryText = `${formatNumber(checkedQuantity, locale)} of ${formatQuantity(quantity, unit, locale)}`;
+  useAnnouncement(summaryText);
   return (
     <View style={styles.progress}>
       <View style={styles.texts}>
@@ -27,11 +30,10 @@ export function QuantityProgress(props: QuantityProgressProps): ReactNode {
           variant="title"
           color={checked ? 'tint' : 'primaryText'}
           isTabular
-          aria-live="polite"
           style={styles.amount}
           testID="quantity.summary"
         >
-          {`${formatNumber(checkedQuantity, locale)} of ${formatQuantity(quantity, unit, locale)}`}
+          {summaryText}
         </Text>
         <Text variant="label" color={checked ? 'tint' : 'secondaryText'} isTabular>
           {checked ? `All ${label.toLowerCase()}` : `${remainingText} to go`}

@@ -21,6 +21,7 @@ import { QuickAddField } from './quick-add-field';
 import { SuggestionChips } from './suggestion-chips';
 import { useAddCommands, type AddListeners, type AddTarget } from './use-add-commands';
 import { useDraftText } from './use-draft-text';
+import { useFocusState } from './use-focus-state';
 import { useStoredDraft } from './use-stored-draft';
 
 interface QuickAddBarProps extends AddListeners {
@@ -47,7 +48,7 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
   const draft = useDraftText();
   useStoredDraft(page.item, draft);
   const commands = useAddCommands(page, target, props);
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, setHasFocus] = useFocusState();
   const [isLiteral, setIsLiteral] = useState(false);
 
   function parseText(text: string): QuickAddEntry {
@@ -63,6 +64,7 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
   async function consumeText(command: (text: string) => Promise<boolean>): Promise<void> {
     const text = draft.getText();
     draft.clearText();
+    inputRef.current?.focus();
     setIsLiteral(false);
     if (!(await command(text))) draft.restoreText(text.trimEnd());
   }
@@ -88,6 +90,11 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
 
   function addSuggestion(suggestion: Suggestion): Promise<void> {
     return consumeText((text) => commands.addSuggestion(suggestion, getEntry(text)));
+  }
+
+  function toggleLiteral(): void {
+    setIsLiteral(!isLiteral);
+    inputRef.current?.focus();
   }
 
   const singleLineText = hasSeveralLines(draft.text) ? '' : draft.text;
@@ -128,7 +135,7 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
             variant={isLiteral ? 'neutral' : 'tinted'}
             text={isLiteral ? 'Kept as typed' : `Quantity ${quantityText}`}
             label={`Use ${quantityText} as the quantity`}
-            onPress={() => setIsLiteral(!isLiteral)}
+            onPress={toggleLiteral}
             testID="quick-add.quantity"
           />
         )}
@@ -147,8 +154,8 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
         text={draft.text}
         disabled={!page.canEdit}
         onChangeText={changeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
         onSubmit={submitText}
       />
     </View>
