@@ -52,7 +52,10 @@ export function FillInCard({ page, def }: { page: ItemPage; def: AttributeDef })
 
   const titlesById = new Map(items.map((item) => [item.id, item.title]));
   return (
-    <Card testID="fill-in.rows">
+    <Card
+      title={def.currencyCode ? `${def.name} in ${def.currencyCode}` : def.name}
+      testID="fill-in.rows"
+    >
       {items.map((item, index) => (
         <FillInRow
           key={`${def.id}.${item.id}`}

@@ -4,7 +4,6 @@ import type { ItemWithValues } from '@planner/client/queries/items';
 import { CURRENCY_DECIMAL_COUNT, getValueSchema } from '@planner/core/attributes/value-schema';
 import type { AttributeDef, Value } from '@planner/core/model/types';
 import { formatNumberForInput, formatQuantity } from '@planner/core/numbers/format-number';
-import { formatAttributeValue } from '@planner/core/numbers/format-value';
 import { parseNumberInput } from '@planner/core/numbers/parse-number';
 import { getAmount, getImpliedPackSize, getPackSize } from '@planner/core/quantity/item-quantity';
 import { joinDetails } from '@planner/core/text/join-details';
@@ -39,7 +38,7 @@ export function FillInRow(props: FillInRowProps): ReactNode {
   const value = item.values[def.id] ?? null;
   const field = useAutosavedField<Value | null>({
     value,
-    storedText: value === null ? '' : formatStoredValue(def, value, isFocused, locale),
+    storedText: value === null ? '' : formatStoredValue(def, value, locale),
     parseText: (text) => parseValueText(def, text, locale),
     saveValue: (newValue) => executeCommand((client) => setValue(client, def, [item.id], newValue)),
     // The "1" of "12" would check an item whose checkedQuantity is 1 or more.
@@ -92,8 +91,9 @@ export function FillInRow(props: FillInRowProps): ReactNode {
   );
 }
 
-function formatStoredValue(def: AttributeDef, value: Value, isFocused: boolean, locale: string) {
-  if (!isFocused || typeof value !== 'number') return formatAttributeValue(def, value, locale);
+/** The text is the same with and without focus, since changing it would drop the selection. */
+function formatStoredValue(def: AttributeDef, value: Value, locale: string) {
+  if (typeof value !== 'number') return String(value);
   return formatNumberForInput(
     value,
     locale,
