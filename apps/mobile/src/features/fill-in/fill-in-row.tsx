@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useExecute } from '../../data/use-execute';
 import { parseTrimmedText, useAutosavedField } from '../../forms/use-autosaved-field';
 import { useServices } from '../../services/services-context';
+import { useControlBackground } from '../../ui/grouped-context';
 import { InlineError } from '../../ui/inline-error';
 import { Text } from '../../ui/text';
 import { TextInput, type TextInputHandle } from '../../ui/text-input';
@@ -32,6 +33,7 @@ interface FillInRowProps {
 export function FillInRow(props: FillInRowProps): ReactNode {
   const { page, def, item, parentTitle, isLast, onInputRef, onSubmit } = props;
   const { colors } = useTheme();
+  const controlBackground = useControlBackground();
   const locale = useServices().locale.languageTag;
   const { executeCommand } = useExecute();
   const [isFocused, setIsFocused] = useState(false);
@@ -80,7 +82,7 @@ export function FillInRow(props: FillInRowProps): ReactNode {
           }}
           style={[
             styles.input,
-            { backgroundColor: isFocused ? colors.tintBackground : 'transparent' },
+            { backgroundColor: isFocused ? colors.tintBackground : controlBackground },
             field.error !== null && { color: colors.danger },
           ]}
           testID={`${testID}.input`}
@@ -120,16 +122,16 @@ function describePriceBasis(defs: AttributeDef[], { values }: ItemWithValues, lo
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: size.field,
+    minHeight: size.field + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: 6,
   },
   texts: { flex: 1, paddingVertical: 6 },
   input: {
-    width: '40%',
+    width: '36%',
     minHeight: size.touchTarget,
     paddingLeft: spacing.md,
     paddingRight: spacing.md,

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
 import { enterText, pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
+import { createTestApis } from '../../../../../test/support/test-apis';
 
 const app = setUpScreenTest();
 
@@ -80,4 +81,16 @@ test('closes when another device deletes the item', async () => {
   const { rootId, itemId } = await openPanel({ quantity: 2 });
   await executeOperation(app.device, rootId, 'deleteItems', { itemIds: [itemId] });
   await waitFor(() => expect(screen.queryByTestId('quantity')).toBeNull());
+});
+
+test('disables the badge for a viewer', async () => {
+  const owner = await app.server.createTestUser();
+  const ownerDevice = await app.startDevice(owner);
+  const items = [{ title: 'Bolt', values: { quantity: 2 } }];
+  const { rootId, ids } = await createTestList(ownerDevice, { template: 'bom', items });
+  await ownerDevice.waitUntilSynced();
+  const share = { email: app.session.user.email, role: 'view' } as const;
+  await createTestApis(app.server).createShare(owner.token, rootId, share);
+  await app.renderSignedIn(`/items/${rootId}`);
+  expect(await screen.findByTestId(`outline.row.${ids.Bolt}.quantity`)).toBeDisabled();
 });
