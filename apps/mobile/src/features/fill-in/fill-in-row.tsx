@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useExecute } from '../../data/use-execute';
 import { parseTrimmedText, useAutosavedField } from '../../forms/use-autosaved-field';
 import { useServices } from '../../services/services-context';
-import { useControlBackground } from '../../ui/grouped-context';
+import { useControlBackground } from '../../ui/background-context';
 import { InlineError } from '../../ui/inline-error';
 import { Text } from '../../ui/text';
 import { TextInput, type TextInputHandle } from '../../ui/text-input';
