@@ -3,6 +3,7 @@ import { MAX_LIST_TITLE_LENGTH } from '@planner/core/limits';
 import type { Rejection } from '@planner/core/operations/outcome';
 import { createShoppingContent } from '@planner/core/rollup/shopping-content';
 import type { Rollup } from '@planner/core/rollup/types';
+import { takeCodePoints } from '@planner/core/text/truncate-text';
 import type { PlannerClient } from '../types';
 import { createListWithContent } from './create-list';
 import type { InsertedContent } from './insert-content';
@@ -19,7 +20,7 @@ export async function createShoppingList(
   const defs = [...getTemplateAttributeDefs('shopping', currencyCode), ...content.attributeDefs];
   const attributeDefs = [...new Map(defs.map((def) => [def.id, def])).values()];
   return createListWithContent(client, {
-    title: Array.from(title).slice(0, MAX_LIST_TITLE_LENGTH).join(''),
+    title: takeCodePoints(title, MAX_LIST_TITLE_LENGTH),
     template: 'shopping',
     content: { ...content, attributeDefs },
   });

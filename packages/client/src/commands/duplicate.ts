@@ -1,5 +1,6 @@
 import { MAX_LIST_TITLE_LENGTH } from '@planner/core/limits';
 import { rejectOperation, type Rejection } from '@planner/core/operations/outcome';
+import { takeCodePoints } from '@planner/core/text/truncate-text';
 import { getItem } from '../queries/items';
 import { getListContent } from '../queries/list-content';
 import { getList } from '../queries/lists';
@@ -44,9 +45,9 @@ export async function duplicateList(
 ): Promise<InsertedContent | Rejection> {
   const list = await getList(client.database, rootId);
   if (!list) return rejectOperation('listNotFound');
-  const titleStart = Array.from(list.title).slice(0, MAX_LIST_TITLE_LENGTH - COPY_SUFFIX.length);
+  const titleStart = takeCodePoints(list.title, MAX_LIST_TITLE_LENGTH - COPY_SUFFIX.length);
   return createListWithContent(client, {
-    title: titleStart.join('') + COPY_SUFFIX,
+    title: titleStart + COPY_SUFFIX,
     template: list.template,
     content: await getListContent(client.database, rootId, [rootId]),
   });

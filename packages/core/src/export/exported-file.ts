@@ -1,4 +1,4 @@
-import { truncateText } from '../import/fit-text';
+import { truncateText } from '../text/truncate-text';
 import type { ExportedFile } from './types';
 
 const MIME_TYPES = {

@@ -1,5 +1,6 @@
 import { MAX_ORDERED_GROUPS, MAX_TEXT_VALUE_LENGTH } from '../limits';
 import type { AttributeDef, Value } from '../model/types';
+import { countCodePoints } from '../text/clean-text';
 
 type GroupingDef = Pick<AttributeDef, 'type' | 'options' | 'groupOrder'>;
 
@@ -75,7 +76,7 @@ export function mergeGroupOrder(
 ): string[] {
   // Lowercasing can lengthen a key beyond what `groupOrder` accepts.
   const orderedKeys = visibleKeys.filter(
-    (key) => key !== UNGROUPED_KEY && Array.from(key).length <= MAX_TEXT_VALUE_LENGTH,
+    (key) => key !== UNGROUPED_KEY && countCodePoints(key) <= MAX_TEXT_VALUE_LENGTH,
   );
   const orderedKeySet = new Set(orderedKeys);
   let nextIndex = 0;

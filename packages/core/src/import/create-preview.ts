@@ -3,12 +3,13 @@ import { MAX_ATTRIBUTES_PER_LIST, MAX_LIST_TITLE_LENGTH, MAX_NOTES_LENGTH } from
 import type { AttributeDefDraft } from '../model/drafts';
 import { generateId } from '../model/ids';
 import type { Template } from '../model/types';
-import { normalizeText, toSingleLine, truncateText } from './fit-text';
+import { truncateText } from '../text/truncate-text';
 import { assertItemCountWithinLimit, ImportError } from './import-error';
 import { buildItems } from './mapping/build-items';
 import { decideCellFormats, decideHeader } from './mapping/questions';
 import { resolveColumns, type ResolvedColumn } from './mapping/resolve-columns';
 import { RowValueReader, type ReportRowWarning } from './mapping/row-values';
+import { normalizeText, toSingleLine } from './normalize-text';
 import type {
   ColumnRole,
   ImportColumn,

@@ -1,7 +1,7 @@
 import type { ListContent } from '../model/drafts';
 import { createPreview } from './create-preview';
-import { removeControlCharacters } from './fit-text';
 import { assertFileSizeWithinLimit } from './decode-file';
+import { removeControlCharacters } from './normalize-text';
 import { readTextOutline } from './readers/read-text-outline';
 import type { ImportOptions } from './types';
 import type { ImportWarning } from './warnings';

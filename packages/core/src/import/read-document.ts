@@ -1,6 +1,6 @@
 import { assertFileSizeWithinLimit } from './decode-file';
-import { removeControlCharacters } from './fit-text';
 import { ImportError } from './import-error';
+import { removeControlCharacters } from './normalize-text';
 import { guessDelimiter } from './readers/parse-rows';
 import { readBackup } from './readers/read-backup';
 import { readDelimited } from './readers/read-delimited';

@@ -1,4 +1,4 @@
-import { truncateText } from './fit-text';
+import { truncateText } from '../text/truncate-text';
 
 // The texts in this file are shown in the import preview.
 

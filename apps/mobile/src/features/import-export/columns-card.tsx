@@ -1,5 +1,6 @@
-import { toSingleLine, truncateText } from '@planner/core/import/fit-text';
+import { toSingleLine } from '@planner/core/import/normalize-text';
 import type { ColumnRole, ImportColumn } from '@planner/core/import/types';
+import { truncateText } from '@planner/core/text/truncate-text';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactNode } from 'react';
 import { ActionMenu } from '../../ui/action-menu';

@@ -1,6 +1,6 @@
-import { truncateText } from '@planner/core/import/fit-text';
 import type { Item } from '@planner/core/model/types';
 import { formatCount } from '@planner/core/text/format-count';
+import { truncateText } from '@planner/core/text/truncate-text';
 import { useLocalSearchParams } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';

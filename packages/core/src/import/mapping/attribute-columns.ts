@@ -1,8 +1,8 @@
 import { MAX_ATTRIBUTE_NAME_LENGTH } from '../../limits';
 import type { AttributeDefDraft } from '../../model/drafts';
 import { generateId } from '../../model/ids';
+import { truncateText } from '../../text/truncate-text';
 import { findHeaderCurrencyCode, resolveCurrencyCode } from '../currencies';
-import { truncateText } from '../fit-text';
 import type { ImportOptions, SourceRow } from '../types';
 import type { ColumnProfile } from './column-profile';
 

@@ -5,8 +5,8 @@ import {
 } from '../../attributes/value-schema';
 import { MAX_NUMERIC_VALUE } from '../../limits';
 import { forEachInSlices } from '../../scheduling';
-import { normalizeText, toSingleLine } from '../fit-text';
 import { normalizeHeader } from '../headers';
+import { normalizeText, toSingleLine } from '../normalize-text';
 import type { SourceRow } from '../types';
 import { parseBooleanCell, parseCheckedCell } from './boolean-cell';
 import { parseDateCell, type DateOrder } from './date-cell';

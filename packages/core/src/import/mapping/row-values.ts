@@ -9,8 +9,9 @@ import {
   type Value,
   type ValuesByDefId,
 } from '../../model/types';
+import { truncateText } from '../../text/truncate-text';
 import { resolveCurrencyCode } from '../currencies';
-import { normalizeText, truncateText } from '../fit-text';
+import { normalizeText } from '../normalize-text';
 import type { ColumnRole, SourceRow } from '../types';
 import { quoteText, type WarningCode } from '../warnings';
 import { parseBooleanCell } from './boolean-cell';
