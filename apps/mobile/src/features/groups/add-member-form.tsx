@@ -3,6 +3,7 @@ import { groupMemberRequestSchema } from '@planner/core/protocol/sharing';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { INVITE_INPUT_PROPS } from '../../forms/keyboard-props';
 import { getRequestErrorMessage } from '../../forms/request-error';
 import { useServices } from '../../services/services-context';
 import { useSession } from '../../session/account-context';
@@ -51,12 +52,7 @@ export function AddMemberForm({ groupId }: { groupId: string }): ReactNode {
               field.onChange(text);
               form.clearErrors();
             }}
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="send"
-            submitBehavior="submit"
+            {...INVITE_INPUT_PROPS}
             onSubmitEditing={submitForm}
             style={styles.input}
             testID="group.email"

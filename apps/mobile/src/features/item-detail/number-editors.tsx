@@ -4,7 +4,8 @@ import { formatNumberForInput } from '@planner/core/numbers/format-number';
 import { formatEditableValue } from '@planner/core/numbers/format-value';
 import { parseNumberInput } from '@planner/core/numbers/parse-number';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { FRACTION_KEYBOARD_TYPE } from '../../forms/keyboard-props';
 import { useAutosavedField, type AutosavedField } from '../../forms/use-autosaved-field';
 import { useServices } from '../../services/services-context';
 import { Stepper } from '../../ui/stepper';
@@ -13,9 +14,6 @@ import { saveTypedValue, type EditorProps } from './editor-props';
 import { EditorRow } from './editor-row';
 import { ValueInput } from './value-input';
 
-// A decimal pad lacks the slash and the space of "1 1/2".
-export const FRACTION_KEYBOARD_TYPE =
-  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 /** Totals count a missing quantity as 1. */
 const DEFAULT_QUANTITY = 1;
 const DIGIT_WIDTH = 11;
@@ -54,7 +52,7 @@ export function NumberEditor(editor: EditorProps): ReactNode {
   );
 }
 
-export function QuantityEditor(editor: EditorProps): ReactNode {
+export function StepperEditor(editor: EditorProps): ReactNode {
   const { def, label, value, isMixed, canEdit, testID } = editor;
   const { haptics, locale } = useServices();
   const { fontScale } = useWindowDimensions();

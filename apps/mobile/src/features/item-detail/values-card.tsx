@@ -8,7 +8,7 @@ import { BooleanEditor } from './boolean-editor';
 import { ChoiceEditor } from './choice-editor';
 import { DateEditor } from './date-editor';
 import type { EditorProps } from './editor-props';
-import { NumberEditor, QuantityEditor } from './number-editors';
+import { NumberEditor, StepperEditor } from './number-editors';
 import { TextEditor } from './text-editor';
 
 interface ValuesCardProps extends SharedValues {
@@ -63,7 +63,7 @@ function getPriceHint(defs: AttributeDef[], hasSeveralPrices: boolean): string |
 }
 
 function AttributeEditor(editor: EditorProps): ReactNode {
-  if (editor.def.semanticType === 'quantity') return <QuantityEditor {...editor} />;
+  if (editor.def.semanticType === 'quantity') return <StepperEditor {...editor} />;
   switch (editor.def.type) {
     case 'text':
       return <TextEditor {...editor} />;

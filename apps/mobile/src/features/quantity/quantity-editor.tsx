@@ -6,6 +6,7 @@ import { formatNumber, formatNumberForInput } from '@planner/core/numbers/format
 import { getAmount } from '@planner/core/quantity/item-quantity';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FRACTION_KEYBOARD_TYPE } from '../../forms/keyboard-props';
 import { useServices } from '../../services/services-context';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Card } from '../../ui/card';
@@ -14,7 +15,6 @@ import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { COMPACT_FONT_SCALE, fontWeight, size, spacing } from '../../ui/tokens';
-import { FRACTION_KEYBOARD_TYPE } from '../item-detail/number-editors';
 import { QuantityProgress } from './quantity-progress';
 import { useAmountEditing } from './use-amount-editing';
 

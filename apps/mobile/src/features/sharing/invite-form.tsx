@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { INVITE_INPUT_PROPS } from '../../forms/keyboard-props';
 import { getRequestErrorMessage } from '../../forms/request-error';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
 import { useServices } from '../../services/services-context';
@@ -65,12 +66,7 @@ export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[]
           placeholder="E-mail address or group"
           value={text}
           onChangeText={(newText) => setRecipient(newText)}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="send"
-          submitBehavior="submit"
+          {...INVITE_INPUT_PROPS}
           onSubmitEditing={submitInvite}
           style={styles.input}
           testID="share.recipient"
