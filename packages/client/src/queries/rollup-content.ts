@@ -14,9 +14,8 @@ export interface RollupContent extends Pick<ListContent, 'attributeDefs' | 'item
 }
 
 /**
- * Returns the ids of a subtree in preorder. Taking the
- * deepest queued row first makes the traversal depth-first. It never re-enters the top item, so it
- * ends even if the parent ids form a cycle.
+ * Returns what `getPreorderIds` returns for one id, without its pass that removes duplicates. It
+ * never re-enters the top item, so it ends even if the parent ids form a cycle.
  */
 async function getSubtreeIds(database: LocalDatabase, itemId: string): Promise<string[]> {
   const { rows } = await sql<{ idsJson: string }>`
@@ -38,7 +37,7 @@ async function getSubtreeIds(database: LocalDatabase, itemId: string): Promise<s
  * Concatenation avoids reparsing the values, which are stored as JSON; ids need no escaping. The
  * unary plus makes SQLite scan an item's values once instead of searching for each of `defIds`.
  */
-async function getItemPage(
+async function getRollupDrafts(
   database: LocalDatabase,
   itemIds: readonly string[],
   defIds: readonly string[],
@@ -81,7 +80,7 @@ export async function getRollupContent(
   for (const itemIds of splitIntoChunks(await getSubtreeIds(database, itemId), PAGE_ITEM_COUNT)) {
     if (items.length > 0) await yieldToEventLoop();
     if (signal?.aborted) throw new Error(`Reading the subtree of itemId "${itemId}" was aborted`);
-    items.push(...(await getItemPage(database, itemIds, defIds)));
+    items.push(...(await getRollupDrafts(database, itemIds, defIds)));
   }
   return { rootId: topItem.rootId, attributeDefs, items };
 }
