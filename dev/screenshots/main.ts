@@ -5,11 +5,10 @@ import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { AppDriver } from '../driver/app-driver';
 import { startPreviewHarness, type PreviewHarness } from '../driver/preview-harness';
-import { REPOSITORY_DIRECTORY } from '../paths';
+import { SCREENSHOT_DIRECTORY } from '../paths';
 import type { Scenario, ScenarioContext } from './scenario';
 
 const SCENARIO_DIRECTORY = join(__dirname, 'scenarios');
-const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, 'screenshots');
 
 interface FeatureScenario extends Scenario {
   feature: string;
@@ -34,7 +33,7 @@ function createContext(app: AppDriver, scenario: FeatureScenario): ScenarioConte
   return {
     ...app,
     async captureState(stateName, extraDevices = []) {
-      const pathPrefix = join(OUTPUT_DIRECTORY, scenario.feature, stateName);
+      const pathPrefix = join(SCREENSHOT_DIRECTORY, scenario.feature, stateName);
       await app.saveScreenshot(`${pathPrefix}.dark.png`, 'dark');
       await app.saveScreenshot(`${pathPrefix}.light.png`, 'light');
       if (extraDevices.length === 0) return;
@@ -50,7 +49,7 @@ function createContext(app: AppDriver, scenario: FeatureScenario): ScenarioConte
 
 /** Returns the scenario's errors. A failed scenario also leaves a picture of its last state. */
 async function runScenario(harness: PreviewHarness, scenario: FeatureScenario): Promise<unknown[]> {
-  const failurePath = join(OUTPUT_DIRECTORY, scenario.feature, `${scenario.name}.failed.png`);
+  const failurePath = join(SCREENSHOT_DIRECTORY, scenario.feature, `${scenario.name}.failed.png`);
   rmSync(failurePath, { force: true });
   let app: AppDriver | undefined;
   try {
@@ -76,7 +75,7 @@ async function main(): Promise<void> {
     const scenarioIds = allScenarios.map(getScenarioId).join('\n');
     throw new Error(`No scenario matches "${filters.join(' ')}". The scenarios:\n${scenarioIds}`);
   }
-  if (filters.length === 0) rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  if (filters.length === 0) rmSync(SCREENSHOT_DIRECTORY, { recursive: true, force: true });
 
   const harness = await startPreviewHarness();
   let failureCount = 0;
@@ -94,7 +93,7 @@ async function main(): Promise<void> {
   } finally {
     await harness.close();
   }
-  console.log(`${failureCount} of ${scenarios.length} failed. Images: ${OUTPUT_DIRECTORY}`);
+  console.log(`${failureCount} of ${scenarios.length} failed. Images: ${SCREENSHOT_DIRECTORY}`);
   if (failureCount > 0) process.exitCode = 1;
 }
 
