@@ -9,6 +9,8 @@ import { startPreviewServer } from './preview-bundle';
 export interface PreviewHarness {
   /** Opens the app on a new backend with fresh demo data, or as another device on `backend`. */
   openApp(options?: AppOptions & { backend?: DemoBackend }): Promise<AppDriver>;
+  /** Closes `app` and drops its backend's database. */
+  closeApp(app: AppDriver): Promise<void>;
   /** Closes every app and drops every backend's database. */
   closeApps(): Promise<void>;
   close(): Promise<void>;
@@ -21,23 +23,31 @@ export async function startPreviewHarness(): Promise<PreviewHarness> {
     await previewServer.close();
     throw error;
   });
-  const backends: DemoBackend[] = [];
+  const backends = new Set<DemoBackend>();
 
   async function startBackend(): Promise<DemoBackend> {
     const backend = await startDemoBackend(previewServer.url);
-    backends.push(backend);
+    backends.add(backend);
     return backend;
+  }
+
+  async function closeBackend(backend: DemoBackend): Promise<void> {
+    if (backends.delete(backend)) await backend.server.close();
   }
 
   async function closeApps(): Promise<void> {
     await Promise.all(browser.contexts().map((context) => context.close()));
-    await Promise.all(backends.splice(0).map((backend) => backend.server.close()));
+    await Promise.all([...backends].map(closeBackend));
   }
 
   return {
     async openApp(options = {}) {
       const backend = options.backend ?? (await startBackend());
       return openApp({ browser, previewUrl: previewServer.url, backend }, options);
+    },
+    async closeApp({ page, backend }) {
+      await page.context().close();
+      await closeBackend(backend);
     },
     closeApps,
     async close() {

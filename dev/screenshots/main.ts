@@ -9,6 +9,8 @@ import { SCREENSHOT_DIRECTORY } from '../paths';
 import type { Scenario, ScenarioContext } from './scenario';
 
 const SCENARIO_DIRECTORY = join(__dirname, 'scenarios');
+/** A scenario spends much of its time waiting for the app to become idle. */
+const CONCURRENT_SCENARIO_COUNT = 3;
 
 interface FeatureScenario extends Scenario {
   feature: string;
@@ -60,7 +62,7 @@ async function runScenario(harness: PreviewHarness, scenario: FeatureScenario): 
     await app?.saveScreenshot(failurePath).catch(() => {});
     return [error, ...new Set(app?.errors)];
   } finally {
-    await harness.closeApps();
+    if (app) await harness.closeApp(app);
   }
 }
 
@@ -79,8 +81,11 @@ async function main(): Promise<void> {
 
   const harness = await startPreviewHarness();
   let failureCount = 0;
-  try {
-    for (const scenario of scenarios) {
+  // The workers share one iterator, so each scenario runs once.
+  const pendingScenarios = scenarios.values();
+
+  async function runPendingScenarios(): Promise<void> {
+    for (const scenario of pendingScenarios) {
       const startTime = performance.now();
       const errors = await runScenario(harness, scenario);
       const seconds = ((performance.now() - startTime) / 1000).toFixed(1);
@@ -90,6 +95,10 @@ async function main(): Promise<void> {
       errors.forEach((error) => console.error(error));
       if (errors.length > 0) failureCount += 1;
     }
+  }
+
+  try {
+    await Promise.all(Array.from({ length: CONCURRENT_SCENARIO_COUNT }, runPendingScenarios));
   } finally {
     await harness.close();
   }
