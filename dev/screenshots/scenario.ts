@@ -1,6 +1,9 @@
 import type { AppDriver, AppOptions } from '../driver/app-driver';
 import type { DeviceName } from '../driver/devices';
 
+/** The `extraDevices` of a screen's typical state. */
+export const ALL_DEVICES: DeviceName[] = ['small', 'large', 'large-text', 'tablet'];
+
 export interface ScenarioContext extends AppDriver {
   /**
    * Writes `screenshots/<feature>/<stateName>.light.png` and `.dark.png`. Each of `extraDevices`

@@ -1,5 +1,5 @@
 import type { Operation } from '@planner/core/operations/operation';
-import type { Scenario, ScenarioContext } from '../scenario';
+import { ALL_DEVICES, type Scenario, type ScenarioContext } from '../scenario';
 
 const EXTRA_DEFS: Operation[] = [
   {
@@ -57,13 +57,16 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, captureState } = context;
       await openDetails(context, 'Garage workbench', 'Top');
-      await captureState('item', ['small', 'large-text', 'tablet']);
+      await captureState('item', ALL_DEVICES);
       await page.getByTestId('details.confirm').click();
       await openDetails(context, 'Weekly');
       await captureState('list');
       await page.getByTestId('details.confirm').click();
       await openDetails(context, 'Moving day');
       await captureState('view-only');
+      await page.getByTestId('details.confirm').click();
+      await context.openPath(`/sheets/attributes/${context.backend.findItem('Moving day').rootId}`);
+      await captureState('attributes-view-only');
     },
   },
   {
@@ -116,7 +119,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, backend, captureState, openPath } = context;
       await openPath(`/sheets/attributes/${await addShedList(context)}`);
-      await captureState('attributes', ['small', 'large-text']);
+      await captureState('attributes', ALL_DEVICES);
 
       await page.getByTestId('attributes.row.store.handle').hover();
       const handle = (await page.getByTestId('attributes.row.store.handle').boundingBox())!;

@@ -1,4 +1,4 @@
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
@@ -23,10 +23,10 @@ export const scenarios: Scenario[] = [
       await sharingApi.addGroupMember(tokens.jo, id, 'sam@example.com');
       await openPath('/groups');
       await page.getByTestId('groups.group.Book club').waitFor();
-      await captureState('list', ['large-text']);
+      await captureState('list', ALL_DEVICES);
 
       await page.getByTestId('groups.group.Family').click();
-      await captureState('owner', ['small', 'large-text', 'tablet']);
+      await captureState('owner', ALL_DEVICES);
       await page.getByTestId('group.email').fill('jo@example.com');
       await page.getByTestId('group.add').click();
       await page.getByTestId('group.email.error').waitFor();
@@ -54,6 +54,15 @@ export const scenarios: Scenario[] = [
   {
     name: 'not-loaded',
     async run({ page, openPath, setOffline, captureState }) {
+      // The route handler never answers, so the screen stays in its loading state.
+      await page.route('**/groups', () => {});
+      await openPath('/groups');
+      await captureState('loading');
+      await page.getByTestId('top-bar.back').click();
+      await page.unrouteAll();
+      await page.reload();
+      await page.getByTestId('home.lists').waitFor();
+
       await setOffline(true);
       await openPath('/groups');
       await page.getByTestId('groups.load-error').waitFor();

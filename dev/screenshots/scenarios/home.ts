@@ -1,5 +1,5 @@
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../demo-data/accounts';
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 const LONG_PRESS_MS = 700;
 
@@ -8,7 +8,7 @@ export const scenarios: Scenario[] = [
     name: 'lists',
     async run({ page, captureState, setOffline }) {
       await page.getByTestId('home.list.Weekly').waitFor();
-      await captureState('lists', ['small', 'large', 'large-text', 'tablet']);
+      await captureState('lists', ALL_DEVICES);
 
       await setOffline(true);
       await page.getByTestId('home.list.Tools').click({ delay: LONG_PRESS_MS });
@@ -30,7 +30,7 @@ export const scenarios: Scenario[] = [
 
       await page.getByTestId('new-list.title').fill('Weekly');
       await page.getByTestId('new-list.template.shopping').click();
-      await captureState('new-list', ['small', 'large-text']);
+      await captureState('new-list', ALL_DEVICES);
 
       await page.getByTestId('new-list.cancel').click();
       await page.getByTestId('dialog.confirm').click();
@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'first-download',
     account: null,
-    async run({ page, captureState }) {
+    async run({ page, captureState, setOffline }) {
       // The route handler never answers, so the download stays at its start.
       await page.route('**/items?*', () => {});
       await page.getByTestId('sign-in.email').fill(DEMO_ACCOUNTS.sam.email);
@@ -55,6 +55,9 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('sign-in.submit').click();
       await page.getByTestId('home.download-progress').waitFor();
       await captureState('first-download');
+
+      await setOffline(true);
+      await captureState('first-download-offline');
     },
   },
 ];

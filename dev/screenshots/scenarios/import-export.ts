@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 const PARTS_CSV = `Raised bed
 Pos,Item,Qty,Unit,Price,Total,Store
@@ -37,7 +37,7 @@ export const scenarios: Scenario[] = [
     name: 'import-table',
     async run({ page, openPath, captureState }) {
       await openPath('/sheets/import');
-      await captureState('source', ['small', 'large-text']);
+      await captureState('source', ALL_DEVICES);
 
       await pickFile(page, 'Trip.opml', '<opml><body><outline text="Tent">');
       await captureState('refused');
@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
 
       await page.getByTestId('import.cancel').click();
       await pickFile(page, 'Parts.csv', PARTS_CSV);
-      await captureState('preview', ['small', 'large-text', 'tablet']);
+      await captureState('preview', ALL_DEVICES);
 
       await page.getByTestId('import.column.Store').scrollIntoViewIfNeeded();
       await captureState('columns', ['small']);
@@ -91,7 +91,7 @@ export const scenarios: Scenario[] = [
     async run({ page, openItem, openPath, backend, captureState }) {
       await openItem('Garage workbench');
       await openPath(`/sheets/export/${backend.findItem('Garage workbench').itemId}`);
-      await captureState('export', ['small', 'large-text']);
+      await captureState('export', ALL_DEVICES);
 
       await page.getByTestId('export.confirm').click();
       await openPath('/sheets/export/missing');

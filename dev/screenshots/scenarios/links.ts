@@ -1,4 +1,4 @@
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
@@ -12,7 +12,7 @@ export const scenarios: Scenario[] = [
       await captureState('nearby-items');
       await page.getByTestId('add-link.search').fill('dr');
       await page.getByTestId('add-link.result.Drawer').click();
-      await captureState('loop', ['small', 'large-text']);
+      await captureState('loop', ALL_DEVICES);
       await page.getByTestId('add-link.search').fill('zeppelin');
       await captureState('no-results');
     },

@@ -10,7 +10,8 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, backend, captureState } = context;
       await openMap(context, 'Garage workbench');
-      await captureState('workbench', ['small', 'tablet']);
+      // No large-text image: the preview ignores allowFontScaling, and the map zooms instead.
+      await captureState('workbench', ['small', 'large', 'tablet']);
       await page.getByTestId('map.fit').click();
       await captureState('fitted');
       const { itemId } = backend.findItem('Garage workbench', 'Top');
@@ -40,6 +41,9 @@ export const scenarios: Scenario[] = [
       await captureState('many-children');
       await openMap(context, 'Someday');
       await captureState('empty');
+      await openMap(context, 'Moving day');
+      await context.setOffline(true);
+      await captureState('view-only-offline');
     },
   },
 ];

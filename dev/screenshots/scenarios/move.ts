@@ -1,4 +1,4 @@
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
@@ -8,7 +8,9 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('item.menu').last().click();
       await page.getByTestId('item-menu.move').click();
       await page.getByTestId('move.node.Daily plans').click();
-      await captureState('tree', ['small', 'large-text']);
+      await captureState('tree', ALL_DEVICES);
+      await page.getByTestId('move.search').fill('zeppelin');
+      await captureState('no-results');
       await page.getByTestId('move.search').fill('pa');
       await page.getByTestId('move.result.Pena Palace').click();
       await page.getByTestId('move.confirm').click();

@@ -1,6 +1,6 @@
 import type { DemoItem } from '../../demo-data/types';
 import { dragBy, getRowControl, longPressRow, swipeRow } from '../../driver/outline-driver';
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 const LONG_TITLE =
   'Ask the timber yard whether they can cut the birch plywood to size and deliver it on a Saturday morning';
@@ -18,7 +18,7 @@ export const scenarios: Scenario[] = [
       await captureState('ungrouped');
       await page.getByTestId('group-by.open').click();
       await page.getByTestId('group-by.attribute.aisle').click();
-      await captureState('grouped', ['small', 'large-text', 'tablet']);
+      await captureState('grouped', ALL_DEVICES);
       await page.getByTestId('outline.group.4.add').click();
       await page.getByTestId('quick-add.input').fill('Butter');
       await captureState('add-to-group');
@@ -30,7 +30,7 @@ export const scenarios: Scenario[] = [
       await captureState('reorder-groups');
       await page.getByTestId('group-by.confirm').click();
       await page.getByTestId('item.menu').click();
-      await captureState('menu', ['small']);
+      await captureState('menu', ['small', 'large-text', 'tablet']);
       await page.getByTestId('item-menu.rename').click();
       await captureState('rename');
       await page.getByTestId('rename.confirm').click();
@@ -45,7 +45,7 @@ export const scenarios: Scenario[] = [
       await openItem('Lisbon in May', 'Saturday');
       await getRowControl(page, 'Sintra', 'expand').click();
       await getRowControl(page, 'Pena Palace', 'expand').click();
-      await captureState('expanded', ['small', 'large-text']);
+      await captureState('expanded', ALL_DEVICES);
       await swipeRow(page, 'Tram 28', -130);
       await captureState('swipe-to-delete');
       await page.mouse.up();
@@ -58,7 +58,7 @@ export const scenarios: Scenario[] = [
       await page.mouse.up();
       await waitUntilIdle();
       await longPressRow(page, 'Pena Palace');
-      await captureState('selected', ['small']);
+      await captureState('selected', ['small', 'large-text']);
       await page.getByTestId('selection.more').click();
       await captureState('selection-menu');
       await page.getByTestId('selection-menu.confirm').click();
@@ -70,7 +70,7 @@ export const scenarios: Scenario[] = [
     name: 'pages',
     async run({ page, openItem, openPath, captureState, backend }) {
       await openItem('Weekly', 'Tomatoes');
-      await captureState('leaf');
+      await captureState('leaf', ['small', 'large-text']);
       await openItem('Weekly');
       await page.getByTestId('group-by.open').filter({ visible: true }).click();
       await page.getByTestId('group-by.all-leaves').click();
@@ -78,6 +78,8 @@ export const scenarios: Scenario[] = [
       await captureState('all-leaves');
       await openItem('Moving day');
       await captureState('view-only');
+      await openItem('Moving day', 'Hand over the keys');
+      await captureState('view-only-leaf');
       await openPath('/items/aaaaaaaaaaaaaaaaaaaaa');
       await captureState('unavailable');
 
@@ -117,6 +119,39 @@ export const scenarios: Scenario[] = [
       await captureState('deep');
       await page.getByTestId('breadcrumb.all').click();
       await captureState('all-levels');
+    },
+  },
+  {
+    name: 'many-rows',
+    async run({ page, openItem, captureState, backend }) {
+      const items = Array.from({ length: 2_000 }, (_, index) => `Guest ${index + 1}`);
+      await backend.addList('sam', { title: 'Wedding guests', template: 'brain', items });
+      await page.getByTestId('home.list.Wedding guests').waitFor();
+      await openItem('Wedding guests');
+      await getRowControl(page, 'Guest 1', 'open').hover();
+      await page.mouse.wheel(0, 5_000);
+      await captureState('scrolled', ['small']);
+    },
+  },
+  {
+    name: 'removed-while-open',
+    async run({ page, openItem, openPath, captureState, backend, setOffline }) {
+      const { rootId, itemId } = backend.findItem('Weekly', 'Pizza night');
+      await openItem('Weekly', 'Pizza night');
+      await backend.executeAs('jo', rootId, [{ name: 'deleteItems', args: { itemIds: [itemId] } }]);
+      await page.getByTestId('toast').waitFor();
+      await captureState('deleted-while-open');
+      await page.getByTestId('toast').waitFor({ state: 'detached' });
+
+      await openItem('Moving day');
+      await backend.sharingApi.leaveList(backend.tokens.sam, backend.findItem('Moving day').rootId);
+      await page.getByTestId('toast').waitFor();
+      await captureState('access-lost');
+      await page.getByTestId('toast').waitFor({ state: 'detached' });
+
+      await setOffline(true);
+      await openPath('/items/aaaaaaaaaaaaaaaaaaaaa');
+      await captureState('unavailable-offline');
     },
   },
 ];

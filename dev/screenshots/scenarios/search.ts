@@ -1,4 +1,4 @@
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
@@ -8,10 +8,12 @@ export const scenarios: Scenario[] = [
       await captureState('empty');
       await page.getByTestId('search.field').fill('to');
       await page.getByTestId('search.result.Tomatoes').waitFor();
-      await captureState('results', ['small', 'large-text', 'tablet']);
+      await captureState('results', ALL_DEVICES);
       await page.getByTestId('search.field').fill('zeppelin');
       await page.getByTestId('search.no-results').waitFor();
       await captureState('no-results');
+      await page.getByTestId('search.field').fill('zeppelin '.repeat(20));
+      await captureState('long-query', ['small']);
     },
   },
 ];

@@ -1,18 +1,20 @@
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
   {
     name: 'account',
     async run({ page, captureState, setOffline }) {
       await page.getByTestId('home.settings').click();
-      await captureState('settings', ['small', 'large-text', 'tablet']);
+      await captureState('settings', ALL_DEVICES);
 
       await page.getByTestId('settings.display-name').click();
       await captureState('display-name');
       await page.getByTestId('display-name.cancel').click();
 
       await page.getByTestId('settings.password').click();
-      await captureState('password');
+      await captureState('password', ['small', 'large-text']);
+      await page.getByTestId('password.confirm').click();
+      await captureState('password-invalid');
       await page.getByTestId('password.cancel').click();
 
       await page.getByTestId('settings.crash-reports').click();
@@ -20,7 +22,7 @@ export const scenarios: Scenario[] = [
       await captureState('settings-end');
 
       await page.getByTestId('settings.delete-account').click();
-      await captureState('delete-account');
+      await captureState('delete-account', ['small', 'large-text']);
       await setOffline(true);
       await captureState('delete-account-offline');
     },

@@ -1,4 +1,4 @@
-import type { Scenario, ScenarioContext } from '../scenario';
+import { ALL_DEVICES, type Scenario, type ScenarioContext } from '../scenario';
 
 const MEMBER_NAMES = ['Maximiliane Featherstonehaugh-Cholmondeley', 'Mia', 'Noor', 'Theo'];
 
@@ -16,7 +16,7 @@ export const scenarios: Scenario[] = [
       const { page, captureState } = context;
       await openShareSheet(context, 'Garage workbench');
       await page.getByTestId('share.owner').waitFor();
-      await captureState('owner', ['small', 'large-text', 'tablet']);
+      await captureState('owner', ALL_DEVICES);
 
       await page.getByTestId('share.member.jo@example.com').click();
       await captureState('role-menu');

@@ -1,6 +1,6 @@
 import { MAX_ITEM_TITLE_LENGTH } from '@planner/core/limits';
 import { getRowControl } from '../../driver/outline-driver';
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 const PASTED_LINES =
   'Taco night\n  8 tortillas\n  500 g mince\n  2 cans of black beans\nWashing-up liquid';
@@ -47,7 +47,7 @@ export const scenarios: Scenario[] = [
     async run({ page, openItem, captureState }) {
       await openItem('Weekly');
       await getRowControl(page, 'Yoghurt', 'quantity').click();
-      await captureState('quantity', ['small', 'large-text', 'tablet']);
+      await captureState('quantity', ALL_DEVICES);
       await page.getByTestId('quantity.checked.increment').click({ clickCount: 4 });
       await captureState('quantity-complete');
       await page.getByTestId('quantity.needed.value').fill('1/0');
@@ -67,7 +67,7 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('item.menu').click();
       await page.getByTestId('item-menu.fill-in').click();
       await page.getByLabel('Aisle of Mozzarella').focus();
-      await captureState('fill-in', ['small', 'large-text']);
+      await captureState('fill-in', ALL_DEVICES);
       await page.getByTestId('fill-in.attribute.price-EUR').click();
       await page.getByLabel('Price of Basil').fill('1.299');
       await captureState('fill-in-invalid');

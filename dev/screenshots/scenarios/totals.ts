@@ -1,4 +1,4 @@
-import type { Scenario, ScenarioContext } from '../scenario';
+import { ALL_DEVICES, type Scenario, type ScenarioContext } from '../scenario';
 
 function openTotals({ openPath, backend }: ScenarioContext, listTitle: string): Promise<void> {
   return openPath(`/items/${backend.findItem(listTitle).itemId}?view=totals`);
@@ -10,7 +10,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, captureState } = context;
       await openTotals(context, 'Garage workbench');
-      await captureState('parts', ['small', 'large-text', 'tablet']);
+      await captureState('parts', ALL_DEVICES);
       await page.getByTestId('totals.part.Screw').click();
       await captureState('where-used', ['small']);
       await page.getByTestId('whereUsed.confirm').click();
@@ -58,6 +58,8 @@ export const scenarios: Scenario[] = [
       await captureState('empty');
       await openTotals(context, 'Street lamps');
       await captureState('long', ['small']);
+      await context.setOffline(true);
+      await captureState('offline');
     },
   },
 ];

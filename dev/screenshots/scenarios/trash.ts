@@ -1,4 +1,4 @@
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 const DELETED_ITEMS = [['Lisbon in May', 'Sintra'], ['Weekly', 'Basil'], ['Tools']] as const;
 
@@ -15,9 +15,24 @@ export const scenarios: Scenario[] = [
         ]);
       }
       await page.getByTestId('trash.entry.Tools').waitFor();
-      await captureState('entries', ['small', 'large-text']);
+      await captureState('entries', ALL_DEVICES);
       await page.getByTestId('trash.restore.Basil').click();
       await captureState('restored');
+    },
+  },
+  {
+    name: 'long',
+    async run({ page, backend, captureState }) {
+      const title = 'Everything that the workshop needs before the winter comes';
+      const items = Array.from(
+        { length: 20 },
+        (_, index) => `Draught strip ${index + 1} for the big doors and the skylight`,
+      );
+      const { rootId } = await backend.addList('sam', { title, template: 'bom', items });
+      const itemIds = items.map((itemTitle) => backend.findItem(title, itemTitle).itemId);
+      await backend.executeAs('sam', rootId, [{ name: 'deleteItems', args: { itemIds } }]);
+      await page.getByTestId('home.trash').click();
+      await captureState('long', ['small']);
     },
   },
 ];
