@@ -40,12 +40,7 @@ export function ServerQueryFallback({
       message={getRequestErrorMessage(query.error)}
       testID={`${testID}.load-error`}
     >
-      <Button
-        variant="secondary"
-        label="Try again"
-        onPress={() => void query.refetch()}
-        testID={`${testID}.retry`}
-      />
+      <Button label="Try again" onPress={() => void query.refetch()} testID={`${testID}.retry`} />
     </EmptyState>
   );
 }

@@ -1,18 +1,35 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from './use-app-navigation';
 import { FormScrollView } from '../ui/form-scroll-view';
 import { Screen, ScreenTitle, TopBar } from '../ui/screen';
+import { spacing, typography } from '../ui/tokens';
 
 type FormPageProps = PropsWithChildren<{ title: string; backLabel?: string; testID: string }>;
 
-/** A pushed screen of cards under a large title. */
+/** A pushed screen of cards under a large title, which moves into the top bar on scroll. */
 export function FormPage({ title, backLabel, children, testID }: FormPageProps): ReactNode {
   const { goBack } = useAppNavigation();
+  const [isTitleVisible, setIsTitleVisible] = useState(true);
   return (
     <Screen isGrouped testID={testID}>
-      <TopBar onBack={goBack} backLabel={backLabel} />
-      <ScreenTitle>{title}</ScreenTitle>
-      <FormScrollView testID={`${testID}.scroll`}>{children}</FormScrollView>
+      <TopBar onBack={goBack} backLabel={backLabel} title={isTitleVisible ? undefined : title} />
+      <FormScrollView
+        onScroll={({ nativeEvent }) =>
+          setIsTitleVisible(nativeEvent.contentOffset.y < typography.title.lineHeight)
+        }
+        testID={`${testID}.scroll`}
+      >
+        <View style={styles.title}>
+          <ScreenTitle>{title}</ScreenTitle>
+        </View>
+        {children}
+      </FormScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // ScreenTitle has its own margins, so this cancels the scroll view's padding and gap.
+  title: { marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
+});

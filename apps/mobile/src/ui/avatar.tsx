@@ -8,7 +8,10 @@ import { radius } from './tokens';
 const AVATAR_TINTS = ['bom', 'shopping', 'travel', 'brain'] as const;
 
 function getAvatarTint(name: string) {
-  const hash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = Array.from(name).reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) >>> 0,
+    0,
+  );
   return AVATAR_TINTS[hash % AVATAR_TINTS.length] ?? 'travel';
 }
 

@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useControlBackground } from './background-context';
 import { Pressable } from './pressable';
 import { Text } from './text';
-import { getTintedBackground, useTheme } from './theme';
+import { useTheme } from './theme';
 import { radius, size, spacing } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
@@ -28,13 +29,14 @@ export function Banner({
   testID,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const backgroundColor = {
+    warning: colors.warningBackground,
+    danger: colors.dangerBackground,
+    tint: useControlBackground(),
+  }[color];
   useAnnouncement(color === 'danger' ? (title ?? message) : null);
   return (
-    <View
-      role="alert"
-      style={[styles.banner, { backgroundColor: getTintedBackground(colors[color]) }, style]}
-      testID={testID}
-    >
+    <View role="alert" style={[styles.banner, { backgroundColor }, style]} testID={testID}>
       <Icon size={18} color={colors[color]} />
       <View style={styles.texts}>
         {title !== undefined && (

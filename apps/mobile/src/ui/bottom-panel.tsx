@@ -111,7 +111,14 @@ function PanelContent({
         style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
       >
         <Animated.View
-          style={[styles.panel, { backgroundColor: colors.groupedBackground }, panelStyle]}
+          style={[
+            styles.panel,
+            {
+              backgroundColor: colors.groupedBackground,
+              boxShadow: `0 0 0 1px ${colors.separator}`,
+            },
+            panelStyle,
+          ]}
           testID={testID}
         >
           <SheetHeader

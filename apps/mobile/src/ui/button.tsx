@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Pressable, type PressableProps } from './pressable';
 import { Text } from './text';
-import { getTintedBackground, useTheme } from './theme';
+import { useTheme } from './theme';
 import { radius, size, spacing } from './tokens';
 
 interface ButtonProps extends Omit<PressableProps, 'children' | 'feedback'> {
@@ -37,7 +37,7 @@ export function Button({
     primary: colors.tint,
     secondary: colors.tintBackground,
     plain: 'transparent',
-    danger: getTintedBackground(colors.danger),
+    danger: colors.dangerBackground,
   }[variant];
   return (
     <Pressable

@@ -55,12 +55,11 @@ export function Chip({
 
 interface RadioChipProps extends Omit<ChipProps, 'role' | 'variant'> {
   isSelected: boolean;
-  unselectedVariant?: 'neutral' | 'tinted';
 }
 
 /** One option of a `radiogroup`. */
-export function RadioChip({ isSelected, unselectedVariant, ...props }: RadioChipProps): ReactNode {
-  const variant = isSelected ? 'filled' : unselectedVariant;
+export function RadioChip({ isSelected, ...props }: RadioChipProps): ReactNode {
+  const variant = isSelected ? 'filled' : 'neutral';
   return <Chip {...props} role="radio" aria-checked={isSelected} variant={variant} />;
 }
 

@@ -1,10 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LogoIllustration } from './logo-illustration';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
+
+const MAX_TEXT_WIDTH = 300;
 
 interface EmptyStateProps {
   /** Replaces the logo illustration. */
@@ -24,6 +26,7 @@ export function EmptyState({
   testID,
 }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container} testID={testID}>
       {Icon ? (
@@ -33,7 +36,7 @@ export function EmptyState({
       ) : (
         <LogoIllustration />
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text role="heading" variant="heading" style={styles.text}>
           {title}
         </Text>
@@ -43,7 +46,7 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      {children}
+      {children !== undefined && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -54,7 +57,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.page,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
   },
   iconTile: {
     width: 72,
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 22,
   },
-  texts: { maxWidth: 300, gap: spacing.sm },
+  texts: { gap: spacing.sm },
+  actions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.xs },
   text: { textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readableColumn, spacing } from './tokens';
@@ -10,17 +10,24 @@ const KEYBOARD_CLEARANCE = 72;
 interface FormScrollViewProps {
   children: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
+  onScroll?: ScrollViewProps['onScroll'];
   testID?: string;
 }
 
 /** Keeps the focused input above the keyboard and the last child above the home indicator. */
-export function FormScrollView({ children, contentStyle, testID }: FormScrollViewProps): ReactNode {
+export function FormScrollView({
+  children,
+  contentStyle,
+  onScroll,
+  testID,
+}: FormScrollViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      onScroll={onScroll}
       style={styles.scrollView}
       contentContainerStyle={[
         styles.content,

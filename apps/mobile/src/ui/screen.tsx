@@ -11,12 +11,19 @@ import { COMPACT_FONT_SCALE, readableColumn, size, spacing } from './tokens';
 interface ScreenProps {
   /** The grey background of a screen that consists of cards. */
   isGrouped?: boolean;
+  /** Lets a canvas fill a tablet. Children then apply `readableColumn` to their text. */
+  isFullWidth?: boolean;
   children: ReactNode;
   testID?: string;
 }
 
 /** Applies the top and side insets. Content scrolls under the bottom inset, so children add it. */
-export function Screen({ isGrouped = false, children, testID }: ScreenProps): ReactNode {
+export function Screen({
+  isGrouped = false,
+  isFullWidth = false,
+  children,
+  testID,
+}: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -32,7 +39,7 @@ export function Screen({ isGrouped = false, children, testID }: ScreenProps): Re
       ]}
       testID={testID}
     >
-      <View style={styles.column}>
+      <View style={[styles.content, !isFullWidth && readableColumn]}>
         <BackgroundContext value={isGrouped ? 'grouped' : 'page'}>{children}</BackgroundContext>
       </View>
     </View>
@@ -89,7 +96,7 @@ export function ScreenTitle({ children }: { children: string }): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  column: { ...readableColumn, flex: 1 },
+  content: { flex: 1 },
   topBar: {
     minHeight: size.touchTarget,
     flexDirection: 'row',

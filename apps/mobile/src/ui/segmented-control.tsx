@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { BackgroundContext } from './background-context';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -28,10 +29,13 @@ export function SegmentedControl<Value extends string>({
   style,
   testID,
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // On a dark card, pressedBackground is as light as the selected segment.
+  const isOnDarkCard = use(BackgroundContext) === 'card' && isDark;
+  const trackColor = isOnDarkCard ? colors.background : colors.pressedBackground;
   return (
     <View role="tablist" aria-label={label} style={[styles.control, style]} testID={testID}>
-      <View style={[styles.track, { backgroundColor: colors.pressedBackground }]} />
+      <View style={[styles.track, { backgroundColor: trackColor }]} />
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -14,6 +14,9 @@ import { COMPACT_FONT_SCALE, readableColumn, size, spacing } from './tokens';
  */
 export const IS_SHEET_FULL_SCREEN = Platform.OS === 'android';
 
+const CANCEL_BUTTON_WIDTH = 88;
+const DONE_BUTTON_WIDTH = 68;
+
 interface SheetHeaderProps {
   title: string;
   /** Shows the leading button, which has the testID `${testID}.cancel`. */
@@ -31,9 +34,11 @@ export function SheetHeader({
   confirm,
   testID,
 }: SheetHeaderProps): ReactNode {
+  // Equal sides keep the title centred.
+  const sideStyle = { minWidth: onCancel ? CANCEL_BUTTON_WIDTH : DONE_BUTTON_WIDTH };
   return (
     <View style={styles.header}>
-      <View style={styles.leading}>
+      <View style={[styles.leading, sideStyle]}>
         {onCancel && (
           <BarButton label={cancelLabel} onPress={onCancel} testID={`${testID}.cancel`} />
         )}
@@ -47,7 +52,7 @@ export function SheetHeader({
       >
         {title}
       </Text>
-      <View style={styles.trailing}>
+      <View style={[styles.trailing, sideStyle]}>
         {confirm && <BarButton isPrimary testID={`${testID}.confirm`} {...confirm} />}
       </View>
     </View>
@@ -88,8 +93,6 @@ export function Sheet({ isScrollable = true, children, ...headerProps }: SheetPr
   );
 }
 
-const SIDE_MIN_WIDTH = 88;
-
 const styles = StyleSheet.create({
   sheet: { flex: 1 },
   header: {
@@ -101,8 +104,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
-  leading: { minWidth: SIDE_MIN_WIDTH, alignItems: 'flex-start' },
-  trailing: { minWidth: SIDE_MIN_WIDTH, alignItems: 'flex-end' },
+  leading: { alignItems: 'flex-start' },
+  trailing: { alignItems: 'flex-end' },
   title: { flex: 1, textAlign: 'center' },
   body: { ...readableColumn, flex: 1 },
 });

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BackgroundContext } from './background-context';
 import { InlineError } from './inline-error';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
@@ -26,12 +27,21 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.tint : colors.separator;
+  // Among cards the field looks like a card, with its title and footer.
+  const isGrouped = use(BackgroundContext) === 'grouped';
+  const blurredBorderColor = isGrouped ? colors.surface : colors.separator;
+  const validBorderColor = isFocused ? colors.tint : blurredBorderColor;
   return (
     <View style={styles.field}>
-      <Text variant="label" weight="semibold">
-        {label}
-      </Text>
+      {isGrouped ? (
+        <Text variant="caption" weight="semibold" color="secondaryText" style={styles.groupedLabel}>
+          {label}
+        </Text>
+      ) : (
+        <Text variant="label" weight="semibold">
+          {label}
+        </Text>
+      )}
       <View
         style={[
           styles.frame,
@@ -56,9 +66,13 @@ export function TextField({
         />
         {trailing}
       </View>
-      <InlineError message={error} testID={inputProps.testID && `${inputProps.testID}.error`} />
+      <InlineError
+        message={error}
+        style={isGrouped && styles.groupedFooter}
+        testID={inputProps.testID && `${inputProps.testID}.error`}
+      />
       {hint !== undefined && !error && (
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" style={isGrouped && styles.groupedFooter}>
           {hint}
         </Text>
       )}
@@ -68,6 +82,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  groupedLabel: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  groupedFooter: { paddingHorizontal: spacing.lg },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

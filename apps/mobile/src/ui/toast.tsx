@@ -94,7 +94,7 @@ const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 export function ToastHost(): ReactNode {
   const isCovered = useToastState(({ modalHostIds }) => modalHostIds.length > 0);
   useEffect(() => clearToast, []);
-  return isCovered ? null : <ToastLayer />;
+  return isCovered ? null : <ToastLayer hasBottomBar />;
 }
 
 /**
@@ -115,18 +115,17 @@ export function ModalToastHost(): ReactNode {
       }));
   }, [hostId]);
 
-  return isTopmost ? <ToastLayer /> : null;
+  return isTopmost ? <ToastLayer hasBottomBar={false} /> : null;
 }
 
-function ToastLayer() {
+function ToastLayer({ hasBottomBar }: { hasBottomBar: boolean }) {
   const content = useToastState((state) => state.content);
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const barClearance = keyboardHeight > 0 ? KEYBOARD_BAR_CLEARANCE : BOTTOM_BAR_CLEARANCE;
   const bottom =
-    keyboardHeight > 0
-      ? keyboardHeight + KEYBOARD_BAR_CLEARANCE
-      : insets.bottom + BOTTOM_BAR_CLEARANCE;
+    Math.max(keyboardHeight, insets.bottom) + (hasBottomBar ? barClearance : spacing.lg);
 
   useEffect(() => {
     if (content) Toast.show({ type: 'message', props: content, onHide: clearToast });

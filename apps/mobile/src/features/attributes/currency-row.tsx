@@ -59,7 +59,6 @@ export function CurrencyRow({ currencyCode, onChange, testID }: CurrencyRowProps
                 key={code}
                 label={code}
                 isSelected={code === currencyCode}
-                unselectedVariant="tinted"
                 onPress={() => selectCode(code)}
                 testID={`${testID}.${code}`}
               />

@@ -38,6 +38,7 @@ export function TypePicker({ value, onChange, testID }: TypePickerProps): ReactN
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'textOnTint' : 'primaryText'}
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.label}
             >
               {TYPE_LABELS[type]}
             </Text>
@@ -50,6 +51,7 @@ export function TypePicker({ value, onChange, testID }: TypePickerProps): ReactN
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  label: { textAlign: 'center' },
   tile: {
     flexGrow: 1,
     flexBasis: '30%',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormScrollView } from '../../ui/form-scroll-view';
 import { Pressable } from '../../ui/pressable';
 import { Screen, TopBar } from '../../ui/screen';
@@ -7,6 +7,10 @@ import { Text } from '../../ui/text';
 import { size, spacing } from '../../ui/tokens';
 
 const MAX_FORM_WIDTH = 460;
+/** In a shorter window the illustration would push the buttons off the screen. */
+const MIN_ILLUSTRATED_HEIGHT = 640;
+/** A taller window, as on a tablet, centres a phone-sized area that holds the form. */
+const MAX_PHONE_HEIGHT = 900;
 
 interface AuthScreenProps {
   illustration?: ReactNode;
@@ -21,11 +25,13 @@ interface AuthScreenProps {
 
 export function AuthScreen(props: AuthScreenProps): ReactNode {
   const { illustration, title, subtitle, onBack, footer, children, testID } = props;
+  const { height, fontScale } = useWindowDimensions();
+  const paddingTop = Math.max((height - MAX_PHONE_HEIGHT * fontScale) / 2, spacing.lg);
   return (
     <Screen testID={testID}>
       <TopBar onBack={onBack} />
-      <FormScrollView contentStyle={styles.content}>
-        {illustration}
+      <FormScrollView contentStyle={[styles.content, { paddingTop }]}>
+        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && illustration}
         <View style={styles.heading}>
           <Text role="heading" variant="title">
             {title}
@@ -54,7 +60,7 @@ export function AuthScreen(props: AuthScreenProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { maxWidth: MAX_FORM_WIDTH, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
+  content: { maxWidth: MAX_FORM_WIDTH, paddingHorizontal: spacing.xl },
   heading: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
   footer: { minHeight: size.touchTarget, justifyContent: 'center', marginTop: 'auto' },
   footerText: { textAlign: 'center' },

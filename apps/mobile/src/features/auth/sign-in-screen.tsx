@@ -61,7 +61,7 @@ export function SignInScreen(): ReactNode {
       subtitle={
         expiredUser
           ? 'Your changes are safe on this phone and will sync once you do.'
-          : 'Every list, as deep as it needs to go.'
+          : 'Every list, as deep as it needs\u00A0to\u00A0go.'
       }
       onBack={expiredUser ? () => router.dismissTo('/') : undefined}
       footer={{

@@ -20,7 +20,7 @@ export function GroupScreen(): ReactNode {
 
   if (!group) {
     return (
-      <FormPage title="Group" backLabel="Back" testID="group">
+      <FormPage title="Group" testID="group">
         {query.data ? (
           <UnavailableGroup />
         ) : (
@@ -32,7 +32,7 @@ export function GroupScreen(): ReactNode {
 
   const isOwner = group.ownerId === user.id;
   return (
-    <FormPage title={group.name} backLabel="Back" testID="group">
+    <FormPage title={group.name} testID="group">
       <NeedsConnectionBanner action={isOwner ? 'Changing a group' : 'Leaving a group'} />
       {isOwner && <AddMemberForm groupId={group.id} />}
       <GroupMembersCard group={group} isOwner={isOwner} />
@@ -51,8 +51,7 @@ function UnavailableGroup(): ReactNode {
       testID="group.unavailable"
     >
       <Button
-        variant="secondary"
-        label="Show my groups"
+        label="Go to my groups"
         onPress={() => router.dismissTo('/groups')}
         testID="group.show-groups"
       />

@@ -4,7 +4,7 @@ import {
 } from '@planner/client/commands/item-batches';
 import type { ListOverview } from '@planner/client/queries/lists';
 import { useRouter } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Info from 'lucide-react-native/icons/info';
 import Share from 'lucide-react-native/icons/share';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
@@ -35,7 +35,7 @@ export function ListMenu({ list, isOpen, onClose }: ListMenuProps): ReactNode {
   }
 
   const editActions: MenuAction[] = [
-    { id: 'details', label: 'Title and notes', icon: Pencil, onPress: () => openSheet('details') },
+    { id: 'details', label: 'Details', icon: Info, onPress: () => openSheet('details') },
     { id: 'attributes', label: 'Attributes', icon: Tags, onPress: () => openSheet('attributes') },
   ];
   const shareActions: MenuAction[] = [

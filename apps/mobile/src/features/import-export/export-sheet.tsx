@@ -5,7 +5,6 @@ import { useLocalSearchParams } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
-import FileX from 'lucide-react-native/icons/file-x';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
@@ -17,9 +16,9 @@ import { useServices } from '../../services/services-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card, CardRow } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
 import { Sheet } from '../../ui/sheet';
 import { TintProvider } from '../../ui/theme';
+import { UnavailableItemState } from '../item-page/unavailable-item-state';
 import { size } from '../../ui/tokens';
 import { createItemFile, type ExportFormat } from './create-export-file';
 import { IconTile } from './icon-tile';
@@ -121,14 +120,7 @@ export function ExportSheet(): ReactNode {
             buildCount={Number.isFinite(buildCount) && buildCount > 0 ? buildCount : 1}
           />
         )}
-        {page === null && (
-          <EmptyState
-            icon={FileX}
-            title="Nothing to export"
-            message="This item was deleted, or is no longer shared with you."
-            testID="export.unavailable"
-          />
-        )}
+        {page === null && <UnavailableItemState testID="export.unavailable" />}
       </Sheet>
     </TintProvider>
   );

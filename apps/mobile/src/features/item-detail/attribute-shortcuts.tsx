@@ -3,7 +3,7 @@ import type { AttributeDefDraft } from '@planner/core/model/drafts';
 import type { AttributeDef } from '@planner/core/model/types';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useExecute } from '../../data/use-execute';
@@ -40,7 +40,7 @@ export function AttributeShortcuts({ rootId, defs }: AttributeShortcutsProps): R
         />
       ))}
       <Chip
-        icon={SlidersHorizontal}
+        icon={Tags}
         label="Edit attributes"
         text="Attributes"
         onPress={() => router.navigate(`/sheets/attributes/${rootId}`)}

@@ -60,12 +60,12 @@ function OptionPicker({ editor: { def, label, value, testID }, onSelect }: Optio
             key={option}
             label={option}
             isSelected={option === value}
-            unselectedVariant="tinted"
             onPress={() => onSelect(option)}
             testID={`${testID}.option.${option}`}
           />
         ))}
         <Chip
+          variant="tinted"
           icon={Pencil}
           label={def.options.length === 0 ? 'Add options' : 'Edit options'}
           text={def.options.length === 0 ? undefined : 'Edit'}

@@ -1,6 +1,5 @@
 import { getItemPage, type ItemPage } from '@planner/client/queries/item-page';
 import Eye from 'lucide-react-native/icons/eye';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -10,6 +9,7 @@ import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import { Sheet } from '../../ui/sheet';
 import { TintProvider } from '../../ui/theme';
+import { UnavailableItemState } from '../item-page/unavailable-item-state';
 
 interface EditingSheetProps {
   title: string;
@@ -34,16 +34,7 @@ export function EditingSheet({
 
   function renderBody(): ReactNode {
     if (page === undefined) return null;
-    if (page === null) {
-      return (
-        <EmptyState
-          icon={SearchX}
-          title="No longer available"
-          message="It was deleted, or its list is no longer shared with you."
-          testID={`${testID}.unavailable`}
-        />
-      );
-    }
+    if (page === null) return <UnavailableItemState testID={`${testID}.unavailable`} />;
     if (page.item.deleted || page.list.deleted) {
       return (
         <EmptyState

@@ -10,9 +10,9 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
-import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Import from 'lucide-react-native/icons/import';
 import ListX from 'lucide-react-native/icons/list-x';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
@@ -160,7 +160,7 @@ export function useTransferSection(page: ItemPage): MenuAction[] {
     {
       id: 'import',
       label: 'Import',
-      icon: Download,
+      icon: Import,
       disabled: !canEdit,
       onPress: () => router.push({ pathname: '/sheets/import', params: { parentId: item.id } }),
     },

@@ -1,12 +1,12 @@
 import { getItemPage, type ItemPage } from '@planner/client/queries/item-page';
 import { Stack, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocalQuery } from '../../data/use-local-query';
 import type { ItemView } from '../../navigation/use-app-navigation';
 import { Screen } from '../../ui/screen';
 import { TintProvider } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { readableColumn, spacing } from '../../ui/tokens';
 import { MapView } from '../map/map-view';
 import { OutlineView } from '../outline/outline-view';
 import { TotalsView } from '../rollup/totals-view';
@@ -45,7 +45,7 @@ function ItemLoader({ itemId, view }: { itemId: string; view: ItemView }) {
 
   return (
     <TintProvider template={page?.list.template}>
-      <Screen testID="item">
+      <Screen isFullWidth={view === 'map'} testID="item">
         {page && <ItemContent page={page} view={view} isListRemoved={data === null} />}
         {!page && data === null && <UnavailableItem />}
       </Screen>
@@ -78,8 +78,10 @@ function ItemContent({ page, view, isListRemoved }: ItemContentProps) {
   if (view === 'outline') return <OutlineView {...viewProps} />;
   return (
     <>
-      <ItemTopBar page={page} />
-      <SyncBanner style={styles.banner} />
+      <View style={readableColumn}>
+        <ItemTopBar page={page} />
+        <SyncBanner style={styles.banner} />
+      </View>
       {view === 'map' ? <MapView {...viewProps} /> : <TotalsView {...viewProps} />}
     </>
   );

@@ -1,12 +1,11 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSyncStatus } from '../../data/use-sync-status';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { TopBar } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
+import { UnavailableItemState } from './unavailable-item-state';
 
 /** The page of an item that is not on this device, as a link can name one. */
 export function UnavailableItem(): ReactNode {
@@ -22,18 +21,14 @@ export function UnavailableItem(): ReactNode {
       {isDownloading ? (
         <ActivityIndicator aria-label="Downloading" color={colors.tint} style={styles.spinner} />
       ) : (
-        <EmptyState
-          icon={SearchX}
-          title="This item isn't here"
+        <UnavailableItemState
           message={
-            isOnline
-              ? 'It was deleted, or its list is not shared with you.'
-              : "It isn't on this phone yet. Try again when you're back online."
+            isOnline ? undefined : "It isn't on this phone yet. Try again when you're back online."
           }
           testID="item.unavailable"
         >
           <Button label="Go to my lists" onPress={openHome} testID="item.unavailable.home" />
-        </EmptyState>
+        </UnavailableItemState>
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { REJECTION_MESSAGES } from '@planner/core/operations/outcome';
 import { useLocalSearchParams } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Unlink from 'lucide-react-native/icons/unlink';
+import Eye from 'lucide-react-native/icons/eye';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useExecute } from '../../data/use-execute';
@@ -20,6 +20,7 @@ import { SearchField } from '../../ui/search-field';
 import { Sheet } from '../../ui/sheet';
 import { TintProvider } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { UnavailableItemState } from '../item-page/unavailable-item-state';
 import { SearchResultPicker } from '../search/search-result-picker';
 import { LinkKindChips } from './link-kind-chips';
 import { describeDependencyCycle } from './link-wording';
@@ -133,17 +134,15 @@ export function AddLinkSheet(): ReactNode {
         <AddLinkForm page={page} initialKind={initialKind} />
       ) : (
         <Sheet {...SHEET_PROPS} onCancel={goBack}>
-          {page !== undefined && (
+          {isPresent ? (
             <EmptyState
-              icon={Unlink}
-              title={isPresent ? 'You have view access' : 'This item is gone'}
-              message={
-                isPresent
-                  ? 'Ask the owner for edit rights to add links.'
-                  : 'It was deleted, or its list is no longer shared with you.'
-              }
+              icon={Eye}
+              title="You have view access"
+              message={`Ask ${page.list.ownerName} for edit access to add links.`}
               testID="add-link.unavailable"
             />
+          ) : (
+            page !== undefined && <UnavailableItemState testID="add-link.unavailable" />
           )}
         </Sheet>
       )}

@@ -164,6 +164,6 @@ describe('the Add link sheet', () => {
 
     await executeOperation(app.device, top.rootId, 'deleteItems', { itemIds: [top.id] });
 
-    expect(await screen.findByText('This item is gone')).toBeOnTheScreen();
+    expect(await screen.findByText("This item isn't available")).toBeOnTheScreen();
   });
 });

@@ -5,11 +5,11 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Card, CardRow } from '../../ui/card';
 import { Chip } from '../../ui/chip';
-import { useTheme } from '../../ui/theme';
+import { Switch } from '../../ui/switch';
 import { GroupOrderCard } from './group-order-card';
 import type { OutlineSettings } from './use-outline-settings';
 
@@ -28,7 +28,6 @@ export function GroupByControl({
   onReorderGroups,
 }: GroupByControlProps): ReactNode {
   const { groupDef, includesAllLeaves, updateSettings } = settings;
-  const { colors } = useTheme();
   const router = useRouter();
   const [isOpen, setIsOpen] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
@@ -87,7 +86,6 @@ export function GroupByControl({
               <Switch
                 aria-label="Include nested items"
                 value={includesAllLeaves}
-                trackColor={{ true: colors.tint }}
                 onValueChange={(value) => updateSettings({ includesAllLeaves: value })}
                 style={styles.switch}
                 testID="group-by.all-leaves"

@@ -1,9 +1,12 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Pressable } from '../../ui/pressable';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import { useProgress } from '../item-page/use-progress';
 import type { OutlineSettings } from './use-outline-settings';
 
@@ -47,15 +50,28 @@ export function OutlineEmptyState({ page, settings, onAdd }: OutlineEmptyStatePr
   }
   return (
     <Pressable label={`Add the first item to ${title}`} onPress={onAdd}>
-      <EmptyState
-        title="Add the first item"
-        message={
-          parentId === null
-            ? 'Type it below. Any item can hold more items.'
-            : 'Steps, parts or ideas go here.'
-        }
-        testID="outline.empty"
-      />
+      {parentId === null ? (
+        <EmptyState
+          title="Add the first item"
+          message="Type it below. Any item can hold more items."
+          testID="outline.empty"
+        />
+      ) : (
+        // Most items stay leaves, so their page gets a hint and no illustration.
+        <View style={styles.hint} testID="outline.empty">
+          <Text weight="semibold" color="secondaryText" style={styles.hintText}>
+            Add the first item
+          </Text>
+          <Text variant="label" color="secondaryText" style={styles.hintText}>
+            Steps, parts or ideas go here.
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { gap: spacing.xs, paddingHorizontal: spacing.page, paddingVertical: 2 * spacing.xl },
+  hintText: { textAlign: 'center' },
+});

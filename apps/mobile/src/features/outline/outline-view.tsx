@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { useStableCallback } from '../../hooks/use-stable-callback';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { ScrollEdgeFade } from '../../ui/scroll-edge-fade';
 import type { TextInputHandle } from '../../ui/text-input';
 import { spacing } from '../../ui/tokens';
 import { ItemTopBar } from '../item-page/item-top-bar';
@@ -45,6 +46,7 @@ export function OutlineView({ page, renderHeader }: ItemViewProps): ReactNode {
       settings={settings}
       data={data}
       outline={data.outline}
+      hasItems={progress.itemCount > 0}
     />
   );
 }
@@ -53,9 +55,17 @@ interface LoadedOutlineProps extends ItemViewProps {
   settings: OutlineSettings;
   data: OutlineData;
   outline: Outline;
+  hasItems: boolean;
 }
 
-function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOutlineProps) {
+function LoadedOutline({
+  page,
+  renderHeader,
+  settings,
+  data,
+  outline,
+  hasItems,
+}: LoadedOutlineProps) {
   const { openItem } = useAppNavigation();
   const listRef = useAnimatedRef<OutlineListHandle>();
   const scrollOffset = useScrollOffset(listRef);
@@ -126,12 +136,14 @@ function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOu
         selection={selection}
         restructure={restructure}
         header={renderHeader(
-          <GroupByControl
-            page={page}
-            settings={settings}
-            groups={outline.groups}
-            onReorderGroups={restructure.reorderGroups}
-          />,
+          hasItems && (
+            <GroupByControl
+              page={page}
+              settings={settings}
+              groups={outline.groups}
+              onReorderGroups={restructure.reorderGroups}
+            />
+          ),
         )}
         emptyState={
           <OutlineEmptyState
@@ -144,6 +156,7 @@ function LoadedOutline({ page, renderHeader, settings, data, outline }: LoadedOu
         onAddToGroup={handleAddToGroup}
         onTitleVisibilityChange={setIsTitleVisible}
       />
+      <ScrollEdgeFade />
       {/* Below the list, so that losing the connection moves no row. */}
       <SyncBanner style={styles.banner} />
       {isSelecting && (

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../ui/badge';
 import { CheckMark } from '../../ui/checkbox';
 import { Text } from '../../ui/text';
@@ -21,6 +21,7 @@ interface RowTextsProps {
 
 export function RowTexts({ row, summary, testID }: RowTextsProps): ReactNode {
   const { colors } = useTheme();
+  const detailLineCount = useWindowDimensions().fontScale > COMPACT_FONT_SCALE ? 2 : 1;
   const dependencyColor = row.checked ? 'secondaryText' : 'warning';
   return (
     <View style={styles.texts}>
@@ -32,14 +33,19 @@ export function RowTexts({ row, summary, testID }: RowTextsProps): ReactNode {
         {row.title}
       </Text>
       {summary.subtitle !== null && (
-        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+        <Text variant="caption" color="secondaryText" numberOfLines={detailLineCount}>
           {summary.subtitle}
         </Text>
       )}
       {summary.dependencyText !== null && (
         <View style={styles.dependency}>
           <Lock size={12} color={colors[dependencyColor]} />
-          <Text variant="caption" color={dependencyColor} numberOfLines={1} style={styles.shrink}>
+          <Text
+            variant="caption"
+            color={dependencyColor}
+            numberOfLines={detailLineCount}
+            style={styles.shrink}
+          >
             {summary.dependencyText}
           </Text>
         </View>

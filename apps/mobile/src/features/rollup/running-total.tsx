@@ -56,5 +56,5 @@ export function RunningTotal({ rootId, itemId }: RunningTotalProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, textAlign: 'right' },
+  text: { flexShrink: 1 },
 });

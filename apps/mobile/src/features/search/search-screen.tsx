@@ -41,7 +41,9 @@ export function SearchScreen(): ReactNode {
         keyExtractor={(result) => result.id}
         onEndReached={loadMoreResults}
         ListEmptyComponent={
-          <SearchPlaceholder searchText={search.text} isLoading={results === undefined} />
+          <View style={styles.placeholder}>
+            <SearchPlaceholder searchText={search.text} isLoading={results === undefined} />
+          </View>
         }
         renderItem={({ item: result }) => (
           <SearchResultRow
@@ -72,7 +74,7 @@ function SearchPlaceholder({
       <EmptyState
         icon={Search}
         title="Find anything"
-        message="Search the titles and notes of all your lists, also offline."
+        message="Search the titles and notes of all your lists, even offline."
         testID="search.hint"
       />
     );
@@ -92,5 +94,6 @@ const styles = StyleSheet.create({
   },
   field: { flex: 1 },
   row: { paddingHorizontal: spacing.page },
+  placeholder: { paddingTop: spacing.xxl },
   spinner: { padding: spacing.xxl },
 });

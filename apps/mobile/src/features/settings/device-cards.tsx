@@ -1,13 +1,13 @@
 import Bug from 'lucide-react-native/icons/bug';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   useDeviceSettings,
   type DeviceSettings,
 } from '../../device-settings/device-settings-context';
 import { Card, CardRow } from '../../ui/card';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { useTheme } from '../../ui/theme';
+import { Switch } from '../../ui/switch';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 
@@ -36,7 +36,6 @@ export function AppearanceCard(): ReactNode {
 }
 
 export function CrashReportsCard(): ReactNode {
-  const { colors } = useTheme();
   const [{ isCrashReportingEnabled }, saveSettings] = useSavedSettings();
   return (
     <Card
@@ -51,8 +50,6 @@ export function CrashReportsCard(): ReactNode {
             aria-label={CRASH_REPORTS_LABEL}
             value={isCrashReportingEnabled}
             onValueChange={(value) => saveSettings({ isCrashReportingEnabled: value })}
-            trackColor={{ false: colors.controlBorder, true: colors.tint }}
-            thumbColor="#FFFFFF"
             testID="settings.crash-reports"
           />
         }

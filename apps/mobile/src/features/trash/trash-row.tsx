@@ -23,7 +23,7 @@ export function TrashRow({ entry, currentTime, onRestore }: TrashRowProps): Reac
   const isList = id === rootId;
   const details = [
     isList ? 'List' : listTitle,
-    descendantCount > 0 && `with ${formatCount(descendantCount, 'item', languageTag)}`,
+    descendantCount > 0 && formatCount(descendantCount, 'item', languageTag),
     formatRemainingDays(entry.deletedAt, currentTime),
   ];
 
