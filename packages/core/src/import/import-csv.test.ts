@@ -120,6 +120,12 @@ describe('nesting', () => {
     expect(outline).toEqual(['A', '  B', '    C', '  D']);
   });
 
+  test('nests by item numbers in exponent notation', async () => {
+    const rows = ['1.00E+00,A', '1.10E+00,B', '1.1.1,C', '1.20E+01,D', '1.21E+01,E'];
+    const { outline } = await importText('a.csv', ['Pos,Name', ...rows]);
+    expect(outline).toEqual(['A', '  B', '    C', 'D', '  E']);
+  });
+
   test('reports an item number without a parent', async () => {
     const result = await importText('a.csv', ['Pos,Name', '1,A', '1.1,B', '1.2.1,C']);
     expect(result).toMatchObject({ outline: ['A', '  B', '  C'], warningCodes: ['missingParent'] });

@@ -1,6 +1,8 @@
 import { parseNumberCell } from './number-cell';
 
 const ITEM_NUMBER_PATTERN = /^\d{1,6}(?:[.,]\d{1,6}){0,999}\.?$/;
+/** A spreadsheet's scientific format writes the item number 1.2 as 1.20E+00. */
+const EXPONENT_NOTATION_PATTERN = /^\d(?:[.,]\d+)?e[+-]\d{1,2}$/i;
 const ROW_TYPES = ['task', 'note', 'section', 'meta'] as const;
 
 export type RowType = (typeof ROW_TYPES)[number];
@@ -11,9 +13,13 @@ export function parseLevelCell(text: string): number | null {
   return level !== undefined && Number.isInteger(level) ? level : null;
 }
 
+function expandExponent(text: string): string {
+  return EXPONENT_NOTATION_PATTERN.test(text) ? String(Number(text.replace(',', '.'))) : text;
+}
+
 /** Returns an item number in the form "1.2.1". "1.0" is the same as "1", but "1.10" is not "1.1". */
 export function parseItemNumberCell(cellText: string): string | null {
-  const text = cellText && cellText.normalize('NFKC');
+  const text = cellText && expandExponent(cellText.normalize('NFKC'));
   if (!ITEM_NUMBER_PATTERN.test(text)) return null;
   const segments = text.split(/[.,]/).filter(Boolean).map(Number);
   while (segments.length > 1 && segments.at(-1) === 0) segments.pop();
