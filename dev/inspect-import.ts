@@ -18,7 +18,7 @@ async function readPreview(filePath: string): Promise<ImportPreview> {
   const bytes = await readFile(filePath).catch((cause: Error) => {
     throw new ImportError(cause.message, { cause });
   });
-  const document = await readDocument(decodeFile(bytes), basename(filePath));
+  const document = await readDocument(decodeFile(bytes, filePath), basename(filePath));
   const preview = await createPreview(document, IMPORT_OPTIONS);
   const previewError = getPreviewError(preview);
   if (previewError) throw new ImportError(previewError);

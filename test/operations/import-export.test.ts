@@ -3,11 +3,13 @@ import {
   importUnderItem,
   undoImport,
 } from '@planner/client/commands/import-lists';
+import { getUnfinishedImport } from '@planner/client/commands/unfinished-imports';
 import { getAttributeDefs } from '@planner/client/queries/attribute-defs';
 import { getBackupLists, getExportDocument } from '@planner/client/queries/export-content';
 import { getLists } from '@planner/client/queries/lists';
 import type { PlannerClient } from '@planner/client/types';
 import { writeBackup } from '@planner/core/export/write-backup';
+import { MAX_IMPORT_FILE_BYTES, MAX_NOTES_LENGTH } from '@planner/core/limits';
 import type { ImportedList } from '@planner/core/import/types';
 import { importText, summarizeItems } from '../support/import-results';
 import { createTestList, executeOperation, getChildTitles } from '../support/list-builder';
@@ -69,6 +71,39 @@ test('importAsNewLists leaves no list after a later one is rejected', async () =
   const list = (await importText('a.csv', CSV_LINES)).lists[0]!;
   await importAsNewLists(client, [list, { ...list, title: '' }]);
   expect(await getLists(client.database)).toEqual([]);
+});
+
+test('a finished import leaves no record', async () => {
+  await importIntoShoppingList();
+  expect(await getUnfinishedImport(client.database)).toEqual({ keys: [], insertions: [] });
+});
+
+test('undoing an interrupted import deletes only the items that it stored', async () => {
+  const { rootId } = await createTestList(client, { items: ['Bread'] });
+  const { lists } = await importText('a.txt', 'Item\n'.repeat(600));
+  const interruptedImport = importUnderItem(
+    client,
+    lists[0]!,
+    { id: rootId, rootId },
+    (fraction) => {
+      if (fraction > 0.5) throw new Error('interrupted');
+    },
+  );
+  await expect(interruptedImport).rejects.toThrow('interrupted');
+
+  await undoImport(client, await getUnfinishedImport(client.database));
+
+  expect(await getChildTitles(client, rootId)).toEqual(['Bread']);
+});
+
+test('a backup above MAX_IMPORT_FILE_BYTES can be read', async () => {
+  const itemCount = Math.ceil(MAX_IMPORT_FILE_BYTES / MAX_NOTES_LENGTH);
+  const { lists } = await importText('a.txt', 'Item\n'.repeat(itemCount));
+  for (const item of lists[0]!.content.items) item.notes = 'a'.repeat(MAX_NOTES_LENGTH);
+
+  const backup = await importText('a.json', await writeBackup(lists, new Date(0)));
+
+  expect(backup.lists[0]?.content.items).toHaveLength(itemCount);
 });
 
 test('getExportDocument includes the top item of a subtree', async () => {

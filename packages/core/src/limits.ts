@@ -17,6 +17,8 @@ export const MAX_OPTIONS_PER_CHOICE = 500;
 export const MAX_ORDERED_GROUPS = 1_000;
 export const MAX_NUMERIC_VALUE = 999_999_999;
 export const MAX_IMPORT_FILE_BYTES = 20 * 1024 * 1024;
+/** A backup holds every list. One list of MAX_ITEMS_PER_LIST typical items takes about 40 MB. */
+export const MAX_BACKUP_FILE_BYTES = 100 * 1024 * 1024;
 export const TRASH_RETENTION_DAYS = 30;
 
 // The client splits bulk actions and long queues so that they stay within these limits.

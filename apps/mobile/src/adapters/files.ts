@@ -1,4 +1,4 @@
-import { MAX_IMPORT_FILE_BYTES } from '@planner/core/limits';
+import { MAX_BACKUP_FILE_BYTES } from '@planner/core/limits';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileExchange } from '../services/types';
@@ -35,7 +35,7 @@ function createEmptyCacheDirectory(name: string): Directory {
  * directory gets the name that the user saw. A file that is too large to import is not copied.
  */
 async function getDisplayName(file: File): Promise<string> {
-  if (!file.uri.startsWith('content:') || file.size > MAX_IMPORT_FILE_BYTES) return file.name;
+  if (!file.uri.startsWith('content:') || file.size > MAX_BACKUP_FILE_BYTES) return file.name;
   const directory = createEmptyCacheDirectory('picked-files');
   await file.copy(directory);
   const name = directory.list()[0]?.name ?? file.name;

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useUnfinishedImportCheck } from '../features/import-export/use-unfinished-import';
 import { useSearchIndexing } from '../features/search/use-search-indexing';
 import { useSyncNotices } from '../features/sync-status/use-sync-notices';
 import { useSyncTriggers } from '../features/sync-status/use-sync-triggers';
@@ -30,6 +31,7 @@ function SignedInStack(): ReactNode {
   useSyncTriggers();
   useLastViewedItem();
   useSearchIndexing();
+  useUnfinishedImportCheck();
 
   return (
     <Stack

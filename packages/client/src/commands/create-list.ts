@@ -1,5 +1,4 @@
 import { MAX_ITEMS_PER_LIST } from '@planner/core/limits';
-import type { ListContent } from '@planner/core/model/drafts';
 import { generateId } from '@planner/core/model/ids';
 import { getTemplateAttributeDefs } from '@planner/core/model/templates';
 import type { Template } from '@planner/core/model/types';
@@ -7,7 +6,7 @@ import { rejectOperation, type Rejection } from '@planner/core/operations/outcom
 import { NO_PARENT_ID } from '../queries/list-content';
 import type { PlannerClient } from '../types';
 import { createRootOperations } from './content-operations';
-import { insertContent, type InsertedContent } from './insert-content';
+import { insertContent, type InsertContentRequest, type InsertedContent } from './insert-content';
 
 interface NewList {
   title: string;
@@ -38,13 +37,15 @@ export async function createListWithContent(
     template,
     content,
     onProgress,
-  }: NewList & { content: ListContent; onProgress?: (fraction: number) => void },
+    beforeInsert,
+  }: NewList & Pick<InsertContentRequest, 'content' | 'onProgress' | 'beforeInsert'>,
 ): Promise<InsertedContent | Rejection> {
   const rootDraft = content.items[0]?.parentId === NO_PARENT_ID ? content.items[0] : undefined;
   const items = rootDraft ? content.items.slice(1) : content.items;
   if (items.length > MAX_ITEMS_PER_LIST) return rejectOperation('tooManyItems');
 
   const rootId = generateId();
+  await beforeInsert?.({ rootId, topItemIds: [rootId] });
   const listResult = await client.executeOperations(rootId, [
     { name: 'createList', args: { title, template, attributeDefs: content.attributeDefs } },
     ...(rootDraft ? createRootOperations(rootId, rootDraft) : []),

@@ -5,13 +5,20 @@ import type { Rejection } from '@planner/core/operations/outcome';
 import { NO_PARENT_ID } from '../queries/list-content';
 import type { ExecutionResult, PlannerClient } from '../types';
 import { createListWithContent } from './create-list';
-import { insertContent, insertLinks, type InsertedContent } from './insert-content';
+import {
+  insertContent,
+  insertLinks,
+  type InsertedContent,
+  type Insertion,
+  type InsertionListener,
+} from './insert-content';
 import { createDeleteOperations } from './item-batches';
+import { trackImport } from './unfinished-imports';
 
 export interface ImportReceipt {
   status: 'accepted';
   /** The top items that the import created, per list. The top item of a new list is its root. */
-  insertions: { rootId: string; topItemIds: string[] }[];
+  insertions: Insertion[];
   skippedLinkCount: number;
 }
 
@@ -25,21 +32,29 @@ export async function importUnderItem(
   onProgress?: ProgressListener,
 ): Promise<ImportReceipt | Rejection> {
   const { id: parentId, rootId } = parent;
-  const result = await insertContent(client, {
-    rootId,
-    parentId,
-    content: list.content,
-    onProgress,
-  });
+  const result = await trackImport(client.database, (beforeInsert) =>
+    insertContent(client, { rootId, parentId, content: list.content, onProgress, beforeInsert }),
+  );
   if (result.status === 'rejected') return result;
   const { topItemIds, skippedLinkCount } = result;
   return { status: 'accepted', insertions: [{ rootId, topItemIds }], skippedLinkCount };
 }
 
 /** Creates one new list per element of `lists`. After a rejection, those created so far go to Trash. */
-export async function importAsNewLists(
+export function importAsNewLists(
   client: PlannerClient,
   lists: readonly ImportedList[],
+  onProgress?: ProgressListener,
+): Promise<ImportReceipt | Rejection> {
+  return trackImport(client.database, (beforeInsert) =>
+    createImportedLists(client, lists, beforeInsert, onProgress),
+  );
+}
+
+async function createImportedLists(
+  client: PlannerClient,
+  lists: readonly ImportedList[],
+  beforeInsert: InsertionListener,
   onProgress?: ProgressListener,
 ): Promise<ImportReceipt | Rejection> {
   const receipt: ImportReceipt = { status: 'accepted', insertions: [], skippedLinkCount: 0 };
@@ -48,7 +63,7 @@ export async function importAsNewLists(
   let storedCount = 0;
   for (const list of lists) {
     const itemCount = list.content.items.length;
-    const result = await createImportedList(client, list, (fraction) =>
+    const result = await createImportedList(client, list, beforeInsert, (fraction) =>
       onProgress?.((storedCount + fraction * itemCount) / totalCount),
     );
     if (result.status === 'rejected') {
@@ -76,7 +91,7 @@ export async function importAsNewLists(
 /** Moves everything that the import created to Trash. */
 export async function undoImport(
   client: PlannerClient,
-  { insertions }: ImportReceipt,
+  { insertions }: Pick<ImportReceipt, 'insertions'>,
 ): Promise<ExecutionResult> {
   const operationIds: string[] = [];
   for (const { rootId, topItemIds } of insertions) {
@@ -90,6 +105,7 @@ export async function undoImport(
 function createImportedList(
   client: PlannerClient,
   { id, title, notes, values, template, content }: ImportedList,
+  beforeInsert: InsertionListener,
   onProgress: ProgressListener,
 ): Promise<InsertedContent | Rejection> {
   const root = { id, parentId: NO_PARENT_ID, title, notes, values };
@@ -98,6 +114,7 @@ function createImportedList(
     template,
     content: { attributeDefs: content.attributeDefs, items: [root, ...content.items], links: [] },
     onProgress,
+    beforeInsert,
   });
 }
 

@@ -11,6 +11,14 @@ import { createLinkOperation, splitItemDrafts } from './content-operations';
 import { createDeleteOperations } from './item-batches';
 import { mergeAttributeDefs } from './merge-attribute-defs';
 
+/** New items of one list. Deleting them deletes everything that was inserted with them. */
+export interface Insertion {
+  rootId: string;
+  topItemIds: string[];
+}
+
+export type InsertionListener = (insertion: Insertion) => Promise<void>;
+
 export interface InsertContentRequest {
   rootId: string;
   parentId: string;
@@ -20,6 +28,8 @@ export interface InsertContentRequest {
   parentDraftId?: string;
   /** Receives the fraction of the items that is stored. */
   onProgress?: (fraction: number) => void;
+  /** Awaited before each transaction that creates children of `parentId`. */
+  beforeInsert?: InsertionListener;
 }
 
 export interface InsertedContent {
@@ -40,7 +50,7 @@ export async function insertContent(
   client: PlannerClient,
   request: InsertContentRequest,
 ): Promise<InsertedContent | Rejection> {
-  const { rootId, parentId, content, parentDraftId, onProgress } = request;
+  const { rootId, parentId, content, parentDraftId, onProgress, beforeInsert } = request;
   const list = await getList(client.database, rootId);
   if (!list) return rejectOperation('listNotFound');
   if (list.itemCount + content.items.length > MAX_ITEMS_PER_LIST)
@@ -74,6 +84,8 @@ export async function insertContent(
   for (const items of splitItemDrafts(assignIds())) {
     const previousTopId = topItemIds.at(-1);
     const position = previousTopId ? { afterId: previousTopId } : request.position;
+    const newTopIds = items.filter((item) => item.parentId === parentId).map((item) => item.id);
+    if (newTopIds.length > 0) await beforeInsert?.({ rootId, topItemIds: newTopIds });
     const result = await client.executeOperations(rootId, [
       { name: 'createItems', args: { items, position } },
     ]);
@@ -81,7 +93,7 @@ export async function insertContent(
       await client.executeOperations(rootId, createDeleteOperations(topItemIds));
       return result;
     }
-    topItemIds.push(...items.filter((item) => item.parentId === parentId).map((item) => item.id));
+    topItemIds.push(...newTopIds);
     storedCount += items.length;
     onProgress?.(storedCount / content.items.length);
     await yieldIfDue();

@@ -41,7 +41,7 @@ function isBulletList(text: string, delimiter: string): boolean {
 
 /** Detects the format of a file's or the clipboard's text and parses it. Throws ImportError. */
 export async function readDocument(rawText: string, fileName = ''): Promise<SourceDocument> {
-  assertFileSizeWithinLimit(rawText.length);
+  assertFileSizeWithinLimit(rawText.length, fileName);
   const extension = EXTENSION_PATTERN.exec(fileName)?.[1]?.toLowerCase() ?? '';
   const text = removeEnclosingFence(rawText.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n'));
   if (!/\S/.test(text)) {

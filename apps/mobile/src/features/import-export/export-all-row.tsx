@@ -1,4 +1,4 @@
-import { MAX_IMPORT_FILE_BYTES } from '@planner/core/limits';
+import { MAX_BACKUP_FILE_BYTES } from '@planner/core/limits';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -23,7 +23,7 @@ export function ExportAllRow(): ReactNode {
       return file;
     });
     if (errorMessage) showToast({ message: errorMessage });
-    else if (sizeBytes > MAX_IMPORT_FILE_BYTES) showToast({ message: TOO_LARGE_MESSAGE });
+    else if (sizeBytes > MAX_BACKUP_FILE_BYTES) showToast({ message: TOO_LARGE_MESSAGE });
   }
 
   return (

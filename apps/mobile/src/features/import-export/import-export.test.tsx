@@ -2,7 +2,7 @@ import { getLists } from '@planner/client/queries/lists';
 import { MAX_IMPORT_FILE_BYTES } from '@planner/core/limits';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestList, getChildTitles } from '../../../../../test/support/list-builder';
-import { pressAsUser } from '../../../../../test/support/screen-actions';
+import { failStatements, pressAsUser } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 import type { SharedFile } from '../../services/types';
 
@@ -138,6 +138,36 @@ describe('an import', () => {
     await pickFile('Parts.csv', PARTS_CSV, MAX_IMPORT_FILE_BYTES + 1);
 
     expect(await screen.findByTestId('import.error')).toHaveTextContent(/up to 20 MB/);
+  });
+});
+
+describe('an import that fails after its list was created', () => {
+  async function importWithFailingValues(): Promise<void> {
+    await app.renderSignedIn();
+    failStatements(app.services, 'insert into attribute_value');
+    await app.launch('/sheets/import');
+    await pickFile('Parts.csv', PARTS_CSV);
+    await pressAsUser('import.confirm');
+    await waitFor(() => expect(app.services.dialogs.requestConfirmation).toHaveBeenCalled());
+  }
+
+  test('moves the partial list to Trash when the user confirms', async () => {
+    jest.mocked(app.services.dialogs.requestConfirmation).mockResolvedValue(true);
+    await importWithFailingValues();
+
+    await app.launch('/trash');
+
+    expect(await screen.findByText('Parts')).toBeOnTheScreen();
+  });
+
+  test('asks again at the next launch when the app is killed before the answer', async () => {
+    const requestConfirmation = jest.mocked(app.services.dialogs.requestConfirmation);
+    requestConfirmation.mockReturnValue(new Promise(() => {}));
+    await importWithFailingValues();
+
+    await app.launch();
+
+    await waitFor(() => expect(requestConfirmation).toHaveBeenCalledTimes(2));
   });
 });
 

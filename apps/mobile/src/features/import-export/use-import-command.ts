@@ -13,6 +13,7 @@ import { useExecute } from '../../data/use-execute';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { showUndoToast } from '../../ui/toast';
+import { useUnfinishedImportPrompt } from './use-unfinished-import';
 
 export interface ImportCommand {
   /** From 0 to 1, or null while no import runs. */
@@ -25,6 +26,7 @@ export function useImportCommand(): ImportCommand {
   const { haptics, locale } = useServices();
   const { executeCommand } = useExecute();
   const { openItem, openHome } = useAppNavigation();
+  const promptAboutUnfinishedImport = useUnfinishedImportPrompt();
   const [progress, setProgress] = useState<number | null>(null);
   const isRunning = useRef(false);
   const isMounted = useRef(false);
@@ -62,6 +64,7 @@ export function useImportCommand(): ImportCommand {
     if (!receipt) {
       isRunning.current = false;
       setProgress(null);
+      await promptAboutUnfinishedImport();
       return;
     }
 

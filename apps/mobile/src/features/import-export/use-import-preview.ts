@@ -88,8 +88,8 @@ export function useImportPreview(initialRootId: string | null): ImportPreviewSta
   async function pickAndLoadFile(): Promise<void> {
     const file = await files.pickFile();
     if (!file) return;
-    assertFileSizeWithinLimit(file.sizeBytes);
-    startRequest(async () => loadText(decodeFile(await file.readBytes()), file.name));
+    assertFileSizeWithinLimit(file.sizeBytes, file.name);
+    startRequest(async () => loadText(decodeFile(await file.readBytes(), file.name), file.name));
   }
 
   return {
