@@ -1,6 +1,8 @@
+import { setValue } from '@planner/client/commands/set-value';
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useExecute } from '../../data/use-execute';
 import { Card } from '../../ui/card';
 import { LinksPanel } from '../links/links-panel';
 import { LastChange } from '../sharing/last-change';
@@ -24,6 +26,7 @@ export function DetailsSheet(): ReactNode {
 
 function DetailsForm({ page }: { page: ItemPage }): ReactNode {
   const { item, defs, canEdit } = page;
+  const { executeCommand } = useExecute();
   return (
     <>
       <Card>
@@ -32,12 +35,14 @@ function DetailsForm({ page }: { page: ItemPage }): ReactNode {
       </Card>
       <ValuesCard
         defs={defs}
-        itemIds={[item.id]}
         values={item.values}
         mixedDefIds={[]}
         canEdit={canEdit}
         // The "1" of "12" would check an item whose checkedQuantity is 1 or more.
         savesWhileTyping={(def) => def.semanticType !== 'quantity' || item.checkedQuantity === 0}
+        saveValue={(def, value) =>
+          executeCommand((client) => setValue(client, def, [item.id], value))
+        }
         testID="details.values"
       />
       {canEdit && <AttributeShortcuts rootId={item.rootId} defs={defs} />}

@@ -42,6 +42,29 @@ describe('several selected items', () => {
     await app.waitForItem(nutId, { values: { quantity: 4, store: 'Market' } });
   });
 
+  test('get their own values back on Undo', async () => {
+    const { boltId, nutId } = await openSetAttributes();
+    await enterText('set-attributes.values.store.input', 'Market');
+    await pressElement('set-attributes.confirm');
+    await app.waitForItem(nutId, { values: { quantity: 4, store: 'Market' } });
+
+    await pressElement('toast.action');
+
+    await app.waitForItem(boltId, { values: { quantity: 4, store: 'Online' } });
+    await app.waitForItem(nutId, { values: { quantity: 4 } });
+  });
+
+  test('lose all consecutive stepper presses on Undo', async () => {
+    const { nutId } = await openSetAttributes();
+    await pressElement('set-attributes.values.quantity.stepper.increment');
+    await pressElement('set-attributes.values.quantity.stepper.increment');
+    await app.waitForItem(nutId, { values: { quantity: 6 } });
+
+    await pressElement('toast.action');
+
+    await app.waitForItem(nutId, { values: { quantity: 4 } });
+  });
+
   test('keep a mixed value when typed text is erased again', async () => {
     const { boltId } = await openSetAttributes();
 

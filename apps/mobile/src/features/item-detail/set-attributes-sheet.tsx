@@ -10,6 +10,7 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { AttributeShortcuts } from './attribute-shortcuts';
 import { EditingSheet } from './editing-sheet';
+import { useBulkValueSaver } from './use-bulk-value-saver';
 import { ValuesCard } from './values-card';
 
 /** Edits the values of several items. The `itemIds` parameter is comma-separated. */
@@ -29,6 +30,7 @@ export function SetAttributesSheet(): ReactNode {
 
 function SharedValuesForm({ page, itemIds }: { page: ItemPage; itemIds: string[] }): ReactNode {
   const { list, defs, canEdit } = page;
+  const saveValue = useBulkValueSaver(itemIds);
   const { data: sharedValues } = useLocalQuery({
     queryKey: ['sharedValues', itemIds],
     rootId: list.rootId,
@@ -45,8 +47,8 @@ function SharedValuesForm({ page, itemIds }: { page: ItemPage; itemIds: string[]
       <ValuesCard
         {...sharedValues}
         defs={defs}
-        itemIds={itemIds}
         canEdit={canEdit}
+        saveValue={saveValue}
         savesWhileTyping={() => false}
         testID="set-attributes.values"
       />

@@ -1,8 +1,6 @@
-import { setValue } from '@planner/client/commands/set-value';
 import type { SharedValues } from '@planner/client/queries/attribute-values';
-import type { AttributeDef } from '@planner/core/model/types';
+import type { AttributeDef, Value } from '@planner/core/model/types';
 import { useState, type ReactNode } from 'react';
-import { useExecute } from '../../data/use-execute';
 import { Card } from '../../ui/card';
 import { BooleanEditor } from './boolean-editor';
 import { ChoiceEditor } from './choice-editor';
@@ -13,17 +11,17 @@ import { TextEditor } from './text-editor';
 
 interface ValuesCardProps extends SharedValues {
   defs: AttributeDef[];
-  itemIds: string[];
   canEdit: boolean;
   savesWhileTyping: (def: AttributeDef) => boolean;
+  /** Resolves to a falsy value if nothing was written. */
+  saveValue: (def: AttributeDef, value: Value | null) => Promise<unknown>;
   /** Each editor has the testID `${testID}.${def.id}`. */
   testID: string;
 }
 
-/** One editor per attribute of the list. An edit applies to all of `itemIds`. */
+/** One editor per attribute of the list. */
 export function ValuesCard(props: ValuesCardProps): ReactNode {
-  const { defs, itemIds, values, mixedDefIds, canEdit, savesWhileTyping, testID } = props;
-  const { executeCommand } = useExecute();
+  const { defs, values, mixedDefIds, canEdit, savesWhileTyping, saveValue, testID } = props;
   const [expandedDefId, setExpandedDefId] = useState<string | null>(null);
   if (defs.length === 0) return null;
 
@@ -41,7 +39,7 @@ export function ValuesCard(props: ValuesCardProps): ReactNode {
           savesWhileTyping={savesWhileTyping(def)}
           isExpanded={canEdit && def.id === expandedDefId}
           setIsExpanded={(isExpanded) => setExpandedDefId(isExpanded ? def.id : null)}
-          saveValue={(value) => executeCommand((client) => setValue(client, def, itemIds, value))}
+          saveValue={(value) => saveValue(def, value)}
           testID={`${testID}.${def.id}`}
         />
       ))}
