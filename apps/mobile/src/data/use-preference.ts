@@ -1,7 +1,7 @@
 import { getPreference, setPreference } from '@planner/client/queries/preferences';
 import { useQuery } from '@tanstack/react-query';
-import { useServices } from '../services/services-context';
 import { useAccount } from '../session/account-context';
+import { useExecute } from './use-execute';
 
 /**
  * A JSON value that this device keeps for the account. With `rootId`, it is removed with that list.
@@ -13,7 +13,7 @@ export function usePreference<Value>(
   rootId?: string,
 ): [value: Value, setValue: (value: Value) => void, isLoaded: boolean] {
   const { client, localQueryClient } = useAccount();
-  const { crashReporter } = useServices();
+  const { executeCommand } = useExecute();
   const queryKey = ['preference', key];
   const { data, isPending } = useQuery(
     {
@@ -28,7 +28,7 @@ export function usePreference<Value>(
     // A read that is in flight would bring back the old value.
     void localQueryClient.cancelQueries({ queryKey });
     localQueryClient.setQueryData(queryKey, value);
-    setPreference(client.database, key, value, rootId).catch(crashReporter.reportError);
+    void executeCommand(({ database }) => setPreference(database, key, value, rootId));
   }
 
   return [data ?? defaultValue, setValue, !isPending];

@@ -1,25 +1,36 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useDiscardConfirmation } from './use-discard-confirmation';
+import { useTypedTextKeeper } from './use-typed-text-keeper';
 
-type SetFieldCount = (update: (fieldCount: number) => number) => void;
-
-const UnsavedFieldCountContext = createContext<SetFieldCount | null>(null);
-
-/** Asks before its screen closes while a field inside it holds text that cannot be saved. */
-export function UnsavedTextGuard({ children }: { children: ReactNode }): ReactNode {
-  const [unsavedFieldCount, setUnsavedFieldCount] = useState(0);
-  useDiscardConfirmation(unsavedFieldCount > 0);
-  return (
-    <UnsavedFieldCountContext value={setUnsavedFieldCount}>{children}</UnsavedFieldCountContext>
-  );
+interface Guard {
+  page: ItemPage;
+  setUnsavedFieldCount(update: (fieldCount: number) => number): void;
 }
 
-export function useUnsavedTextGuard(hasUnsavedText: boolean): void {
-  const setUnsavedFieldCount = use(UnsavedFieldCountContext);
-  if (!setUnsavedFieldCount) throw new Error('useUnsavedTextGuard requires an UnsavedTextGuard');
+const GuardContext = createContext<Guard | null>(null);
+
+interface UnsavedTextGuardProps {
+  page: ItemPage;
+  children: ReactNode;
+}
+
+/** Asks before its screen closes while a field inside it holds text that cannot be saved. */
+export function UnsavedTextGuard({ page, children }: UnsavedTextGuardProps): ReactNode {
+  const [unsavedFieldCount, setUnsavedFieldCount] = useState(0);
+  useDiscardConfirmation(unsavedFieldCount > 0);
+  return <GuardContext value={{ page, setUnsavedFieldCount }}>{children}</GuardContext>;
+}
+
+/** Returns the `useTypedTextKeeper` function for the guarded item. */
+export function useUnsavedTextGuard(hasUnsavedText: boolean): (text: string) => Promise<boolean> {
+  const guard = use(GuardContext);
+  if (!guard) throw new Error('useUnsavedTextGuard requires an UnsavedTextGuard');
+  const { page, setUnsavedFieldCount } = guard;
   useEffect(() => {
     if (!hasUnsavedText) return;
     setUnsavedFieldCount((fieldCount) => fieldCount + 1);
     return () => setUnsavedFieldCount((fieldCount) => fieldCount - 1);
   }, [hasUnsavedText, setUnsavedFieldCount]);
+  return useTypedTextKeeper(page);
 }

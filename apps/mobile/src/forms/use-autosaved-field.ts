@@ -101,7 +101,6 @@ export function useAutosavedField<Value>({
   }
 
   const scheduleSave = useDebouncedCallback(() => void saveDraft(), AUTOSAVE_DELAY_MS);
-  useFlushOnExit(saveDraft);
 
   function setText(text: string): void {
     unsavedTextRef.current = text;
@@ -111,7 +110,12 @@ export function useAutosavedField<Value>({
   const text = draft?.text ?? storedText;
   const saveError = draft?.status === 'failed' ? SAVE_FAILED_MESSAGE : null;
   const error = draft && (parseText(draft.text).error ?? saveError);
-  useUnsavedTextGuard(error !== null && text.trim() !== '');
+  const keepText = useUnsavedTextGuard(error !== null && text.trim() !== '');
+
+  useFlushOnExit(async () => {
+    await saveDraft();
+    await keepText(unsavedTextRef.current ?? (error === null ? '' : text));
+  });
 
   return {
     text,

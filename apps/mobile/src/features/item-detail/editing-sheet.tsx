@@ -46,7 +46,7 @@ export function EditingSheet({
       );
     }
     return (
-      <UnsavedTextGuard key={itemId}>
+      <UnsavedTextGuard key={itemId} page={page}>
         {!page.canEdit && (
           <Banner
             color="tint"

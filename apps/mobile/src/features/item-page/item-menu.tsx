@@ -61,7 +61,7 @@ export function ItemMenu({ page, isOpen, onClose, onSelect }: ItemMenuProps): Re
         sections={sections}
         testID="item-menu"
       />
-      <RenamePanel item={item} draft={titleDraft} onDraftChange={setTitleDraft} />
+      <RenamePanel page={page} draft={titleDraft} onDraftChange={setTitleDraft} />
     </>
   );
 }

@@ -46,7 +46,7 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
   const { colors } = useTheme();
   const chipsRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const draft = useDraftText();
-  useStoredDraft(page.item, draft);
+  useStoredDraft(page, draft);
   const commands = useAddCommands(page, target, props);
   const [isFocused, setHasFocus] = useFocusState();
   const [isLiteral, setIsLiteral] = useState(false);

@@ -1,17 +1,20 @@
+import type { ItemPage } from '@planner/client/queries/item-page';
 import {
   deletePreference,
   getPreference,
   setPreference,
 } from '@planner/client/queries/preferences';
-import type { Item } from '@planner/core/model/types';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFlushOnExit } from '../../forms/use-flush-on-exit';
+import { useTypedTextKeeper } from '../../forms/use-typed-text-keeper';
 import { useServices } from '../../services/services-context';
 import { useClient } from '../../session/account-context';
 import type { DraftText } from './use-draft-text';
 
 /** Keeps text that was typed and not added when the user leaves the page or the app. */
-export function useStoredDraft({ id, rootId }: Item, draft: DraftText): void {
+export function useStoredDraft(page: ItemPage, draft: DraftText): void {
+  const { id, rootId } = page.item;
+  const keepText = useTypedTextKeeper(page);
   const { database } = useClient();
   const { crashReporter } = useServices();
   const key = `quickAddDraft.${id}`;
@@ -40,10 +43,14 @@ export function useStoredDraft({ id, rootId }: Item, draft: DraftText): void {
     deletePreference(database, key).catch(crashReporter.reportError);
   }, [isEmpty, database, key, crashReporter]);
 
-  useFlushOnExit(() => {
-    if (draft.getText() === '') return;
+  async function storeDraft(text: string): Promise<void> {
     isStoredRef.current = true;
+    await setPreference(database, key, text, rootId);
+    if (await keepText(text)) await deletePreference(database, key);
+  }
+
+  useFlushOnExit(() => {
     // Signing out closes the database before the page unmounts, and discards the draft with it.
-    setPreference(database, key, draft.getText(), rootId).catch(() => undefined);
+    if (draft.getText() !== '') storeDraft(draft.getText()).catch(() => undefined);
   });
 }

@@ -24,8 +24,11 @@ export function UnsyncedTextsScreen(): ReactNode {
   const { data: unsyncedTexts, refetch } = useUnsyncedTexts();
 
   async function copyText({ text }: UnsyncedTextRow): Promise<void> {
-    await clipboard.setText(text);
-    showToast({ message: 'Copied' });
+    const message = await clipboard.setText(text).then(
+      () => 'Copied',
+      () => "Couldn't copy. Press and hold the text to select it.",
+    );
+    showToast({ message });
   }
 
   async function dismissText(unsyncedText: UnsyncedTextRow): Promise<void> {

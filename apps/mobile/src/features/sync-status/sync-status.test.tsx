@@ -2,7 +2,11 @@ import { getItem } from '@planner/client/queries/items';
 import { screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
-import { pressElement } from '../../../../../test/support/screen-actions';
+import {
+  enterText,
+  failStatements,
+  pressElement,
+} from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 import { startTestDevice, type TestDevice } from '../../../../../test/support/test-device';
 import { waitUntil } from '../../../../../test/support/wait-until';
@@ -59,6 +63,18 @@ describe('notices', () => {
       'the restored title',
       async () => (await getItem(owner.database, itemId))?.title === 'Oat milk',
     );
+  });
+
+  test('a remote change that cannot be stored shows a toast', async () => {
+    const { owner, rootId, itemId } = await createSharedList();
+    await app.renderSignedIn();
+    failStatements(app.services, 'update item set');
+    await app.launch();
+    await screen.findByText('Weekly');
+
+    await executeOperation(owner, rootId, 'updateItem', { itemId, title: 'Soy milk' });
+
+    expect(await screen.findByText(/Couldn't sync. Check your phone/)).toBeOnTheScreen();
   });
 
   test('a revoked list is named in a toast', async () => {
@@ -134,5 +150,46 @@ describe('triggers', () => {
     for (const [listener] of subscribe.mock.calls) listener(true);
 
     await waitFor(() => expect(getLists).toHaveBeenCalledTimes(2));
+  });
+});
+
+describe('unsaved text', () => {
+  async function findKeptText(text: string) {
+    await pressElement('unsynced-banner.action');
+    return screen.findByText(text);
+  }
+
+  test('of the add bar is kept when the list is revoked', async () => {
+    const { rootId } = await createSharedList();
+    await app.renderSignedIn(`/items/${rootId}`);
+    await enterText('quick-add.input', 'Rye bread');
+
+    await app.server.revokeShare(rootId, app.session.user.id);
+
+    expect(await findKeptText('Rye bread')).toBeOnTheScreen();
+  });
+
+  test('of the Rename panel is kept when another user deletes the item', async () => {
+    const { owner, rootId, itemId } = await createSharedList();
+    await app.renderSignedIn(`/items/${itemId}`);
+    await pressElement('item.menu');
+    await pressElement('item-menu.rename');
+    await enterText('rename.input', 'Oat milk');
+
+    await executeOperation(owner, rootId, 'deleteItems', { itemIds: [itemId] });
+
+    expect(await findKeptText('Oat milk')).toBeOnTheScreen();
+  });
+
+  test('of the notes field is kept when the list is revoked', async () => {
+    const { rootId, itemId } = await createSharedList();
+    const invalidNotes = 'a'.repeat(5_001);
+    await app.renderSignedIn(`/items/${itemId}`);
+    await pressElement('item.details');
+    await enterText('details.notes', invalidNotes);
+
+    await app.server.revokeShare(rootId, app.session.user.id);
+
+    expect(await findKeptText(invalidNotes)).toBeOnTheScreen();
   });
 });
