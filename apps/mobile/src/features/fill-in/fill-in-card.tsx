@@ -12,6 +12,7 @@ import { FillInRow } from './fill-in-row';
 
 /** The rows are not virtualized, because a recycled input would lose its focus and text. */
 const ROWS_PER_PAGE = 60;
+const PRELOAD_ROW_COUNT = 5;
 
 export function FillInCard({ page, def }: { page: ItemPage; def: AttributeDef }): ReactNode {
   const { id: itemId, rootId } = page.item;
@@ -45,6 +46,8 @@ export function FillInCard({ page, def }: { page: ItemPage; def: AttributeDef })
   }
 
   function focusRow(index: number): void {
+    // Loading ahead lets the Next key run through every row.
+    if (index >= rowLimit - PRELOAD_ROW_COUNT) setRowLimit(rowLimit + ROWS_PER_PAGE);
     const input = inputsRef.current.get(items?.[index]?.id ?? '');
     if (input) input.focus();
     else Keyboard.dismiss();

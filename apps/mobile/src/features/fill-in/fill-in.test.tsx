@@ -38,3 +38,12 @@ test('shows an inline error for an invalid price', async () => {
   await enterValue('Price of Milk', '1.199');
   expect(screen.getByText('Use up to 2 decimals.')).toBeOnTheScreen();
 });
+
+test('the Next key near the end of a page loads the following rows', async () => {
+  await openFromMenu(
+    'fill-in',
+    Array.from({ length: 61 }, (_, index) => `Part ${index + 1}`),
+  );
+  await fireEvent(await screen.findByLabelText('Aisle of Part 58'), 'submitEditing');
+  expect(await screen.findByLabelText('Aisle of Part 61')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { duplicateList } from '@planner/client/commands/duplicate';
 import type { ItemPage } from '@planner/client/queries/item-page';
-import { createSemanticDefDraft, findSemanticDef } from '@planner/core/attributes/semantic-defs';
+import { findSemanticDef } from '@planner/core/attributes/semantic-defs';
 import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import { quoteTitle } from '@planner/core/text/quote-title';
 import { useRouter } from 'expo-router';
@@ -28,6 +28,7 @@ import type { MenuAction } from '../../ui/action-menu';
 import { getFillInDefs } from '../fill-in/fill-in-defs';
 import { useOutlineSettings } from '../outline/use-outline-settings';
 import { useItemActions } from './use-item-actions';
+import { usePriceEntry } from './use-price-entry';
 
 export function useShareAction({ list }: ItemPage): MenuAction {
   const router = useRouter();
@@ -75,18 +76,10 @@ export function useCheckedSection(page: ItemPage): MenuAction[] {
   ];
 }
 
-export function useAttributeSection({ item, list, defs, canEdit }: ItemPage): MenuAction[] {
+export function useAttributeSection(page: ItemPage): MenuAction[] {
+  const { item, list, defs, canEdit } = page;
   const router = useRouter();
-  const { locale } = useServices();
-  const { executeOperations } = useExecute();
-  const fillInPath = `/sheets/fill-in/${item.id}`;
-
-  async function addPrices(): Promise<void> {
-    const args = createSemanticDefDraft('price', locale.currencyCode);
-    if (await executeOperations(list.rootId, [{ name: 'createAttributeDef', args }])) {
-      router.push(`${fillInPath}?attribute=price`);
-    }
-  }
+  const openPriceEntry = usePriceEntry(page);
 
   const actions: MenuAction[] = [];
   const fillInDefs = getFillInDefs(defs);
@@ -97,7 +90,7 @@ export function useAttributeSection({ item, list, defs, canEdit }: ItemPage): Me
       subtitle: `${fillInDefs[0]?.name}${fillInDefs.length > 1 ? ' and more' : ''}, for all items in one go`,
       icon: TextCursorInput,
       disabled: !canEdit,
-      onPress: () => router.push(fillInPath),
+      onPress: () => router.push(`/sheets/fill-in/${item.id}`),
     });
   }
   if (!findSemanticDef(defs, 'price')) {
@@ -106,7 +99,7 @@ export function useAttributeSection({ item, list, defs, canEdit }: ItemPage): Me
       label: 'Add prices',
       icon: Banknote,
       disabled: !canEdit,
-      onPress: addPrices,
+      onPress: openPriceEntry,
     });
   }
   actions.push({

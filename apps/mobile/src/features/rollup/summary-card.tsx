@@ -1,9 +1,11 @@
 import type { Cost, Rollup } from '@planner/core/rollup/types';
 import { formatCount } from '@planner/core/text/format-count';
 import { joinDetails } from '@planner/core/text/join-details';
+import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../services/services-context';
+import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -40,6 +42,8 @@ interface SummaryCardProps {
   buildCount: number;
   onChangeBuildCount: (buildCount: number) => void;
   shopButton: ReactNode;
+  /** Undefined for a viewer. */
+  onAddPrices: (() => void) | undefined;
 }
 
 export function SummaryCard(props: SummaryCardProps): ReactNode {
@@ -86,13 +90,24 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
               <CostProgress totals={totals} locale={locale} />
             ) : (
               <Text variant="caption" color="secondaryText">
-                Add prices to see the cost
+                No prices yet
               </Text>
             )}
           </View>
           <BuildCountStepper buildCount={props.buildCount} onChange={props.onChangeBuildCount} />
         </View>
       </View>
+      {props.onAddPrices && unpricedPartCount > 0 && (
+        <Button
+          variant="plain"
+          isCompact
+          icon={Banknote}
+          label={isPriced ? 'Add the missing prices' : 'Add prices'}
+          onPress={props.onAddPrices}
+          style={styles.addPrices}
+          testID="totals.addPrices"
+        />
+      )}
       {excludedAssemblies.length > 0 && (
         <Text variant="caption" color="secondaryText" testID="totals.excluded">
           {describeExcludedAssemblies(excludedAssemblies)}
@@ -116,6 +131,11 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
+  },
+  addPrices: {
+    alignSelf: 'flex-start',
+    marginVertical: -spacing.sm,
+    paddingHorizontal: spacing.lg,
   },
   progress: { flex: 1 },
 });

@@ -117,3 +117,20 @@ test("the outline's running total follows a change", async () => {
 
   expect(await screen.findByText('€38.00 of €38.80')).toBeOnTheScreen();
 });
+
+test('a missing price leads to its field', async () => {
+  await renderTotals([leg, 'Oil']);
+
+  await pressAsUser('totals.addPrices');
+
+  expect(await screen.findByLabelText('Price of Oil')).toBeOnTheScreen();
+});
+
+test('a part opens one editor for all of its occurrences', async () => {
+  await renderTotals([shelf, 'Screw']);
+  await pressAsUser('totals.part.Screw');
+
+  await pressAsUser('whereUsed.editAll');
+
+  expect(await screen.findByText('Set for 2 items')).toBeOnTheScreen();
+});

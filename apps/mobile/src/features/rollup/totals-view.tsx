@@ -1,7 +1,6 @@
 import { formatNumber } from '@planner/core/numbers/format-number';
 import type { Part } from '@planner/core/rollup/types';
 import { FlashList } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +11,8 @@ import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { readableColumn, spacing } from '../../ui/tokens';
 import type { ItemViewProps } from '../item-page/item-view-props';
+import { useItemActions } from '../item-page/use-item-actions';
+import { usePriceEntry } from '../item-page/use-price-entry';
 import { ExportButton } from './export-button';
 import { ModeChips } from './mode-chips';
 import { PartRow } from './part-row';
@@ -29,9 +30,10 @@ export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
   const { id: itemId, rootId, title } = page.item;
   const { canEdit } = page;
   const locale = useServices().locale.languageTag;
-  const router = useRouter();
   const insets = useSafeAreaInsets();
   const { openItem } = useAppNavigation();
+  const { openDetails, openAttributeEditor } = useItemActions(page);
+  const openPriceEntry = usePriceEntry(page);
   const { totals, mode, changeMode, buildCount, changeBuildCount, changeChecked } = useTotals(
     rootId,
     itemId,
@@ -113,6 +115,7 @@ export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
                   buildCount={buildCount}
                   onChangeBuildCount={changeBuildCount}
                   shopButton={<ShopButton itemTitle={title} rollup={rollup} />}
+                  onAddPrices={canEdit ? () => void openPriceEntry() : undefined}
                 />
                 <ModeChips mode={mode} onChange={changeMode} />
               </>
@@ -129,9 +132,8 @@ export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
           buildCount={rollup.buildCount}
           isOpen={selection.isOpen}
           onClose={() => setSelection({ ...selection, isOpen: false })}
-          onOpenItem={(id) =>
-            router.navigate({ pathname: '/sheets/details/[itemId]', params: { itemId: id } })
-          }
+          onOpenItem={openDetails}
+          onEditItems={canEdit ? openAttributeEditor : undefined}
         />
       )}
     </View>

@@ -16,10 +16,12 @@ interface WhereUsedPanelProps {
   isOpen: boolean;
   onClose: () => void;
   onOpenItem: (itemId: string) => void;
+  /** Undefined for a viewer. */
+  onEditItems: ((itemIds: string[]) => void) | undefined;
 }
 
 export function WhereUsedPanel(props: WhereUsedPanelProps): ReactNode {
-  const { part, buildCount, isOpen, onClose, onOpenItem } = props;
+  const { part, buildCount, isOpen, onClose, onOpenItem, onEditItems } = props;
   const locale = useServices().locale.languageTag;
   const hiddenCount = part.occurrences.length - MAX_OCCURRENCE_COUNT;
   return (
@@ -31,6 +33,17 @@ export function WhereUsedPanel(props: WhereUsedPanelProps): ReactNode {
           value={formatQuantity(part.remainingQuantity, part.unit, locale)}
         />
         <CardRow title="Cost" value={formatCosts(part.costs, locale).join(' + ') || 'no price'} />
+        {onEditItems && part.occurrences.length > 1 && (
+          <CardRow
+            title={`Set price or store in all ${formatNumber(part.occurrences.length, locale)} places`}
+            titleColor="tint"
+            onPress={() => {
+              onClose();
+              onEditItems(part.occurrences.map((occurrence) => occurrence.itemId));
+            }}
+            testID="whereUsed.editAll"
+          />
+        )}
       </Card>
       <Card
         title="Where it's used"

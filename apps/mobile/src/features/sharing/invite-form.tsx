@@ -1,6 +1,8 @@
 import { SHARE_ROLES, type ShareRole } from '@planner/core/model/types';
 import type { Group, InviteRequest, Share } from '@planner/core/protocol/sharing';
 import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
@@ -27,7 +29,8 @@ const ROLE_OPTIONS = SHARE_ROLES.map((role) => ({ value: role, label: ROLE_LABEL
 export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[] }): ReactNode {
   const { sharingApi } = useServices();
   const { token } = useSession();
-  const { data: groups = [] } = useGroups();
+  const router = useRouter();
+  const { data: groups = [], isSuccess: areGroupsLoaded } = useGroups();
   const storeListSharing = useStoreListSharing(rootId);
   const [text, setText] = useState('');
   const [selectedGroup, setSelectedGroup] = useState<Group | null>(null);
@@ -72,6 +75,17 @@ export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[]
           testID="share.recipient"
         />
         <InlineError message={errorMessage} style={styles.error} testID="share.recipient.error" />
+        {areGroupsLoaded && groups.length === 0 && (
+          <View style={[styles.suggestions, styles.newGroup]}>
+            <Chip
+              icon={Plus}
+              label="New group"
+              variant="tinted"
+              onPress={() => router.navigate('/sheets/group-name')}
+              testID="share.new-group"
+            />
+          </View>
+        )}
         <GroupSuggestions
           groups={getSuggestedGroups(text, groups, shares)}
           selectedGroupId={selectedGroup?.id}
@@ -141,6 +155,7 @@ const styles = StyleSheet.create({
   input: { minHeight: size.field, paddingHorizontal: spacing.lg },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   suggestions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  newGroup: { flexDirection: 'row' },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

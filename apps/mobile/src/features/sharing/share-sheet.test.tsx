@@ -52,6 +52,14 @@ describe('for the owner', () => {
     expect(await getRoles(friend)).toEqual(['view']);
   });
 
+  test('a user without groups can start one', async () => {
+    await openSheet();
+
+    await userEvent.press(await screen.findByTestId('share.new-group'));
+
+    expect(await screen.findByTestId('group-name')).toBeOnTheScreen();
+  });
+
   test('a pending invite becomes a member when the address signs up', async () => {
     const email = generateEmail();
     await openSheet();
