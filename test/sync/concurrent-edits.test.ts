@@ -28,6 +28,19 @@ test('the later arrival wins, although it was written first', async () => {
   expect(await getChildTitles(owner, rootId)).toEqual(['Soy milk']);
 });
 
+test("the later arrival wins, although the other device's clock is 2 hours fast", async () => {
+  const { owner, editor, rootId, ids } = await createOfflinePair({ items: ['Milk'] });
+  const futureTimestamp = new Date(Date.now() + 2 * 3_600_000).toISOString();
+  const toISOString = jest.spyOn(Date.prototype, 'toISOString').mockReturnValue(futureTimestamp);
+  await executeOperation(owner, rootId, 'updateItem', { itemId: ids.Milk, title: 'Oat milk' });
+  toISOString.mockRestore();
+  await executeOperation(editor, rootId, 'updateItem', { itemId: ids.Milk, title: 'Soy milk' });
+
+  await syncInOrder(owner, editor);
+
+  expect(await getChildTitles(owner, rootId)).toEqual(['Soy milk']);
+});
+
 test('only the losing device gets a conflict notice', async () => {
   const { owner, editor } = await createTitleConflict();
 

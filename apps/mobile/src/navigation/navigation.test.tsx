@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Linking } from 'react-native';
 import { createTestList, executeOperation } from '../../../../test/support/list-builder';
 import {
   enterText,
@@ -33,6 +34,19 @@ test('a deep link that arrives while signed out opens after sign-in', async () =
   await app.device.waitUntilSynced();
   await app.launch(`/items/${ids.Dairy}`);
 
+  await signInAs(app.server, app.session.user);
+
+  expect(await screen.findByText('Milk')).toBeOnTheScreen();
+});
+
+test('a deep link that arrives on the sign-in screen opens after sign-in', async () => {
+  const { ids } = await createWeeklyList();
+  await app.device.waitUntilSynced();
+  await app.launch();
+  await screen.findByTestId('sign-in.email');
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+
+  listener({ url: `nestedlists:///items/${ids.Dairy}` });
   await signInAs(app.server, app.session.user);
 
   expect(await screen.findByText('Milk')).toBeOnTheScreen();

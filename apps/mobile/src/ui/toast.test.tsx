@@ -40,3 +40,20 @@ test('hides an earlier toast when a sheet opens', async () => {
 
   expect(screen.queryByText('Moved')).not.toBeOnTheScreen();
 });
+
+describe('an Undo toast', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [4_999, 1],
+    [5_000, 0],
+  ])('after %i ms has %i actions', async (elapsedMs, expectedCount) => {
+    await render(<Hosts sheetNames={[]} />);
+    await act(() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress() {} } }));
+
+    await act(() => jest.advanceTimersByTime(elapsedMs));
+
+    expect(screen.queryAllByText('Undo')).toHaveLength(expectedCount);
+  });
+});

@@ -80,6 +80,40 @@ describe('sign-up', () => {
   });
 });
 
+describe('"Send a new code"', () => {
+  afterEach(() => jest.mocked(Date.now).mockRestore());
+
+  /** Opens the code screen and advances the clock past its resend delay. */
+  async function waitForResendButton(email: string): Promise<void> {
+    await submitSignUp(email);
+    await app.server.mailbox.takeMail(email);
+    await screen.findByTestId('verify-code');
+    const getRealTime = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 30_000);
+    await screen.findByTestId('verify-code.resend');
+  }
+
+  test('mails a code that completes the sign-up', async () => {
+    const email = `${randomUUID()}@example.com`;
+    await waitForResendButton(email);
+
+    await pressElement('verify-code.resend');
+    await screen.findByText('A new code is on its way');
+    await enterText('verify-code.code', getMailedCode(await app.server.mailbox.takeMail(email)));
+
+    expect(await screen.findByText('No lists yet')).toBeOnTheScreen();
+  });
+
+  test('shows an error when the server is unreachable', async () => {
+    await waitForResendButton(`${randomUUID()}@example.com`);
+    app.network.setOnline(false);
+
+    await pressElement('verify-code.resend');
+
+    expect(await screen.findByTestId('verify-code.error')).toHaveTextContent(/reach the server/);
+  });
+});
+
 describe('magic link', () => {
   test('signs in from a cold start', async () => {
     await createTestList(app.device, { title: 'Weekly' });
