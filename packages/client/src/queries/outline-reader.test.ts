@@ -34,9 +34,9 @@ afterEach(() => client.close());
 
 async function openOutline(items: TestListOptions['items']) {
   const { rootId, ids } = await createTestList(client, { template: 'shopping', items });
-  const readOutline = createOutlineReader();
+  const runReader = createOutlineReader();
   const readOutline = (overrides: Partial<OutlineRequest> = {}) =>
-    readOutline(client.database, {
+    runReader(client.database, {
       rootId,
       itemId: rootId,
       expandedIds: [],
