@@ -21,14 +21,14 @@ interface ItemTopBarProps {
 export function ItemTopBar({ page, showsTitle = false, onSelect }: ItemTopBarProps): ReactNode {
   const router = useRouter();
   const { goBack } = useAppNavigation();
-  const isAboveHome = useIsAboveHome();
+  const backLabel = useBackLabel();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <>
       <TopBar
         onBack={goBack}
-        backLabel={isAboveHome ? 'Lists' : 'Back'}
+        backLabel={backLabel}
         title={showsTitle ? page.item.title : undefined}
       >
         <MemberAvatars rootId={page.list.rootId} />
@@ -55,10 +55,17 @@ export function ItemTopBar({ page, showsTitle = false, onSelect }: ItemTopBarPro
   );
 }
 
-function useIsAboveHome(): boolean {
+/** Has no menu, because an open menu would close when the loaded view replaces this bar. */
+export function LoadingTopBar(): ReactNode {
+  const { goBack } = useAppNavigation();
+  const backLabel = useBackLabel();
+  return <TopBar onBack={goBack} backLabel={backLabel} />;
+}
+
+function useBackLabel(): string {
   const { key } = useRoute();
   return useNavigationState(({ routes }) => {
     const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
-    return previousRoute === undefined || previousRoute.name === 'index';
+    return previousRoute === undefined || previousRoute.name === 'index' ? 'Lists' : 'Back';
   });
 }

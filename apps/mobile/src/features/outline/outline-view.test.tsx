@@ -252,6 +252,16 @@ describe('grouping', () => {
 });
 
 describe('the item page', () => {
+  test('keeps a menu open that was pressed as soon as it appeared', async () => {
+    const { rootId } = await createTestList(app.device, { items: ['Milk'] });
+    await app.renderSignedIn(`/items/${rootId}`);
+
+    await pressElement('item.menu');
+
+    await screen.findByText('Milk');
+    expect(await screen.findByTestId('item-menu.rename')).toBeOnTheScreen();
+  });
+
   test('returns to Home with a message when another device deletes its item', async () => {
     const { rootId, ids, getRowTestID } = await openList({ items: ['Shed'] });
     await pressElement(getRowTestID('Shed', 'open'));

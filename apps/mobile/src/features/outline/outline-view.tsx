@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { ScrollEdgeFade } from '../../ui/scroll-edge-fade';
 import type { TextInputHandle } from '../../ui/text-input';
 import { spacing } from '../../ui/tokens';
-import { ItemTopBar } from '../item-page/item-top-bar';
+import { ItemTopBar, LoadingTopBar } from '../item-page/item-top-bar';
 import type { ItemViewProps } from '../item-page/item-view-props';
 import { useItemActions } from '../item-page/use-item-actions';
 import { useProgress } from '../item-page/use-progress';
@@ -38,7 +38,7 @@ export function OutlineView({ page, renderHeader }: ItemViewProps): ReactNode {
   const data = useOutline(page.item, settings);
   // The progress bar adds to the header's height, so rows wait for it and never shift.
   const progress = useProgress(page.item);
-  if (!data.outline || !progress) return <ItemTopBar page={page} />;
+  if (!data.outline || !progress) return <LoadingTopBar />;
   return (
     <LoadedOutline
       page={page}
