@@ -35,7 +35,7 @@ export function WhereUsedPanel(props: WhereUsedPanelProps): ReactNode {
         <CardRow title="Cost" value={formatCosts(part.costs, locale).join(' + ') || 'no price'} />
         {onEditItems && part.occurrences.length > 1 && (
           <CardRow
-            title={`Set price or store in all ${formatNumber(part.occurrences.length, locale)} places`}
+            title="Set price or store everywhere"
             titleColor="tint"
             onPress={() => {
               onClose();
