@@ -12,7 +12,7 @@ const SCREENSHOT_PATHS = [
   'home/lists.light.png',
   'outline/grouped.light.png',
   'outline/expanded.light.png',
-  'map/workbench.light.png',
+  'map/fitted.light.png',
   'totals/parts.dark.png',
 ];
 

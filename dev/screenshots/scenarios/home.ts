@@ -15,6 +15,7 @@ export const scenarios: Scenario[] = [
       await captureState('list-menu');
 
       await page.getByTestId('home.list-menu.delete').click();
+      await page.getByTestId('toast').waitFor();
       await captureState('offline-after-delete', ['small']);
     },
   },

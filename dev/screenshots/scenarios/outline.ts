@@ -90,6 +90,7 @@ export const scenarios: Scenario[] = [
       const items = [{ title: 'Renew the passport', checked: true }];
       await backend.addList('sam', { title: 'Errands', template: 'brain', items });
       await openItem('Errands');
+      await getRowControl(page, 'Renew the passport', 'checkbox').waitFor();
       await page.getByTestId('item.menu').filter({ visible: true }).click();
       await page.getByTestId('item-menu.hide-checked').click();
       await captureState('all-done');

@@ -22,14 +22,20 @@ export function ListCardCell({ index, rowCount, children }: ListCardCellProps): 
         index === rowCount - 1 && styles.last,
       ]}
     >
-      {index > 0 && <CardSeparator />}
       {children}
+      {index > 0 && (
+        <View style={styles.separator}>
+          <CardSeparator />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { marginHorizontal: spacing.lg, overflow: 'hidden' },
+  // Out of the flow, so that the first row is as high as the others when a cell is recycled.
+  separator: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -28,7 +28,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
       {!isHome && (
         <Button
           variant="plain"
-          label="Back to my lists"
+          label="Go to my lists"
           onPress={() => router.dismissTo('/')}
           testID="error.home"
         />

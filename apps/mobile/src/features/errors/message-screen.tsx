@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { FormScrollView } from '../../ui/form-scroll-view';
 import { Screen } from '../../ui/screen';
@@ -7,9 +8,12 @@ import { Screen } from '../../ui/screen';
 export function MessageScreen(props: ComponentProps<typeof EmptyState>): ReactNode {
   return (
     <Screen>
-      <FormScrollView>
+      <FormScrollView contentStyle={styles.content}>
         <EmptyState {...props} />
       </FormScrollView>
     </Screen>
   );
 }
+
+// EmptyState has its own margins.
+const styles = StyleSheet.create({ content: { paddingHorizontal: 0 } });

@@ -39,9 +39,10 @@ export function OutlineEmptyState({ page, settings, onAdd }: OutlineEmptyStatePr
       </EmptyState>
     );
   }
+  const Placeholder = parentId === null ? EmptyState : LeafHint;
   if (!page.canEdit) {
     return (
-      <EmptyState
+      <Placeholder
         title="Nothing here yet"
         message="Items appear as soon as someone adds them."
         testID="outline.empty"
@@ -50,24 +51,30 @@ export function OutlineEmptyState({ page, settings, onAdd }: OutlineEmptyStatePr
   }
   return (
     <Pressable label={`Add the first item to ${title}`} onPress={onAdd}>
-      {parentId === null ? (
-        <EmptyState
-          title="Add the first item"
-          message="Type it below. Any item can hold more items."
-          testID="outline.empty"
-        />
-      ) : (
-        // Most items stay leaves, so their page gets a hint and no illustration.
-        <View style={styles.hint} testID="outline.empty">
-          <Text weight="semibold" color="secondaryText" style={styles.hintText}>
-            Add the first item
-          </Text>
-          <Text variant="label" color="secondaryText" style={styles.hintText}>
-            Steps, parts or ideas go here.
-          </Text>
-        </View>
-      )}
+      <Placeholder
+        title="Add the first item"
+        message={
+          parentId === null
+            ? 'Type it below. Any item can hold more items.'
+            : 'Steps, parts or ideas go here.'
+        }
+        testID="outline.empty"
+      />
     </Pressable>
+  );
+}
+
+/** Most items stay leaves, so their page has no illustration. */
+function LeafHint({ title, message, testID }: { title: string; message: string; testID: string }) {
+  return (
+    <View style={styles.hint} testID={testID}>
+      <Text weight="semibold" color="secondaryText" style={styles.hintText}>
+        {title}
+      </Text>
+      <Text variant="label" color="secondaryText" style={styles.hintText}>
+        {message}
+      </Text>
+    </View>
   );
 }
 
