@@ -16,7 +16,7 @@ export function FormPage({ title, backLabel, children, testID }: FormPageProps):
       <TopBar onBack={goBack} backLabel={backLabel} title={isTitleVisible ? undefined : title} />
       <FormScrollView
         onScroll={({ nativeEvent }) =>
-          setIsTitleVisible(nativeEvent.contentOffset.y < typography.title.lineHeight)
+          setIsTitleVisible(nativeEvent.contentOffset.y < typography.title.lineHeight / 2)
         }
         testID={`${testID}.scroll`}
       >

@@ -50,7 +50,7 @@ interface TopBarProps {
   /** Shows the back button, which has the testID `top-bar.back`. */
   onBack?: () => void;
   backLabel?: string;
-  /** A small title after the back button. */
+  /** A small title after the back button. It adds a separator under the bar. */
   title?: string;
   /** The controls at the end of the bar. */
   children?: ReactNode;
@@ -81,6 +81,9 @@ export function TopBar({ onBack, backLabel = 'Back', title, children }: TopBarPr
         )}
       </View>
       {children}
+      {title !== undefined && (
+        <View style={[styles.separator, { backgroundColor: colors.separator }]} />
+      )}
     </View>
   );
 }
@@ -105,5 +108,12 @@ const styles = StyleSheet.create({
   },
   back: { minHeight: size.touchTarget, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, paddingHorizontal: spacing.md },
+  separator: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: StyleSheet.hairlineWidth,
+  },
   screenTitle: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
 });
