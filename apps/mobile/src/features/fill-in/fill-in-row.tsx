@@ -83,7 +83,10 @@ export function FillInRow(props: FillInRowProps): ReactNode {
           style={[
             styles.input,
             { backgroundColor: isFocused ? colors.tintBackground : controlBackground },
-            field.error !== null && { color: colors.danger },
+            field.error !== null && {
+              color: colors.danger,
+              backgroundColor: colors.dangerBackground,
+            },
           ]}
           testID={`${testID}.input`}
         />

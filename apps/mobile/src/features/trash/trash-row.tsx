@@ -22,7 +22,7 @@ export function TrashRow({ entry, currentTime, onRestore }: TrashRowProps): Reac
   const { id, rootId, title, listTitle, descendantCount } = entry;
   const isList = id === rootId;
   const details = [
-    isList ? 'List' : listTitle,
+    isList && 'List',
     descendantCount > 0 && formatCount(descendantCount, 'item', languageTag),
     formatRemainingDays(entry.deletedAt, currentTime),
   ];
@@ -34,7 +34,12 @@ export function TrashRow({ entry, currentTime, onRestore }: TrashRowProps): Reac
         <Text weight={isList ? 'semibold' : undefined} numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={3}>
+        {!isList && (
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+            In {listTitle}
+          </Text>
+        )}
+        <Text variant="caption" color="secondaryText">
           {joinDetails(details)}
         </Text>
       </View>
