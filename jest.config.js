@@ -63,6 +63,8 @@ function createMobileProject(platform, testMatch) {
 module.exports = {
   // The first render of a test file transforms the routes, which takes long on a cold cache.
   testTimeout: 120_000,
+  // Each screen test file leaves its copy of React Native in the worker's heap.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     nodeProject,
     createMobileProject('ios', ['<rootDir>/{apps,dev,test}/**/*.test.tsx']),

@@ -39,15 +39,15 @@ export async function signInAs(server: TestServer, user: User): Promise<void> {
   await pressElement('sign-in.submit');
 }
 
-/** From the next launch, SQLite rejects each statement that contains `sqlFragment`. */
-export function failStatements({ databases, crashReporter }: Services, sqlFragment: string): void {
+/** From the next launch, SQLite rejects each statement whose SQL or parameters contain `fragment`. */
+export function failStatements({ databases, crashReporter }: Services, fragment: string): void {
   const { openDatabase } = databases;
   jest.spyOn(databases, 'openDatabase').mockImplementation(async (userId) => {
     const connection = await openDatabase(userId);
     return {
       ...connection,
       execute: (sql, parameters) =>
-        sql.includes(sqlFragment)
+        [sql, ...parameters].join().includes(fragment)
           ? Promise.reject(new Error('database or disk is full'))
           : connection.execute(sql, parameters),
     };

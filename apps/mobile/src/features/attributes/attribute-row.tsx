@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { durationMs, shadow, size, spacing } from '../../ui/tokens';
 import { AttributeIcon } from './attribute-icon';
-import { describeAttribute } from './attribute-labels';
+import { describeAttribute } from './attribute-wording';
 import { getRowDrag, getShiftDirection, getSlotOffset, type RowDrag } from './reorder-geometry';
 
 /** Below the distance at which the scroll view or the sheet would take the touch. */

@@ -12,7 +12,7 @@ import { Card, CardRow } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { EditingSheet } from '../item-detail/editing-sheet';
 import { AttributeIcon } from './attribute-icon';
-import { describeAttribute, TYPE_LABELS } from './attribute-labels';
+import { describeAttribute, TYPE_LABELS } from './attribute-wording';
 import { CurrencyRow } from './currency-row';
 import { InputRow } from './input-row';
 import { OptionsCard } from './options-card';

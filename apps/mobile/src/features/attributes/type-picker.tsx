@@ -6,7 +6,7 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { COMPACT_FONT_SCALE, radius, size, spacing } from '../../ui/tokens';
 import { ICONS_BY_TYPE } from './attribute-icon';
-import { TYPE_LABELS } from './attribute-labels';
+import { TYPE_LABELS } from './attribute-wording';
 
 interface TypePickerProps {
   value: AttributeType;

@@ -10,7 +10,7 @@ import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
 import { spacing } from '../../ui/tokens';
 import { PendingRow, UserRow } from '../sharing/member-rows';
-import { ROLE_LABELS } from '../sharing/sharing-labels';
+import { ROLE_LABELS } from '../sharing/sharing-wording';
 import { useGroupCache } from './use-groups';
 
 export function GroupMembersCard({

@@ -1,6 +1,6 @@
 import type { Group } from '@planner/core/protocol/sharing';
 import { joinDetails } from '@planner/core/text/join-details';
-import { formatMemberCount } from '../sharing/sharing-labels';
+import { formatMemberCount } from '../sharing/sharing-wording';
 
 export function getOwnerName({ members: [owner] }: Group): string {
   return owner?.status === 'active' ? owner.displayName : '';

@@ -10,7 +10,7 @@ import { Card, CardRow } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { FormPage } from '../../navigation/form-page';
 import { GroupRow } from '../sharing/member-rows';
-import { formatGroupSummary } from './group-labels';
+import { formatGroupSummary } from './group-wording';
 import { useGroups } from './use-groups';
 
 export function GroupsScreen(): ReactNode {

@@ -3,6 +3,7 @@ import {
   createUndoDeleteOperations,
 } from '@planner/client/commands/item-batches';
 import type { ListOverview } from '@planner/client/queries/lists';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { useRouter } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Share from 'lucide-react-native/icons/share';
@@ -31,7 +32,7 @@ export function ListMenu({ list, isOpen, onClose }: ListMenuProps): ReactNode {
     const result = await executeOperations(rootId, createDeleteOperations([rootId]));
     if (!result) return;
     const undoOperations = createUndoDeleteOperations([rootId], result.operationIds);
-    offerUndo(`Deleted “${title}”`, rootId, undoOperations);
+    offerUndo(`Deleted ${quoteTitle(title)}`, rootId, undoOperations);
   }
 
   const editActions: MenuAction[] = [

@@ -8,7 +8,7 @@ import { Card, CardRow } from '../../ui/card';
 import { useTheme } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { useRowLimit } from '../../ui/use-row-limit';
-import { getRoleHint, ROLE_LABELS } from './column-role-labels';
+import { getRoleHint, ROLE_LABELS } from './column-role-wording';
 
 const INITIAL_COLUMN_COUNT = 8;
 const MAX_EXAMPLE_LENGTH = 28;

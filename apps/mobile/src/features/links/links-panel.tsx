@@ -1,5 +1,6 @@
 import { getItemLinks, type ItemLink } from '@planner/client/queries/links';
 import type { LinkKind } from '@planner/core/model/types';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -30,7 +31,7 @@ function useRemoveLink(): (link: ItemLink) => Promise<void> {
   return async ({ id, rootId, fromId, toId, toRootId, kind, otherTitle }) => {
     const result = await executeOperations(rootId, [{ name: 'deleteLink', args: { linkId: id } }]);
     if (!result) return;
-    offerUndo(`Removed the link to “${otherTitle}”`, rootId, [
+    offerUndo(`Removed the link to ${quoteTitle(otherTitle)}`, rootId, [
       { name: 'createLink', args: { fromId, toId, toRootId, kind } },
     ]);
   };

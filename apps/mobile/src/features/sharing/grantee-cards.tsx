@@ -12,7 +12,7 @@ import { useClient, useSession } from '../../session/account-context';
 import { Card, CardRow } from '../../ui/card';
 import { UserRow } from './member-rows';
 import { ShareRow } from './share-row';
-import { ROLE_LABELS } from './sharing-labels';
+import { ROLE_LABELS } from './sharing-wording';
 
 /** What an editor or a viewer sees: the members, and how to leave. */
 export function GranteeCards({

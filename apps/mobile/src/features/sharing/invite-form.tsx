@@ -18,10 +18,10 @@ import { InlineError } from '../../ui/inline-error';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TextInput } from '../../ui/text-input';
 import { size, spacing } from '../../ui/tokens';
-import { getOwnerName } from '../groups/group-labels';
+import { getOwnerName } from '../groups/group-wording';
 import { useGroups } from '../groups/use-groups';
 import { getSuggestedGroups, parseRecipient } from './invite-recipient';
-import { ROLE_LABELS } from './sharing-labels';
+import { ROLE_LABELS } from './sharing-wording';
 import { useStoreListSharing } from './use-list-sharing';
 
 const ROLE_OPTIONS = SHARE_ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));

@@ -10,7 +10,7 @@ import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { size, spacing } from '../../ui/tokens';
-import { formatMemberName } from './sharing-labels';
+import { formatMemberName } from './sharing-wording';
 
 /** With less room than this for the name, the role wraps to a line of its own. */
 const MIN_NAME_WIDTH = 148;

@@ -11,7 +11,7 @@ import { Card } from '../../ui/card';
 import { UserRow } from './member-rows';
 import { ShareMenu } from './share-menu';
 import { ShareRow } from './share-row';
-import { getGranteeName, ROLE_LABELS } from './sharing-labels';
+import { getGranteeName, ROLE_LABELS } from './sharing-wording';
 import { useStoreListSharing } from './use-list-sharing';
 
 /** The owner's view of a list's shares. Pressing one opens its role menu. */

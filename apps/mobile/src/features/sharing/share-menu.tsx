@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { ActionMenu } from '../../ui/action-menu';
-import { getGranteeName, ROLE_LABELS } from './sharing-labels';
+import { getGranteeName, ROLE_LABELS } from './sharing-wording';
 
 const ROLE_CHOICES = [
   { id: 'view', icon: Eye, subtitle: 'Sees the list and its changes' },

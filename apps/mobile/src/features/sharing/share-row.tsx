@@ -1,7 +1,7 @@
 import type { Share } from '@planner/core/protocol/sharing';
 import type { ReactNode } from 'react';
 import { GroupRow, PendingRow, UserRow, type MemberRowProps } from './member-rows';
-import { formatMemberCount } from './sharing-labels';
+import { formatMemberCount } from './sharing-wording';
 
 export function ShareRow({
   share: { grantee },

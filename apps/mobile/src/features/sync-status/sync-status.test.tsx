@@ -68,7 +68,8 @@ describe('notices', () => {
   test('a remote change that cannot be stored shows a toast', async () => {
     const { owner, rootId, itemId } = await createSharedList();
     await app.renderSignedIn();
-    failStatements(app.services, 'update item set');
+    // The change can arrive as a commit or by a pull, which store it with different statements.
+    failStatements(app.services, 'Soy milk');
     await app.launch();
     await screen.findByText('Weekly');
 

@@ -2,6 +2,7 @@ import { ApiError } from '@planner/client/api/errors';
 import type { SyncNotice } from '@planner/client/types';
 import { createRevertOperation } from '@planner/core/operations/conflicts';
 import { REJECTION_MESSAGES, WARNING_MESSAGES } from '@planner/core/operations/outcome';
+import { quoteTitle } from '@planner/core/text/quote-title';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
@@ -39,7 +40,7 @@ export function useSyncNotices(): void {
           },
         });
       case 'listRemoved':
-        return showToast({ message: `“${notice.title}” is no longer available` });
+        return showToast({ message: `${quoteTitle(notice.title)} is no longer available` });
     }
   });
 
