@@ -44,6 +44,10 @@ const handlers = {
   async open(pool, { path }) {
     await pool.reserveMinimumCapacity(pool.getFileCount() + 2 * FILES_PER_DATABASE);
     const database = new pool.OpfsSAHPoolDb(path);
+    // The phone's settings. Without shared memory, WAL needs the exclusive lock.
+    database.exec(
+      'pragma locking_mode = exclusive; pragma journal_mode = wal; pragma temp_store = memory',
+    );
     connectionsByPath.set(path, { database, statementsBySql: new Map() });
   },
 
