@@ -83,7 +83,7 @@ export async function createPlannerClient(options: ClientOptions): Promise<Plann
     }
   }
 
-  async function close(): Promise<void> {
+  async function closeClient(): Promise<void> {
     if (isClosed) return;
     isClosed = true;
     engine.stop();
@@ -98,7 +98,7 @@ export async function createPlannerClient(options: ClientOptions): Promise<Plann
     executeOperations,
     getSyncStatus: statusStore.getStatus,
     requestSync: engine.requestSync,
-    close,
+    close: closeClient,
   };
 }
 

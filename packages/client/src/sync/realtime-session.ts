@@ -3,7 +3,7 @@ import type { RealtimeConnection, RealtimeSource } from '../api/realtime-source'
 
 export interface RealtimeSession {
   /** Replaces the connection, which can be dead without notice after a suspend or a network change. */
-  reconnect(): void;
+  replaceConnection(): void;
   /** Reconnects now if the session is waiting to. */
   skipBackoff(): void;
   setSubscriptions(rootIds: string[]): void;
@@ -18,7 +18,7 @@ export interface RealtimeSessionOptions {
   onDisconnect(): void;
 }
 
-/** Keeps one realtime connection open and subscribed, from the first `reconnect` until `stop`. */
+/** Keeps one realtime connection open and subscribed, from the first `replaceConnection` until `stop`. */
 export function createRealtimeSession(options: RealtimeSessionOptions): RealtimeSession {
   let connection: RealtimeConnection | undefined;
   let isAuthenticated = false;
@@ -26,7 +26,7 @@ export function createRealtimeSession(options: RealtimeSessionOptions): Realtime
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function disconnect(): void {
+  function closeConnection(): void {
     clearTimeout(retryTimer);
     retryTimer = undefined;
     connection?.close();
@@ -34,8 +34,8 @@ export function createRealtimeSession(options: RealtimeSessionOptions): Realtime
     isAuthenticated = false;
   }
 
-  function reconnect(): void {
-    disconnect();
+  function replaceConnection(): void {
+    closeConnection();
     connection = options.realtimeSource.connect(options.credentials, {
       onMessage(message) {
         if (message.type === 'authenticated') {
@@ -49,21 +49,21 @@ export function createRealtimeSession(options: RealtimeSessionOptions): Realtime
         connection = undefined;
         isAuthenticated = false;
         failureCount += 1;
-        retryTimer = setTimeout(reconnect, options.getRetryDelayMs(failureCount));
+        retryTimer = setTimeout(replaceConnection, options.getRetryDelayMs(failureCount));
         options.onDisconnect();
       },
     });
   }
 
   return {
-    reconnect,
+    replaceConnection,
     skipBackoff() {
-      if (retryTimer !== undefined) reconnect();
+      if (retryTimer !== undefined) replaceConnection();
     },
     setSubscriptions(newRootIds) {
       rootIds = newRootIds;
       if (isAuthenticated) connection?.subscribe(rootIds);
     },
-    stop: disconnect,
+    stop: closeConnection,
   };
 }

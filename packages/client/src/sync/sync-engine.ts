@@ -70,7 +70,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   function setConnection(connection: SyncStatus['connection']): void {
     if (state !== 'running' || connection === statusStore.getStatus().connection) return;
-    if (connection === 'sessionExpired' || connection === 'updateRequired') stop();
+    if (connection === 'sessionExpired' || connection === 'updateRequired') stopEngine();
     if (connection === 'online') realtimeSession.skipBackoff();
     statusStore.updateStatus({ connection });
   }
@@ -160,7 +160,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     for (const syncer of syncersByRootId.values()) syncer.skipBackoff();
   }
 
-  function stop(): void {
+  function stopEngine(): void {
     state = 'stopped';
     clearInterval(refreshTimer);
     realtimeSession.stop();
@@ -175,9 +175,9 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       refreshTimer ??= setInterval(refreshTask.requestRun, LIST_REFRESH_INTERVAL_MS);
       refreshTask.requestRun();
       skipBackoffs();
-      realtimeSession.reconnect();
+      realtimeSession.replaceConnection();
     },
     requestPush: (rootId) => getSyncer(rootId)?.requestRun(),
-    stop,
+    stop: stopEngine,
   };
 }
