@@ -24,11 +24,11 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+      const executeQuery = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
         client.query({ name: getStatementName(text), text, values });
       // The other overload of `query` takes a cursor, which the server does not use.
       return {
-        query: query as unknown as PostgresPoolClient['query'],
+        query: executeQuery as unknown as PostgresPoolClient['query'],
         release: (isBroken?: boolean) => client.release(isBroken),
       };
     },
