@@ -1,11 +1,11 @@
 import type { ServerMessage } from '@planner/core/protocol/realtime';
 import type { Commit, PullRequest, PullResponse } from '@planner/core/protocol/sync';
+import createConcurrencyLimit from 'p-limit';
 import { NetworkError } from '../api/errors';
 import type { RealtimeSource } from '../api/realtime-source';
 import type { SyncStatus } from '../types';
 import { applyRemoteCommit } from './apply-commit';
 import { applyLists } from './apply-lists';
-import { createConcurrencyLimit } from './concurrency-limit';
 import { createListSyncer, type ListSyncer } from './list-syncer';
 import { monitorSyncApi } from './monitored-api';
 import { getDependentRootIds } from './push-batch';
