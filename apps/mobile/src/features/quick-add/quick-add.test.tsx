@@ -6,6 +6,7 @@ import {
   executeOperation,
   type TestListOptions,
 } from '../../../../../test/support/list-builder';
+import { submitQuickAddText } from '../../../../../test/support/outline-actions';
 import {
   enterText,
   failStatements,
@@ -22,11 +23,6 @@ async function openList(options: TestListOptions = {}) {
   return list;
 }
 
-async function submitText(text: string): Promise<void> {
-  await enterText(INPUT, text);
-  await fireEvent(screen.getByTestId(INPUT), 'submitEditing');
-}
-
 function waitForChildren(parentId: string, expectedItems: object[]): Promise<void> {
   return waitFor(async () =>
     expect(await getChildren(app.device.database, parentId)).toMatchObject(expectedItems),
@@ -35,7 +31,7 @@ function waitForChildren(parentId: string, expectedItems: object[]): Promise<voi
 
 test('stores the recognized quantity and unit', async () => {
   const { rootId } = await openList();
-  await submitText('cream 1/4 l');
+  await submitQuickAddText('cream 1/4 l');
   await waitForChildren(rootId, [{ title: 'cream', values: { quantity: 0.25, unit: 'l' } }]);
 });
 
@@ -49,7 +45,7 @@ test('keeps the text as typed after a press on the quantity chip', async () => {
 
 test('recognizes no quantity in a list without a quantity attribute', async () => {
   const { rootId } = await openList({ template: 'blank' });
-  await submitText('3 wishes');
+  await submitQuickAddText('3 wishes');
   await waitForChildren(rootId, [{ title: '3 wishes' }]);
 });
 
@@ -94,7 +90,7 @@ test('the offer raises the quantity of the existing item', async () => {
 
 test('Combine merges a submitted duplicate into the existing item', async () => {
   const { rootId, ids } = await openList({ items: ['Milk'] });
-  await submitText('2 milk');
+  await submitQuickAddText('2 milk');
   await fireEvent.press(await screen.findByText('Combine'));
   await waitForChildren(rootId, [{ id: ids.Milk, values: { quantity: 3 } }]);
 });
@@ -124,7 +120,7 @@ test('a line break typed at the end submits the text', async () => {
 
 test('keeps the order of entries that are submitted without waiting', async () => {
   const { rootId } = await openList();
-  for (const text of ['1 l milk', 'eggs', 'soap\nrice', '2 lemons']) await submitText(text);
+  for (const text of ['1 l milk', 'eggs', 'soap\nrice', '2 lemons']) await submitQuickAddText(text);
   const expectedTitles = ['milk', 'eggs', 'soap', 'rice', 'lemons'];
   await waitForChildren(
     rootId,
@@ -135,7 +131,7 @@ test('keeps the order of entries that are submitted without waiting', async () =
 test('names the limit and keeps a title that is too long', async () => {
   const title = 'a'.repeat(MAX_ITEM_TITLE_LENGTH + 1);
   await openList();
-  await submitText(title);
+  await submitQuickAddText(title);
   expect(screen.getByTestId('quick-add.error')).toHaveTextContent(/up to 1,000 characters/);
   expect(screen.getByTestId(INPUT)).toHaveDisplayValue(title);
 });
@@ -143,7 +139,7 @@ test('names the limit and keeps a title that is too long', async () => {
 test('restores the text after a failed write', async () => {
   failStatements(app.services, 'insert into "pending_op"');
   await openList();
-  await submitText('2 milk');
+  await submitQuickAddText('2 milk');
   await screen.findByText(/Couldn't save that/);
   expect(screen.getByTestId(INPUT)).toHaveDisplayValue('2 milk');
 });
