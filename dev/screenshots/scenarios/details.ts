@@ -1,14 +1,5 @@
-import type { Operation } from '@planner/core/operations/operation';
 import { ALL_DEVICES, type Scenario, type ScenarioContext } from '../scenario';
-
-const EXTRA_DEFS: Operation[] = [
-  {
-    name: 'createAttributeDef',
-    args: { id: 'priority', name: 'Priority', type: 'choice', options: ['High', 'Medium', 'Low'] },
-  },
-  { name: 'createAttributeDef', args: { id: 'due', name: 'Due', type: 'date' } },
-  { name: 'createAttributeDef', args: { id: 'ordered', name: 'Ordered', type: 'boolean' } },
-];
+import { addShedList } from '../shed-list';
 
 function openDetails(
   context: ScenarioContext,
@@ -18,37 +9,6 @@ function openDetails(
   return context.openPath(
     `/sheets/details/${context.backend.findItem(listTitle, itemTitle).itemId}`,
   );
-}
-
-async function addShedList({ backend }: ScenarioContext): Promise<string> {
-  const { rootId } = await backend.addList('sam', {
-    title: 'Shed',
-    template: 'bom',
-    items: [
-      {
-        title: 'Roofing felt, green mineral finish, for the north side and the porch',
-        notes:
-          'Overlap by 75 mm. The guide at https://example.com/guides/felt-a-shed-roof has pictures.',
-        values: {
-          quantity: 12.5,
-          unit: 'm',
-          'price-EUR': 1249.5,
-          store: 'Builders’ merchant on the ring road, trade counter',
-        },
-      },
-      { title: 'Hinge', values: { quantity: 4, 'price-EUR': 3.2, store: 'Hardware store' } },
-      { title: 'Latch', values: { quantity: 1, store: 'Hardware store' } },
-      { title: 'Board', values: { store: 'Timber yard' } },
-    ],
-  });
-  const itemIds = [backend.findItem('Shed', 'Hinge').itemId];
-  await backend.executeAs('sam', rootId, [
-    ...EXTRA_DEFS,
-    { name: 'setAttributeValue', args: { itemIds, defId: 'priority', value: 'High' } },
-    { name: 'setAttributeValue', args: { itemIds, defId: 'due', value: '2027-01-16' } },
-    { name: 'setAttributeValue', args: { itemIds, defId: 'ordered', value: true } },
-  ]);
-  return rootId;
 }
 
 export const scenarios: Scenario[] = [
@@ -112,49 +72,6 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('details.confirm').click();
       await context.openPath('/sheets/details/unknown');
       await captureState('unavailable');
-    },
-  },
-  {
-    name: 'attributes',
-    async run(context) {
-      const { page, backend, captureState, openPath } = context;
-      await openPath(`/sheets/attributes/${await addShedList(context)}`);
-      await captureState('attributes', ALL_DEVICES);
-
-      await page.getByTestId('attributes.row.store.handle').hover();
-      const handle = (await page.getByTestId('attributes.row.store.handle').boundingBox())!;
-      await page.mouse.down();
-      await page.mouse.move(handle.x + 20, handle.y - 70, { steps: 10 });
-      await captureState('attributes-dragging');
-      await page.mouse.up();
-      await captureState('attributes-dropped');
-
-      await page.getByTestId('attributes.row.priority').click();
-      await captureState('attribute-choice', ['large-text']);
-      await page.getByTestId('attribute.confirm').click();
-      await page.getByTestId('attributes.row.price-EUR').click();
-      await page.getByTestId('attribute.currency').click();
-      await captureState('attribute-currency', ['small']);
-      await page.getByTestId('attribute.delete').click();
-      await captureState('attribute-delete');
-      await page.getByTestId('dialog.confirm').click();
-
-      await page.getByTestId('attributes.add').click();
-      await page.getByTestId('new-attribute.name').fill('store');
-      await page.getByTestId('new-attribute.type.choice').click();
-      await page.getByTestId('new-attribute.confirm').click();
-      await captureState('attribute-new', ['small', 'large-text']);
-      await page.getByTestId('new-attribute.name').fill('Finish');
-      await page.getByTestId('new-attribute.confirm').click();
-      await page.getByTestId('attributes.confirm').click();
-
-      const { rootId } = await backend.addList('sam', {
-        title: 'Ideas',
-        template: 'blank',
-        items: [],
-      });
-      await openPath(`/sheets/attributes/${rootId}`);
-      await captureState('attributes-empty');
     },
   },
 ];

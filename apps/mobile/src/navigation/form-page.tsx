@@ -1,25 +1,21 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../ui/tokens';
+import { useCollapsingTitle } from '../ui/use-collapsing-title';
 import { useAppNavigation } from './use-app-navigation';
 import { FormScrollView } from '../ui/form-scroll-view';
 import { Screen, ScreenTitle, TopBar } from '../ui/screen';
-import { spacing, typography } from '../ui/tokens';
 
 type FormPageProps = PropsWithChildren<{ title: string; backLabel?: string; testID: string }>;
 
 /** A pushed screen of cards under a large title, which moves into the top bar on scroll. */
 export function FormPage({ title, backLabel, children, testID }: FormPageProps): ReactNode {
   const { goBack } = useAppNavigation();
-  const [isTitleVisible, setIsTitleVisible] = useState(true);
+  const { isCollapsed, onScroll } = useCollapsingTitle();
   return (
     <Screen isGrouped testID={testID}>
-      <TopBar onBack={goBack} backLabel={backLabel} title={isTitleVisible ? undefined : title} />
-      <FormScrollView
-        onScroll={({ nativeEvent }) =>
-          setIsTitleVisible(nativeEvent.contentOffset.y < typography.title.lineHeight / 2)
-        }
-        testID={`${testID}.scroll`}
-      >
+      <TopBar onBack={goBack} backLabel={backLabel} title={isCollapsed ? title : undefined} />
+      <FormScrollView onScroll={onScroll} testID={`${testID}.scroll`}>
         <View style={styles.title}>
           <ScreenTitle>{title}</ScreenTitle>
         </View>

@@ -14,6 +14,7 @@ import { Screen, ScreenTitle, TopBar } from '../../ui/screen';
 import { SearchButton } from '../../ui/search-field';
 import { SectionHeader } from '../../ui/section-header';
 import { spacing } from '../../ui/tokens';
+import { useCollapsingTitle, type ScrollHandler } from '../../ui/use-collapsing-title';
 import { SyncBanner } from '../sync-status/sync-banner';
 import { UnsyncedTextsBanner } from '../sync-status/unsynced-texts-banner';
 import { DownloadProgress } from './download-progress';
@@ -30,10 +31,11 @@ export function HomeScreen(): ReactNode {
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const lists = useHomeLists();
+  const { isCollapsed, onScroll } = useCollapsingTitle();
 
   return (
     <Screen testID="home">
-      <TopBar>
+      <TopBar title={isCollapsed && lists?.length ? 'Lists' : undefined}>
         <IconButton
           icon={Users}
           label="Groups"
@@ -61,12 +63,18 @@ export function HomeScreen(): ReactNode {
           <HomeShortcuts />
         </ScrollView>
       )}
-      {lists && lists.length > 0 && <HomeLists lists={lists} />}
+      {lists && lists.length > 0 && <HomeLists lists={lists} onScroll={onScroll} />}
     </Screen>
   );
 }
 
-function HomeLists({ lists }: { lists: ListOverview[] }): ReactNode {
+function HomeLists({
+  lists,
+  onScroll,
+}: {
+  lists: ListOverview[];
+  onScroll: ScrollHandler;
+}): ReactNode {
   const { haptics } = useServices();
   const { openItem } = useAppNavigation();
   const router = useRouter();
@@ -88,6 +96,7 @@ function HomeLists({ lists }: { lists: ListOverview[] }): ReactNode {
     <>
       <FlashList
         data={rows}
+        onScroll={onScroll}
         keyExtractor={(row) => (row === SHARED_HEADER ? row : row.rootId)}
         getItemType={(row) => (row === SHARED_HEADER ? row : 'list')}
         renderItem={({ item: row }) =>

@@ -13,6 +13,8 @@ import { AncestorPanel } from './ancestor-panel';
 
 /** Ancestors between the root and the nearest ones are listed in `AncestorPanel`. */
 const MAX_NEAREST_ANCESTOR_COUNT = 24;
+/** The touch targets overlap the top bar's padding and the title's. */
+export const BREADCRUMB_HEIGHT = size.touchTarget - spacing.sm - spacing.xs;
 
 export function Breadcrumb({ page: { item, list } }: { page: ItemPage }): ReactNode {
   const { openItem } = useAppNavigation();

@@ -106,3 +106,21 @@ test('"Add prices" creates a price attribute', async () => {
     ]),
   );
 });
+
+test.each(['outline', 'totals'])(
+  'shows the title in the top bar after a scroll in %s',
+  async (view) => {
+    await openList(app, { title: 'Garden', items: ['Spade'] });
+    await pressElement(`item.view.${view}`);
+
+    await fireEvent.scroll(await screen.findByText('Spade'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 100 },
+        contentSize: { width: 390, height: 2_000 },
+        layoutMeasurement: { width: 390, height: 800 },
+      },
+    });
+
+    expect(screen.getAllByRole('heading', { name: 'Garden' })).toHaveLength(2);
+  },
+);

@@ -7,10 +7,12 @@ import type { ItemView } from '../../navigation/use-app-navigation';
 import { Screen } from '../../ui/screen';
 import { TintProvider } from '../../ui/theme';
 import { readableColumn, spacing } from '../../ui/tokens';
+import { useCollapsingTitle } from '../../ui/use-collapsing-title';
 import { MapView } from '../map/map-view';
 import { OutlineView } from '../outline/outline-view';
 import { TotalsView } from '../rollup/totals-view';
 import { SyncBanner } from '../sync-status/sync-banner';
+import { BREADCRUMB_HEIGHT } from './breadcrumb';
 import { ItemHeader } from './item-header';
 import { ItemTopBar } from './item-top-bar';
 import type { ItemViewProps } from './item-view-props';
@@ -60,11 +62,19 @@ interface ItemContentProps {
 }
 
 function ItemContent({ page, view, isListRemoved }: ItemContentProps) {
-  const navigation = useNavigation<{ setParams(params: { view: ItemView }): void }>();
   useExitWhenUnavailable(page, isListRemoved);
+  // Each view starts at the top, so the key resets the collapsed title.
+  return <SelectedView key={view} page={page} view={view} />;
+}
+
+function SelectedView({ page, view }: { page: ItemPage; view: ItemView }) {
+  const navigation = useNavigation<{ setParams(params: { view: ItemView }): void }>();
+  const titleTop = page.item.parentId === null ? 0 : BREADCRUMB_HEIGHT;
+  const { isCollapsed, onScroll } = useCollapsingTitle(titleTop);
 
   const viewProps: ItemViewProps = {
     page,
+    onScroll,
     renderHeader: (accessory?: ReactNode) => (
       <ItemHeader
         page={page}
@@ -75,11 +85,11 @@ function ItemContent({ page, view, isListRemoved }: ItemContentProps) {
     ),
   };
 
-  if (view === 'outline') return <OutlineView {...viewProps} />;
+  if (view === 'outline') return <OutlineView {...viewProps} isTitleCollapsed={isCollapsed} />;
   return (
     <>
       <View style={readableColumn}>
-        <ItemTopBar page={page} />
+        <ItemTopBar page={page} showsTitle={isCollapsed} />
         <SyncBanner style={styles.banner} />
       </View>
       {view === 'map' ? <MapView {...viewProps} /> : <TotalsView {...viewProps} />}

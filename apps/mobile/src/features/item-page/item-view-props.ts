@@ -1,5 +1,6 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import type { ReactElement, ReactNode } from 'react';
+import type { ScrollHandler } from '../../ui/use-collapsing-title';
 
 /**
  * The props of the Outline, Map and Totals views. A view fills the screen below the top bar, inside
@@ -12,4 +13,6 @@ export interface ItemViewProps {
    * top, usually as a list header. `accessory` goes beside the switch.
    */
   renderHeader: (accessory?: ReactNode) => ReactElement;
+  /** The `onScroll` of a list that contains the header. It moves the title into the top bar. */
+  onScroll: ScrollHandler;
 }

@@ -19,6 +19,7 @@ import { useStableCallback } from '../../hooks/use-stable-callback';
 import { useServices } from '../../services/services-context';
 import { Text } from '../../ui/text';
 import { size, spacing } from '../../ui/tokens';
+import type { ScrollHandler } from '../../ui/use-collapsing-title';
 import { getMaxIndentDepth, LIST_BOTTOM_PADDING } from './drag-geometry';
 import { DragOverlay } from './drag-overlay';
 import { getGroupTitle, GroupHeader } from './group-header';
@@ -32,9 +33,6 @@ import type { OutlineSettings } from './use-outline-settings';
 import type { Restructure } from './use-restructure';
 import { useRowDrag } from './use-row-drag';
 import type { Selection } from './use-selection';
-
-/** The scroll offset at which the large title has left the viewport. */
-const TITLE_SCROLL_OFFSET = 64;
 
 interface OutlineListProps {
   listRef: AnimatedRef<OutlineListHandle>;
@@ -50,7 +48,7 @@ interface OutlineListProps {
   /** These two must keep their identity, or every row renders again. */
   onRowAction: (action: RowAction, row: OutlineRow) => void;
   onAddToGroup: (group: GroupEntry) => void;
-  onTitleVisibilityChange: (isVisible: boolean) => void;
+  onScroll: ScrollHandler;
 }
 
 export function OutlineList(props: OutlineListProps): ReactNode {
@@ -128,8 +126,8 @@ export function OutlineList(props: OutlineListProps): ReactNode {
   // FlashList reports no scroll event when it compensates for rows inserted above the viewport.
   useEffect(updateReadRange, [outline.entries, updateReadRange]);
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    props.onTitleVisibilityChange(nativeEvent.contentOffset.y < TITLE_SCROLL_OFFSET);
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    props.onScroll(event);
     updateReadRange();
     drag.updateGaps();
   }

@@ -32,8 +32,13 @@ import { useScrollAnchoring } from './use-scroll-anchoring';
 import { useScrollToItem } from './use-scroll-to-item';
 import { useSelection } from './use-selection';
 
+interface OutlineViewProps extends ItemViewProps {
+  isTitleCollapsed: boolean;
+}
+
 /** Unlike the other views it renders the top bar too, which a selection replaces. */
-export function OutlineView({ page, renderHeader }: ItemViewProps): ReactNode {
+export function OutlineView(props: OutlineViewProps): ReactNode {
+  const { page } = props;
   const settings = useOutlineSettings(page);
   const data = useOutline(page.item, settings);
   // The progress bar adds to the header's height, so rows wait for it and never shift.
@@ -41,8 +46,7 @@ export function OutlineView({ page, renderHeader }: ItemViewProps): ReactNode {
   if (!data.outline || !progress) return <LoadingTopBar />;
   return (
     <LoadedOutline
-      page={page}
-      renderHeader={renderHeader}
+      {...props}
       settings={settings}
       data={data}
       outline={data.outline}
@@ -51,7 +55,7 @@ export function OutlineView({ page, renderHeader }: ItemViewProps): ReactNode {
   );
 }
 
-interface LoadedOutlineProps extends ItemViewProps {
+interface LoadedOutlineProps extends OutlineViewProps {
   settings: OutlineSettings;
   data: OutlineData;
   outline: Outline;
@@ -61,6 +65,8 @@ interface LoadedOutlineProps extends ItemViewProps {
 function LoadedOutline({
   page,
   renderHeader,
+  onScroll,
+  isTitleCollapsed,
   settings,
   data,
   outline,
@@ -71,7 +77,6 @@ function LoadedOutline({
   const scrollOffset = useScrollOffset(listRef);
   const prepareForMove = useScrollAnchoring(listRef, scrollOffset, outline.entries);
   const inputRef = useRef<TextInputHandle>(null);
-  const [isTitleVisible, setIsTitleVisible] = useState(true);
   const [quantityItemId, setQuantityItemId] = useState<string | null>(null);
   const actions = useItemActions(page);
   const selection = useSelection(outline.entries);
@@ -122,7 +127,7 @@ function LoadedOutline({
       ) : (
         <ItemTopBar
           page={page}
-          showsTitle={!isTitleVisible}
+          showsTitle={isTitleCollapsed}
           onSelect={outline.entries.length > 0 ? () => selection.selectItems([]) : undefined}
         />
       )}
@@ -154,7 +159,7 @@ function LoadedOutline({
         }
         onRowAction={handleRowAction}
         onAddToGroup={handleAddToGroup}
-        onTitleVisibilityChange={setIsTitleVisible}
+        onScroll={onScroll}
       />
       <ScrollEdgeFade />
       {/* Below the list, so that losing the connection moves no row. */}

@@ -26,7 +26,7 @@ import { WhereUsedPanel } from './where-used-panel';
 
 const PAGE_ROW_COUNT = 200;
 
-export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
+export function TotalsView({ page, renderHeader, onScroll }: ItemViewProps): ReactNode {
   const { id: itemId, rootId, title } = page.item;
   const { canEdit } = page;
   const locale = useServices().locale.languageTag;
@@ -101,6 +101,7 @@ export function TotalsView({ page, renderHeader }: ItemViewProps): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => setMaxRowCount(rows.length + PAGE_ROW_COUNT)}
         onEndReachedThreshold={2}
+        onScroll={onScroll}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
