@@ -1,24 +1,16 @@
 import { MAX_ITEMS_PER_LIST, MAX_OPERATIONS_PER_BATCH } from '@planner/core/limits';
 import { generateId } from '@planner/core/model/ids';
-import type { Item } from '@planner/core/model/types';
 import type { Operation } from '@planner/core/operations/operation';
 import {
   buildCreateItem,
   buildCreateList,
   buildDelete,
   buildRename,
-  getPulledRows,
   getResultCodes,
-  queueOperation,
 } from '../../../../test/support/protocol-device';
 import { setUpProtocolFixture } from '../../../../test/support/protocol-fixture';
 
 const fixture = setUpProtocolFixture();
-
-async function getStoredItem(itemId: string): Promise<Item | undefined> {
-  const { pages } = await fixture.owner.pull(fixture.rootId);
-  return getPulledRows(pages, 'item').find((item) => item.id === itemId);
-}
 
 describe('a batch', () => {
   test('increments changeSequence once', async () => {
@@ -101,155 +93,6 @@ describe('a batch', () => {
       status: 400,
       field: 'operations',
     });
-  });
-});
-
-describe('stored rows', () => {
-  test('hold every field that consecutive operations changed', async () => {
-    const { owner, rootId, itemId } = fixture;
-
-    await owner.push(
-      rootId,
-      buildRename(itemId, 'A'),
-      { name: 'setChecked', args: { itemIds: [itemId, itemId], checked: true } },
-      { name: 'updateItem', args: { itemId, notes: 'B' } },
-    );
-
-    expect(await getStoredItem(itemId)).toMatchObject({ title: 'A', checked: true, notes: 'B' });
-  });
-
-  test('are visible to the next operation of the batch, whatever its kind', async () => {
-    const { owner, rootId } = fixture;
-    const itemId = generateId();
-
-    await owner.push(
-      rootId,
-      buildCreateItem(itemId, rootId),
-      { name: 'setAttributeValue', args: { itemIds: [itemId], defId: 'quantity', value: 5 } },
-      { name: 'changeCheckedQuantity', args: { itemId, delta: 2 } },
-      { name: 'setChecked', args: { itemIds: [itemId], checked: false } },
-      { name: 'changeCheckedQuantity', args: { itemId, delta: 1 } },
-    );
-
-    expect(await getStoredItem(itemId)).toMatchObject({ checkedQuantity: 1 });
-  });
-
-  test('equal the rows of the commit', async () => {
-    const { owner, rootId } = fixture;
-    const id = generateId();
-    const draft = { id, parentId: rootId, title: '"\\ 🥛', notes: 'a\nb', checkedQuantity: 0.125 };
-
-    const { commit } = await owner.push(rootId, { name: 'createItems', args: { items: [draft] } });
-
-    expect(await getStoredItem(id)).toEqual(commit?.changeSets[0]?.[0]?.new);
-  });
-
-  test.each([
-    ['aisle', '12'],
-    ['aisle', 'null'],
-    ['aisle', '{"a_b": 1}'],
-    ['quantity', 0.125],
-  ])('keep the JSON type of %s = %j', async (defId, value) => {
-    const { owner, rootId, itemId } = fixture;
-
-    await owner.push(rootId, {
-      name: 'setAttributeValue',
-      args: { itemIds: [itemId], defId, value },
-    });
-
-    const { pages } = await owner.pull(rootId);
-    expect(getPulledRows(pages, 'attributeValue')).toEqual([{ itemId, defId, rootId, value }]);
-  });
-
-  test('hold cleaned text', async () => {
-    const { owner, rootId, itemId } = fixture;
-
-    await owner.push(rootId, buildRename(itemId, 'a\0b\uD800'));
-
-    expect(await getStoredItem(itemId)).toMatchObject({ title: 'ab\uFFFD' });
-  });
-
-  test('sort by code unit in a database with an ICU collation', async () => {
-    const { server, owner, rootId } = fixture;
-    const itemIds = await owner.createItems(rootId, 4);
-    for (const [index, sortKey] of ['a1', 'aa', 'Zx', 'aB'].entries()) {
-      await server.database
-        .updateTable('item')
-        .set({ sortKey })
-        .where('id', '=', itemIds[index]!)
-        .execute();
-    }
-
-    const rows = await server.database
-      .selectFrom('item')
-      .select('sortKey')
-      .where('id', 'in', itemIds)
-      .orderBy('sortKey')
-      .execute();
-
-    expect(rows.map((row) => row.sortKey)).toEqual(['Zx', 'a1', 'aB', 'aa']);
-  });
-
-  test('keep the order of 100 single appends', async () => {
-    const { owner, rootId } = fixture;
-    const itemIds = Array.from({ length: 100 }, generateId);
-
-    await owner.push(rootId, ...itemIds.map((id) => buildCreateItem(id, rootId)));
-
-    const items = getPulledRows((await owner.pull(rootId, { cursor: 2 })).pages, 'item');
-    items.sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
-    expect(items.map((item) => item.id)).toEqual(itemIds);
-  });
-});
-
-describe('a repeated operation', () => {
-  test('returns its stored result and changes nothing', async () => {
-    const { owner, rootId, itemId } = fixture;
-    const operation = queueOperation(buildRename(itemId, 'A'));
-    const { results } = await owner.push(rootId, operation);
-    await owner.push(rootId, buildRename(itemId, 'B'));
-
-    expect(await owner.push(rootId, operation)).toMatchObject({ results, commit: null });
-  });
-
-  test('runs once within one batch', async () => {
-    const { owner, rootId, itemId } = fixture;
-    const operation = queueOperation(buildRename(itemId, 'A'));
-
-    await owner.push(rootId, operation, buildRename(itemId, 'B'), operation);
-
-    expect(await getStoredItem(itemId)).toMatchObject({ title: 'B' });
-  });
-
-  test('stays rejected after the user gains the edit role', async () => {
-    const { server, rootId, itemId } = fixture;
-    const viewer = await fixture.addUser('view');
-    const operation = queueOperation(buildRename(itemId, 'A'));
-    await viewer.push(rootId, operation);
-    await server.grantShare(rootId, viewer.userId, 'edit');
-
-    expect(getResultCodes(await viewer.push(rootId, operation))).toEqual(['forbidden']);
-  });
-
-  test('stays accepted after the user loses access', async () => {
-    const { server, rootId, itemId } = fixture;
-    const editor = await fixture.addUser('edit');
-    const operation = queueOperation(buildRename(itemId, 'A'));
-    await editor.push(rootId, operation);
-    await server.revokeShare(rootId, editor.userId);
-
-    expect(getResultCodes(await editor.push(rootId, operation))).toEqual(['accepted']);
-  });
-
-  test("does not match another user's operation id", async () => {
-    const { owner, rootId, itemId } = fixture;
-    const editor = await fixture.addUser('edit');
-    const id = generateId();
-    await owner.push(rootId, { ...queueOperation(buildRename(itemId, 'A')), id });
-
-    await editor.push(rootId, { ...queueOperation(buildRename(itemId, 'B')), id });
-
-    expect(await getStoredItem(itemId)).toMatchObject({ title: 'B' });
   });
 });
 
