@@ -1,6 +1,5 @@
 import { createHttpClient } from '@planner/client/api/http-client';
-import { createWebSocketRealtimeSource } from '@planner/client/api/realtime-source';
-import { createSyncApi } from '@planner/client/api/sync-api';
+import { createSyncTransport } from '@planner/client/api/sync-transport';
 import { createPlannerClient } from '@planner/client/create-client';
 import type { ClientOptions, PlannerClient, SyncNotice } from '@planner/client/types';
 import type { Session } from '@planner/core/protocol/auth';
@@ -34,8 +33,9 @@ export async function startTestDevice({
   connection = openSqliteConnection(),
   getRetryDelayMs = () => RETRY_DELAY_MS,
 }: TestDeviceOptions): Promise<TestDevice> {
-  const syncApi = createSyncApi(createHttpClient({ serverUrl, fetch }));
-  const network = createFaultyNetwork(syncApi, createWebSocketRealtimeSource(serverUrl));
+  const httpClient = createHttpClient({ serverUrl, fetch });
+  const { syncApi, realtimeSource } = createSyncTransport(serverUrl, httpClient);
+  const network = createFaultyNetwork(syncApi, realtimeSource);
   const client = await createPlannerClient({
     session,
     connection,

@@ -4,6 +4,7 @@ import { migrateDatabase } from './database/migrate-database';
 import { openDatabase } from './database/open-database';
 import type { ServerDependencies } from './dependencies';
 import { openEventHub } from './realtime/event-hub';
+import { createBatchStore } from './sync/batch-store';
 
 export interface RunningServer extends ServerDependencies {
   /** The address that the server listens on, such as `http://127.0.0.1:3000`. */
@@ -31,7 +32,7 @@ export async function startServer(
     const eventHub = await openEventHub(config.databaseUrl, app.log);
     app.addHook('onClose', () => eventHub.close());
 
-    const dependencies = { config, database, eventHub };
+    const dependencies = { config, database, eventHub, batchStore: createBatchStore(database) };
     await registerPlugins(app, dependencies);
     const url = await app.listen({ host: config.host, port: config.port });
     return { ...dependencies, url, stop: () => app.close() };

@@ -1,9 +1,8 @@
 import { createAccountApi } from '@planner/client/api/account-api';
 import { createAuthClient } from '@planner/client/api/auth-client';
 import { createHttpClient, type HttpClientOptions } from '@planner/client/api/http-client';
-import { createWebSocketRealtimeSource } from '@planner/client/api/realtime-source';
 import { createSharingApi } from '@planner/client/api/sharing-api';
-import { createSyncApi } from '@planner/client/api/sync-api';
+import { createSyncTransport } from '@planner/client/api/sync-transport';
 import type { ServerServices } from './types';
 
 export function createServerServices(options: HttpClientOptions): ServerServices {
@@ -12,7 +11,6 @@ export function createServerServices(options: HttpClientOptions): ServerServices
     authClient: createAuthClient(httpClient),
     accountApi: createAccountApi(httpClient),
     sharingApi: createSharingApi(httpClient),
-    syncApi: createSyncApi(httpClient),
-    realtimeSource: createWebSocketRealtimeSource(options.serverUrl),
+    ...createSyncTransport(options.serverUrl, httpClient),
   };
 }

@@ -1,5 +1,5 @@
 import type { Role } from '@planner/core/model/types';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import type { ServerDatabase } from '../database/schema';
 
 /** One row per way in which a user reaches a list: as owner, by a share, or through a group. */
@@ -23,7 +23,7 @@ const HIGHEST_ROLE = sql`case
  * wins, and a deleted list is accessible to its owner only.
  */
 export function selectAccess(
-  userId: string,
+  userId: string | RawBuilder<string>,
 ): AliasedRawBuilder<{ rootId: string; role: Role }, 'access'> {
   return sql<{ rootId: string; role: Role }>`(
     select root_id, ${HIGHEST_ROLE} as role

@@ -1,4 +1,4 @@
-import { cleanJson } from '@planner/core/text/clean-text';
+import { cleanText } from '@planner/core/text/clean-text';
 import * as yup from 'yup';
 import { createInvalidRequestError } from './errors';
 
@@ -10,32 +10,39 @@ const MAX_JSON_DEPTH = 32;
  * Throws a 400 `HttpError` that names the invalid field.
  */
 export function parseRequest<Parsed>(schema: yup.Schema<Parsed>, input: unknown): Parsed {
-  if (typeof input !== 'object' || input === null || Array.isArray(input)) {
-    throw createInvalidRequestError('body', 'body must be a JSON object');
-  }
-  assertSafeStructure(input, []);
+  assertJsonObject(input);
+  const sanitizedInput = sanitizeJson(input, []);
   try {
-    return schema.validateSync(cleanJson(input), { stripUnknown: true, disableStackTrace: true });
+    return schema.validateSync(sanitizedInput, { stripUnknown: true, disableStackTrace: true });
   } catch (error) {
     if (!yup.ValidationError.isError(error)) throw error;
     throw createInvalidRequestError(error.path || 'body', error.message);
   }
 }
 
-/** yup throws a TypeError for a key such as `toString`, and `cleanJson` is recursive. */
-function assertSafeStructure(value: unknown, path: string[]): void {
-  if (typeof value !== 'object' || value === null) return;
+export function assertJsonObject(input: unknown): asserts input is Record<string, unknown> {
+  if (typeof input !== 'object' || input === null || Array.isArray(input)) {
+    throw createInvalidRequestError('body', 'body must be a JSON object');
+  }
+}
+
+/** Returns a copy with clean text. It refuses a key such as `toString`, for which yup throws a TypeError. */
+function sanitizeJson(value: unknown, path: string[]): unknown {
+  if (typeof value === 'string') return cleanText(value);
+  if (typeof value !== 'object' || value === null) return value;
   if (path.length >= MAX_JSON_DEPTH) {
     const field = path.join('.');
     throw createInvalidRequestError(field, `${field} is nested ${MAX_JSON_DEPTH} levels deep`);
   }
+  const copy = (Array.isArray(value) ? [] : {}) as Record<string, unknown>;
   for (const [key, child] of Object.entries(value)) {
     path.push(key);
     if (key in Object.prototype) {
       const field = path.join('.');
       throw createInvalidRequestError(field, `${field} is a reserved name`);
     }
-    assertSafeStructure(child, path);
+    copy[key] = sanitizeJson(child, path);
     path.pop();
   }
+  return copy;
 }

@@ -2,6 +2,7 @@ import { splitIntoChunks } from '@planner/core/collections';
 import type { FastifyBaseLogger } from 'fastify';
 import type { UnfilteredCommit } from '../sync/commit';
 import { openInstanceChannel } from './instance-channel';
+import type { MessageSocket } from './message-socket';
 
 /** Keeps one event below the 8,000 bytes of a NOTIFY payload. */
 const MAX_IDS_PER_EVENT = 100;
@@ -14,7 +15,8 @@ export type SharedEvent =
   /** Events between instances may have been lost. */
   | { type: 'eventsLost' };
 
-export type HubEvent = SharedEvent | { type: 'commit'; commit: UnfilteredCommit };
+export type HubEvent =
+  SharedEvent | { type: 'commit'; commit: UnfilteredCommit; sourceSocket?: MessageSocket };
 
 /** Publish after the transaction has committed. No method throws or waits for delivery. */
 export interface EventHub {
@@ -22,8 +24,11 @@ export interface EventHub {
   publishAccessChange(userIds: readonly string[]): void;
   /** Closes the sockets of deleted sessions. */
   publishSessionEnd(sessionIds: readonly string[]): void;
-  /** Sends the rows to this instance's subscribers. Those of other instances pull them. */
-  publishCommit(commit: UnfilteredCommit): void;
+  /**
+   * Sends the rows to this instance's subscribers, except `sourceSocket`, which carried the push.
+   * Those of other instances pull them.
+   */
+  publishCommit(commit: UnfilteredCommit, sourceSocket?: MessageSocket): void;
   /** Makes every subscriber pull. */
   publishListAdvance(rootId: string, changeSequence: number): void;
   addListener(listener: (event: HubEvent) => void): void;
@@ -54,9 +59,9 @@ export async function openEventHub(databaseUrl: string, log: FastifyBaseLogger):
         emitEverywhere({ type: 'sessionsEnded', sessionIds: chunk });
       }
     },
-    publishCommit(commit) {
+    publishCommit(commit, sourceSocket) {
       const { rootId, changeSequence } = commit;
-      emitLocally({ type: 'commit', commit });
+      emitLocally({ type: 'commit', commit, sourceSocket });
       channel.sendEvent({ type: 'listAdvanced', rootId, changeSequence });
     },
     publishListAdvance(rootId, changeSequence) {

@@ -1,10 +1,9 @@
 import type { WebSocket } from '@fastify/websocket';
 import { PROTOCOL_VERSION } from '@planner/core/protocol/http';
 import { CLOSE_CODES, type ClientMessage } from '@planner/core/protocol/realtime';
-import type { FastifyBaseLogger } from 'fastify';
 import { authenticateToken } from '../access/sessions';
-import type { ServerDatabase } from '../database/schema';
 import { createInvalidRequestError, HttpError } from '../http/errors';
+import { handlePush, type PushOptions } from './handle-push';
 import { createMessageSocket } from './message-socket';
 import { parseClientMessage } from './parse-client-message';
 import { Subscriber } from './subscriber';
@@ -15,16 +14,15 @@ const SILENCE_TIMEOUT_IN_HEARTBEATS = 2.5;
 /** A close reason holds at most 123 bytes, and one code unit takes at most 3. */
 const MAX_REASON_FIELD_LENGTH = 30;
 
-interface ConnectionOptions {
-  database: ServerDatabase;
+interface ConnectionOptions extends PushOptions {
   registry: SubscriberRegistry;
-  heartbeatIntervalMs: number;
-  log: FastifyBaseLogger;
 }
 
-/** Runs the protocol on one socket: authentication, subscriptions, heartbeats and timeouts. */
+/** Runs the protocol on one socket: authentication, subscriptions, pushes, heartbeats and timeouts. */
 export function handleConnection(webSocket: WebSocket, options: ConnectionOptions): void {
-  const { database, registry, heartbeatIntervalMs, log } = options;
+  const { dependencies, registry, log } = options;
+  const { database, config } = dependencies;
+  const { heartbeatIntervalMs } = config;
   const socket = createMessageSocket(webSocket, log);
   let hasReceivedToken = false;
   let subscriber: Subscriber | null = null;
@@ -68,6 +66,7 @@ export function handleConnection(webSocket: WebSocket, options: ConnectionOption
     }
     scheduleDisconnect(SILENCE_TIMEOUT_IN_HEARTBEATS);
     if (message.type === 'subscribe') registry.replaceSubscriptions(subscriber, message.rootIds);
+    if (message.type === 'push') await handlePush(options, subscriber, message);
   }
 
   function handleFailure(error: unknown): void {

@@ -2,16 +2,16 @@ import { idSchema } from '@planner/core/model/field-schemas';
 import type { ClientMessage } from '@planner/core/protocol/realtime';
 import * as yup from 'yup';
 import { createInvalidRequestError } from '../http/errors';
-import { parseRequest } from '../http/parse-request';
+import { assertJsonObject, parseRequest } from '../http/parse-request';
 
 const MAX_SUBSCRIPTION_COUNT = 10_000;
 
-const typeSchema = yup.object({
-  type: yup
-    .string()
-    .defined()
-    .oneOf(['authenticate', 'subscribe', 'heartbeat'] as const),
-});
+/** The request is validated with the push, whose failure does not close the socket. */
+export interface UnvalidatedPush {
+  type: 'push';
+  requestId: number;
+  request: unknown;
+}
 
 const authenticateSchema = yup.object({
   token: yup.string().defined(),
@@ -24,9 +24,12 @@ const subscribeSchema = yup.object({
 });
 
 /** Throws an `HttpError` that names the invalid field. */
-export function parseClientMessage(messageJson: string): ClientMessage {
+export function parseClientMessage(
+  messageJson: string,
+): Exclude<ClientMessage, { type: 'push' }> | UnvalidatedPush {
   const message = parseJson(messageJson);
-  const { type } = parseRequest(typeSchema, message);
+  assertJsonObject(message);
+  const { type, requestId, request } = message;
   switch (type) {
     case 'authenticate':
       return { type, ...parseRequest(authenticateSchema, message) };
@@ -34,6 +37,11 @@ export function parseClientMessage(messageJson: string): ClientMessage {
       return { type, ...parseRequest(subscribeSchema, message) };
     case 'heartbeat':
       return { type };
+    case 'push':
+      if (typeof requestId === 'number') return { type, requestId, request };
+      throw createInvalidRequestError('requestId', 'requestId must be a number');
+    default:
+      throw createInvalidRequestError('type', 'type is not the type of a client message');
   }
 }
 

@@ -106,6 +106,18 @@ describe('a commit', () => {
     expect(socket.messages).toEqual([]);
   });
 
+  test('is announced again when its push is repeated', async () => {
+    const { owner, rootId, itemId } = fixture;
+    const operation = queueOperation(buildRename(itemId, 'A'));
+    await owner.push(rootId, operation);
+    const socket = await (await fixture.addUser('view')).connect(rootId);
+
+    await owner.push(rootId, operation);
+
+    const { lists } = await socket.takeMessage('listsAdvanced');
+    expect(lists).toEqual([{ rootId, changeSequence: 3 }]);
+  });
+
   test('does not reach a subscriber without access', async () => {
     const { owner, rootId, itemId } = fixture;
     const socket = await (await fixture.addUser()).connect(rootId);

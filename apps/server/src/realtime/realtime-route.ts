@@ -11,10 +11,10 @@ const MAX_MESSAGE_BYTES = 256 * 1024;
 /** Call this on the root instance: the WebSocket plugin must also close upgrades to other routes. */
 export async function registerRealtimeRoute(
   app: FastifyInstance,
-  { config, database, eventHub }: ServerDependencies,
+  dependencies: ServerDependencies,
 ): Promise<void> {
   const registry = new SubscriberRegistry();
-  eventHub.addListener((event) => registry.dispatchEvent(event));
+  dependencies.eventHub.addListener((event) => registry.dispatchEvent(event));
 
   await app.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_BYTES },
@@ -25,8 +25,16 @@ export async function registerRealtimeRoute(
     },
   });
 
-  const { heartbeatIntervalMs } = config;
-  app.get(REALTIME_PATH, { websocket: true }, (socket, { log }) =>
-    handleConnection(socket, { database, registry, heartbeatIntervalMs, log }),
+  const countRequest = app.createRateLimit();
+  app.get(REALTIME_PATH, { websocket: true }, (socket, request) =>
+    handleConnection(socket, {
+      dependencies,
+      registry,
+      log: request.log,
+      async isRateLimited() {
+        const limit = await countRequest(request);
+        return !limit.isAllowed && limit.isExceeded;
+      },
+    }),
   );
 }

@@ -28,7 +28,7 @@ export class SubscriberRegistry {
     switch (event.type) {
       case 'commit':
         for (const subscriber of this.byRootId.get(event.commit.rootId)) {
-          subscriber.deliverCommit(event.commit);
+          if (subscriber.socket !== event.sourceSocket) subscriber.deliverCommit(event.commit);
         }
         return;
       case 'listAdvanced':

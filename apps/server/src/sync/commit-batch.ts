@@ -1,11 +1,12 @@
 import { canCreateDependencyCycle } from '@planner/core/operations/operation';
 import type { Commit, OperationResult, PushResponse } from '@planner/core/protocol/sync';
 import { getListUserIds, getRole } from '../access/roles';
+import { createUnauthorizedError } from '../access/sessions';
 import type { ServerDatabase } from '../database/schema';
+import { createBatchStore, type BatchStore } from './batch-store';
 import { filterCommit, getLinkedRootId, isSmallCommit, type UnfilteredCommit } from './commit';
 import { createAndLockList, lockDependencyGraph, lockList, type ListState } from './list-lock';
-import { readBatchContext, type BatchContext } from './read-batch-context';
-import { recordBatch } from './record-batch';
+import type { BatchContext } from './read-batch-contexts';
 import { runBatch, type Batch } from './run-batch';
 
 const MISSING_LIST: ListState = {
@@ -27,9 +28,15 @@ export interface BatchOutcome {
 export function commitWithLock(database: ServerDatabase, batch: Batch): Promise<BatchOutcome> {
   return database.transaction().execute(async (transaction) => {
     const isLocked = await acquireLocks(transaction, batch);
-    const context = await readBatchContext(transaction, batch);
+    const batchStore = createBatchStore(transaction);
+    const context = await batchStore.readContext(batch);
     // A list that another request created after the lock attempt is not locked, so it counts as missing.
-    return commitBatch(transaction, batch, isLocked ? context : { ...context, list: null });
+    return commitBatch(
+      transaction,
+      batchStore,
+      batch,
+      isLocked ? context : { ...context, list: null },
+    );
   });
 }
 
@@ -39,17 +46,20 @@ export function commitWithLock(database: ServerDatabase, batch: Batch): Promise<
  */
 export async function commitOptimistically(
   database: ServerDatabase,
+  batchStore: BatchStore,
   batch: Batch,
 ): Promise<BatchOutcome> {
-  return commitBatch(database, batch, await readBatchContext(database, batch));
+  return commitBatch(database, batchStore, batch, await batchStore.readContext(batch));
 }
 
 /** Increments the list's changeSequence at most once. */
 async function commitBatch(
   database: ServerDatabase,
+  batchStore: BatchStore,
   batch: Batch,
-  { syncEpoch, list, role, storedResults, items }: BatchContext,
+  { syncEpoch, hasSession, list, role, storedResults, items }: BatchContext,
 ): Promise<BatchOutcome> {
+  if (!hasSession) throw createUnauthorizedError();
   const { rootId, author } = batch;
   const effects = await runBatch(database, removeRepeatedOperations(batch, storedResults), {
     list: list ?? MISSING_LIST,
@@ -67,7 +77,7 @@ async function commitBatch(
     return unchangedOutcome;
   }
 
-  const conflicts = await recordBatch(database, batch, list, effects);
+  const conflicts = await batchStore.recordBatch({ batch, previousList: list, effects });
   const { changeSets } = effects;
   if (changeSets.length === 0) return unchangedOutcome;
 

@@ -26,8 +26,12 @@ async function runOverlapping<Response>(
   const { database, testDatabase } = fixture.server;
   const responses = await database.transaction().execute(async (transaction) => {
     await sql`lock table ${sql.table(table)} in share mode`.execute(transaction);
-    const pendingResponses = requests.map((sendRequest) => sendRequest());
-    await testDatabase.waitForBlockedBackends(requests.length);
+    const pendingResponses: Promise<Response>[] = [];
+    // Requests that arrive together would share one statement.
+    for (const sendRequest of requests) {
+      pendingResponses.push(sendRequest());
+      await testDatabase.waitForBlockedBackends(pendingResponses.length);
+    }
     return pendingResponses;
   });
   return Promise.all(responses);

@@ -1,6 +1,6 @@
 import type { RowChange } from '@planner/core/model/row-change';
 import type { Item } from '@planner/core/model/types';
-import { isItemEdit, type ItemEdit } from './item-statements';
+import { isItemEdit, type VersionedItemEdit } from './item-statements';
 import type { ValidatedOperation } from './push-request';
 
 const MAX_BUFFERED_ITEM_COUNT = 1_000;
@@ -45,13 +45,13 @@ export interface ItemBuffer {
   items: ReadonlyMap<string, Item>;
   applyChanges(changes: RowChange[]): void;
   /** Returns the id and the changed columns of each changed item. */
-  getEdits(): ItemEdit[];
+  getEdits(): VersionedItemEdit[];
 }
 
-/** `rows` come from `selectItemsJson`. */
-export function createItemBuffer(rows: Item[]): ItemBuffer {
+/** `rows` come from `selectItemsJson`. The edits are stamped with `version`. */
+export function createItemBuffer(rows: Item[], version: number): ItemBuffer {
   const items = new Map(rows.map((row) => [row.id, normalizeTimestamps(row)]));
-  const edits = new Map<string, ItemEdit>();
+  const edits = new Map<string, VersionedItemEdit>();
 
   function applyChange(change: RowChange): void {
     const edit = change.table === 'item' && change.eventType === 'UPDATE' ? change.new : null;
@@ -60,7 +60,7 @@ export function createItemBuffer(rows: Item[]): ItemBuffer {
       throw new Error(`${change.eventType} on "${change.table}" is not an edit of a buffered item`);
     }
     items.set(item.id, { ...item, ...edit });
-    edits.set(item.id, { ...edits.get(item.id), ...edit });
+    edits.set(item.id, { ...edits.get(item.id), ...edit, version });
   }
 
   return {

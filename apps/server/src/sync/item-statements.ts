@@ -22,16 +22,17 @@ const ALIASED_COLUMNS = sql.raw(
 
 /** The id and the changed columns of an item. */
 export type ItemEdit = PartialRow<'item'>;
+export type VersionedItemEdit = ItemEdit & { version: number };
 
 export function isItemEdit(row: PartialRow<'item'>): boolean {
   return Object.keys(row).every((column) => column === 'id' || EDITED_COLUMNS.has(column));
 }
 
 /** Returns a subquery for a JSON array. `limit 1` makes each element one primary key lookup. */
-export function selectItemsJson(itemIds: string[]): RawBuilder<Item[]> {
+export function selectItemsJson(itemIds: string[] | RawBuilder<string[]>): RawBuilder<Item[]> {
   return sql<Item[]>`(
     select coalesce(json_agg(item), '[]')
-    from json_array_elements_text(${JSON.stringify([...new Set(itemIds)])}) as item_id,
+    from unnest(${itemIds}::text[]) as item_id,
       lateral (select ${ALIASED_COLUMNS} from item where id = item_id limit 1) as item
   )`;
 }
@@ -44,26 +45,32 @@ export async function loadItems(transaction: ServerDatabase, itemIds: string[]):
   return items;
 }
 
+export async function storeItemEdits(
+  transaction: ServerDatabase,
+  edits: VersionedItemEdit[],
+): Promise<void> {
+  const editSource = sql`jsonb_array_elements(${JSON.stringify(edits)}) as edit`;
+  await sql`${PREPARED} ${buildItemUpdate(editSource)}`.execute(transaction);
+}
+
 /**
- * Returns the statement that stores `edits` if `condition` holds. Its text is the same for any
- * edits and it has no join, so one prepared plan suits every batch and table size.
+ * Returns the statement that stores the rows of `editSource`, a FROM list whose column `edit` is a
+ * `VersionedItemEdit`. It has no join, so one prepared plan suits every batch and table size.
  */
-export function buildItemUpdate(
-  edits: ItemEdit[],
-  version: number,
-  condition: RawBuilder<unknown> = sql`true`,
-): RawBuilder<unknown> {
-  const editsByIdJson = JSON.stringify(Object.fromEntries(edits.map((edit) => [edit.id, edit])));
+export function buildItemUpdate(editSource: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
-    ${PREPARED}
-    with edits as materialized (select ${editsByIdJson}::jsonb as by_id)
-    update item
-    set version = ${version}, (title, notes, checked, checked_quantity, updated_at, updated_by) = (
-      select coalesce(title, item.title), coalesce(notes, item.notes), coalesce(checked, item.checked),
-        coalesce("checkedQuantity", item.checked_quantity), "updatedAt", "updatedBy"
-      from jsonb_to_record((select by_id from edits) -> item.id) as (title text, notes text,
-        checked boolean, "checkedQuantity" float8, "updatedAt" timestamptz, "updatedBy" uuid)
+    with edit_map as materialized (
+      select jsonb_object_agg(edit ->> 'id', edit) as by_id from ${editSource}
     )
-    where id = any(array(select jsonb_object_keys(by_id) from edits)) and ${condition}
+    update item
+    set (version, title, notes, checked, checked_quantity, updated_at, updated_by) = (
+      select version, coalesce(title, item.title), coalesce(notes, item.notes),
+        coalesce(checked, item.checked), coalesce("checkedQuantity", item.checked_quantity),
+        "updatedAt", "updatedBy"
+      from jsonb_to_record((select by_id from edit_map) -> item.id) as (version bigint, title text,
+        notes text, checked boolean, "checkedQuantity" float8, "updatedAt" timestamptz,
+        "updatedBy" uuid)
+    )
+    where id = any(array(select jsonb_object_keys(by_id) from edit_map))
   `;
 }

@@ -3,6 +3,7 @@ import { generateId } from '@planner/core/model/ids';
 import { REJECTION_MESSAGES, type RejectionCode } from '@planner/core/operations/outcome';
 import type { PushResponse } from '@planner/core/protocol/sync';
 import * as yup from 'yup';
+import type { ActiveSession } from '../access/sessions';
 import type { ServerDependencies } from '../dependencies';
 import { createInvalidRequestError, HttpError } from '../http/errors';
 import { sequenceSchema } from './page-token';
@@ -28,11 +29,11 @@ export const moveItemRequestSchema = yup.object({
 /** Pushes one `moveItem` operation, and throws its rejection as an `HttpError`. */
 export async function moveItem(
   dependencies: ServerDependencies,
-  userId: string,
+  session: ActiveSession,
   request: yup.InferType<typeof moveItemRequestSchema>,
 ): Promise<PushResponse> {
   const { rootId, deviceId, operationId, baseVersion, ...args } = request;
-  const response = await pushOperations(dependencies, userId, {
+  const response = await pushOperations(dependencies, session, {
     rootId,
     deviceId,
     operations: [{ id: operationId, name: 'moveItem', args, baseVersion }],

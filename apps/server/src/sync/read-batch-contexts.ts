@@ -12,6 +12,8 @@ import type { Batch } from './run-batch';
 
 export interface BatchContext {
   syncEpoch: string;
+  /** False if the session ended after its socket had authenticated. */
+  hasSession: boolean;
   /** Null if the list does not exist. */
   list: ListState | null;
   role: Role | null;
@@ -23,38 +25,51 @@ export interface BatchContext {
 
 type ContextRow = Omit<BatchContext, 'storedResults'> & { resultRows: StoredResult[] | null };
 
-/** Reads with one statement, and so from one snapshot. */
-export async function readBatchContext(
+/** Returns the context of each batch, in order. It reads with one statement, and so from one snapshot. */
+export async function readBatchContexts(
   database: ServerDatabase,
-  { rootId, author: { userId }, operations }: Batch,
-): Promise<BatchContext> {
-  const operationIdsJson = JSON.stringify(operations.map(({ id }) => id));
-  const itemIds = getBufferedItemIds(operations);
+  batches: readonly Batch[],
+): Promise<BatchContext[]> {
+  const keys = batches.map(({ rootId, author, sessionId, operations }, index) => ({
+    index,
+    rootId,
+    userId: author.userId,
+    sessionId,
+    operationIds: operations.map(({ id }) => id),
+    itemIds: getBufferedItemIds(operations),
+  }));
   const { rows } = await sql<ContextRow>`
     ${PREPARED}
     select
-      sync_epoch,
+      (select sync_epoch from sync_state),
+      (select true from session where id = batch."sessionId") is not null as has_session,
       (
         select json_build_object(
           'changeSequence', change_sequence, 'shareSequence', share_sequence,
           'itemCount', item_count, 'deleted', deleted)
-        from list where root_id = ${rootId}
+        from list where root_id = batch."rootId"
       ) as list,
-      (select role from ${selectAccess(userId)} where root_id = ${rootId}) as role,
+      (
+        select role from ${selectAccess(sql`batch."userId"`)} where root_id = batch."rootId"
+      ) as role,
       (
         select json_agg(json_build_object(
           'operationId', operation_id, 'changeSequence', change_sequence,
           'rejectionCode', rejection_code, 'warningCode', warning_code))
-        from json_array_elements_text(${operationIdsJson}) as id, lateral (
-          select * from operation_result where user_id = ${userId} and operation_id = id limit 1
+        from unnest(batch."operationIds") as id, lateral (
+          select * from operation_result
+          where user_id = batch."userId" and operation_id = id
+          limit 1
         ) as result
       ) as result_rows,
-      ${itemIds ? selectItemsJson(itemIds) : sql`null`} as items
-    from sync_state
+      case when batch."itemIds" is not null then ${selectItemsJson(sql`batch."itemIds"`)} end as items
+    from json_to_recordset(${JSON.stringify(keys)}) as batch(index integer, "rootId" text,
+      "userId" uuid, "sessionId" uuid, "operationIds" text[], "itemIds" text[])
+    order by batch.index
   `.execute(database);
 
-  const [row] = rows;
-  if (!row) throw new Error('The table sync_state has no row');
-  const { resultRows, ...context } = row;
-  return { ...context, storedResults: (resultRows ?? []).map(decodeResult) };
+  return rows.map(({ resultRows, ...context }) => ({
+    ...context,
+    storedResults: (resultRows ?? []).map(decodeResult),
+  }));
 }

@@ -9,7 +9,7 @@ import { getRole } from '../access/roles';
 import type { ServerDatabase } from '../database/schema';
 import type { Device } from './commit';
 import { createItemBuffer, groupOperations, type ItemBuffer } from './item-buffer';
-import { buildItemUpdate, loadItems, type ItemEdit } from './item-statements';
+import { loadItems, storeItemEdits, type VersionedItemEdit } from './item-statements';
 import type { ListState } from './list-lock';
 import type { ValidatedOperation } from './push-request';
 import { storeChanges } from './store-changes';
@@ -17,6 +17,7 @@ import { storeChanges } from './store-changes';
 export interface Batch {
   rootId: string;
   author: Device;
+  sessionId: string;
   operations: ValidatedOperation[];
 }
 
@@ -27,8 +28,8 @@ export interface BatchEffects {
   changeSets: RowChange[][];
   /** The first write to each field. A later one replaces the author's own value. */
   fieldWrites: Map<string, FieldWrite & { baseVersion: number }>;
-  /** The edits at the end of the batch, which `recordBatch` stores. */
-  unstoredEdits: ItemEdit[];
+  /** The edits at the end of the batch, which `recordBatches` stores. */
+  unstoredEdits: VersionedItemEdit[];
 }
 
 /** What was read before the batch runs. */
@@ -114,11 +115,10 @@ export async function runBatch(
   }
 
   for (const group of groupOperations(operations)) {
-    if (effects.unstoredEdits.length > 0) {
-      await buildItemUpdate(effects.unstoredEdits, version).execute(transaction);
-    }
+    if (effects.unstoredEdits.length > 0) await storeItemEdits(transaction, effects.unstoredEdits);
     const buffer =
-      group.itemIds && createItemBuffer(items ?? (await loadItems(transaction, group.itemIds)));
+      group.itemIds &&
+      createItemBuffer(items ?? (await loadItems(transaction, group.itemIds)), version);
     for (const { id, operation, rejection } of group.operations) {
       effects.results.push(
         operation ? await applyOperation(operation, buffer) : { operationId: id, ...rejection },

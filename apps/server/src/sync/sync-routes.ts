@@ -22,10 +22,10 @@ export async function registerSyncRoutes(
   );
 
   app.post('/operations', async ({ session, body }) =>
-    pushOperations(dependencies, session.userId, parseRequest(pushRequestSchema, body)),
+    pushOperations(dependencies, session, parseRequest(pushRequestSchema, body)),
   );
 
   app.post('/move_item', async ({ session, body }) =>
-    moveItem(dependencies, session.userId, parseRequest(moveItemRequestSchema, body)),
+    moveItem(dependencies, session, parseRequest(moveItemRequestSchema, body)),
   );
 }

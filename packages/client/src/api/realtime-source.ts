@@ -5,6 +5,7 @@ import {
   type ClientMessage,
   type ServerMessage,
 } from '@planner/core/protocol/realtime';
+import { createPushChannel, type PushChannel } from './push-channel';
 
 const SILENCE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
 
@@ -28,20 +29,35 @@ export interface RealtimeSource {
   ): RealtimeConnection;
 }
 
-export function createWebSocketRealtimeSource(serverUrl: string): RealtimeSource {
+export interface WebSocketRealtimeSource extends RealtimeSource {
+  /** Returns the channel of the open socket that authenticated with `token`. */
+  getPushChannel(token: string): PushChannel | undefined;
+}
+
+export function createWebSocketRealtimeSource(serverUrl: string): WebSocketRealtimeSource {
+  const pushChannelsByToken = new Map<string, PushChannel>();
+
   return {
+    getPushChannel: (token) => pushChannelsByToken.get(token),
     connect(credentials, listener) {
       const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}${REALTIME_PATH}`);
+      const pushChannel = createPushChannel(sendText);
       let silenceTimer = setTimeout(handleFailure, SILENCE_TIMEOUT_MS);
 
+      function sendText(messageJson: string): void {
+        if (socket.readyState === WebSocket.OPEN) socket.send(messageJson);
+      }
+
       function sendMessage(message: ClientMessage): void {
-        if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
+        sendText(JSON.stringify(message));
       }
 
       function closeSocket(): void {
         clearTimeout(silenceTimer);
         socket.onopen = socket.onmessage = socket.onclose = socket.onerror = null;
         socket.close();
+        pushChannelsByToken.delete(credentials.token);
+        pushChannel.close();
       }
 
       function handleFailure(): void {
@@ -55,7 +71,10 @@ export function createWebSocketRealtimeSource(serverUrl: string): RealtimeSource
         clearTimeout(silenceTimer);
         silenceTimer = setTimeout(handleFailure, SILENCE_TIMEOUT_MS);
         const message = JSON.parse(event.data) as ServerMessage;
+        if (message.type === 'authenticated')
+          pushChannelsByToken.set(credentials.token, pushChannel);
         if (message.type === 'heartbeat') sendMessage({ type: 'heartbeat' });
+        else if (message.type === 'pushAnswered') pushChannel.handleAnswer(message);
         else listener.onMessage(message);
       };
       socket.onclose = socket.onerror = handleFailure;

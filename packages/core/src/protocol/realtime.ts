@@ -1,4 +1,4 @@
-import type { Commit } from './sync';
+import type { Commit, PushRequest, PushResponse } from './sync';
 
 export const REALTIME_PATH = '/realtime';
 
@@ -16,11 +16,15 @@ export type ClientMessage =
   | { type: 'authenticate'; token: string; deviceId: string; protocolVersion: number }
   /** Replaces the connection's subscriptions. Lists that the user cannot view are ignored. */
   | { type: 'subscribe'; rootIds: string[] }
+  /** Like `POST /operations`, without the cost of an HTTP request. */
+  | { type: 'push'; requestId: number; request: PushRequest }
   | { type: 'heartbeat' };
 
 export type ServerMessage =
   | { type: 'authenticated' }
-  /** The device that pushed it has it from the HTTP response, and gets `listsAdvanced` instead. */
+  /** `response` is null if the push failed. Repeating it by HTTP yields the status and the error. */
+  | { type: 'pushAnswered'; requestId: number; response: PushResponse | null }
+  /** The device that pushed it has it from the response. After an HTTP push it gets `listsAdvanced`. */
   | { type: 'commit'; commit: Commit }
   /** Answers `subscribe`, and announces a commit whose rows the device has to pull. */
   | { type: 'listsAdvanced'; lists: { rootId: string; changeSequence: number }[] }
