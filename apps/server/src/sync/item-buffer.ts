@@ -48,9 +48,9 @@ export interface ItemBuffer {
   getEdits(): VersionedItemEdit[];
 }
 
-/** `rows` come from `selectItemsJson`. The edits are stamped with `version`. */
+/** The edits are stamped with `version`. */
 export function createItemBuffer(rows: Item[], version: number): ItemBuffer {
-  const items = new Map(rows.map((row) => [row.id, normalizeTimestamps(row)]));
+  const items = new Map(rows.map((row) => [row.id, row]));
   const edits = new Map<string, VersionedItemEdit>();
 
   function applyChange(change: RowChange): void {
@@ -67,15 +67,5 @@ export function createItemBuffer(rows: Item[], version: number): ItemBuffer {
     items,
     applyChanges: (changes) => changes.forEach(applyChange),
     getEdits: () => [...edits.values()],
-  };
-}
-
-/** PostgreSQL writes a timestamp into JSON with an offset, and the protocol has the form with Z. */
-function normalizeTimestamps(item: Item): Item {
-  return {
-    ...item,
-    createdAt: new Date(item.createdAt).toISOString(),
-    updatedAt: new Date(item.updatedAt).toISOString(),
-    deletedAt: item.deletedAt && new Date(item.deletedAt).toISOString(),
   };
 }

@@ -16,9 +16,17 @@ const EDITED_COLUMNS = new Set([
   'updatedBy',
 ]);
 
-const ALIASED_COLUMNS = sql.raw(
-  SYNCED_COLUMNS.item.map((column) => `${convertToSnakeCase(column)} as "${column}"`).join(),
-);
+const TIMESTAMP_COLUMNS = new Set(['createdAt', 'updatedAt', 'deletedAt']);
+const ALIASED_COLUMNS = sql.raw(SYNCED_COLUMNS.item.map(buildColumnSelection).join());
+
+/** PostgreSQL would write a timestamp into JSON with an offset. The protocol has the form with Z. */
+function buildColumnSelection(column: string): string {
+  const name = convertToSnakeCase(column);
+  const expression = TIMESTAMP_COLUMNS.has(column)
+    ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : name;
+  return `${expression} as "${column}"`;
+}
 
 /** The id and the changed columns of an item. */
 export type ItemEdit = PartialRow<'item'>;

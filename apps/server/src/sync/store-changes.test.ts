@@ -44,6 +44,15 @@ describe('stored rows', () => {
     expect(await getStoredItem(itemId)).toMatchObject({ checkedQuantity: 1 });
   });
 
+  test('supply the old updatedAt of an edit in the format of a pull', async () => {
+    const { owner, rootId, itemId } = fixture;
+    const previousItem = await getStoredItem(itemId);
+
+    const { commit } = await owner.push(rootId, buildRename(itemId, 'Oat milk'));
+
+    expect(commit?.changeSets).toMatchObject([[{ old: { updatedAt: previousItem?.updatedAt } }]]);
+  });
+
   test('equal the rows of the commit', async () => {
     const { owner, rootId } = fixture;
     const id = generateId();
