@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
 import { getAttributeDefs } from './attribute-defs';
 import { VALUES_COLUMN } from './items';
+import { selectPreorder } from './preorder';
 
 const IDS_PER_QUERY = 1_000;
 
@@ -55,17 +56,8 @@ export async function getPreorderIds(
   database: LocalDatabase,
   topIds: readonly string[],
 ): Promise<string[]> {
-  // Ordering the recursion's queue by depth, deepest first, makes the traversal depth-first.
   const { rows } = await sql<{ idsJson: string }>`
-    with recursive subtree(id, depth, sort_key) as (
-      select item.id, 0, top.key from json_each(${JSON.stringify(topIds)}) as top
-      cross join item on item.id = top.value where not item.deleted
-      union all
-      select item.id, depth + 1, item.sort_key from subtree
-      cross join item on item.parent_id = subtree.id where not item.deleted
-      order by 2 desc, 3, 1
-    )
-    select json_group_array(id) as ids_json from subtree
+    select json_group_array(id) as ids_json from ${selectPreorder(topIds)}
   `.execute(database);
   return [...new Set(JSON.parse(rows[0]?.idsJson ?? '[]') as string[])];
 }

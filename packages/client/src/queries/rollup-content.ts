@@ -1,63 +1,61 @@
 import { splitIntoChunks } from '@planner/core/collections';
 import type { ItemDraft, ListContent } from '@planner/core/model/drafts';
+import type { ValuesByDefId } from '@planner/core/model/types';
 import { findRollupDefs, getRollupDefIds } from '@planner/core/rollup/rollup-defs';
-import { yieldToEventLoop } from '@planner/core/scheduling';
 import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
 import { getAttributeDefs } from './attribute-defs';
+import { NO_PARENT_ID } from './list-content';
+import { selectPreorder } from './preorder';
 
 /** Parsing one page takes a few milliseconds, and a write can run between two pages. */
-const PAGE_ITEM_COUNT = 2_500;
+const PAGE_ITEM_COUNT = 4_000;
 
 export interface RollupContent extends Pick<ListContent, 'attributeDefs' | 'items'> {
   rootId: string;
 }
 
-/**
- * Returns what `getPreorderIds` returns for one id, without its pass that removes duplicates. It
- * never re-enters the top item, so it ends even if the parent ids form a cycle.
- */
-async function getSubtreeIds(database: LocalDatabase, itemId: string): Promise<string[]> {
-  const { rows } = await sql<{ idsJson: string }>`
-    with recursive subtree(id, depth, sort_key) as (
-      select ${itemId}, 0, ''
-      union all
-      select item.id, subtree.depth + 1, item.sort_key
-      from subtree cross join item
-      where item.parent_id = subtree.id and item.deleted = false and item.id <> ${itemId}
-      order by 2 desc, 3, 1
-    )
-    select json_group_array(id) as ids_json from subtree
+/** The items of a subtree in preorder, as arrays of equal length. */
+interface SubtreeColumns {
+  ids: string[];
+  depths: number[];
+  titles: string[];
+  checkedFlags: (0 | 1)[];
+  checkedQuantities: (number | null)[];
+}
+
+/** One JSON text with an array per column is several times faster to read than a row per item. */
+async function getSubtreeColumns(database: LocalDatabase, itemId: string): Promise<SubtreeColumns> {
+  const { rows } = await sql<{ columnsJson: string }>`
+    select json_object(
+      'ids', json_group_array(item.id),
+      'depths', json_group_array(depth),
+      'titles', json_group_array(title),
+      'checkedFlags', json_group_array(checked),
+      'checkedQuantities', json_group_array(nullif(checked_quantity, 0))
+    ) as columns_json
+    from ${selectPreorder([itemId])} cross join item on item.rowid = item_rowid
   `.execute(database);
-  return JSON.parse(rows[0]?.idsJson ?? '[]') as string[];
+  return JSON.parse(rows[0]?.columnsJson ?? '') as SubtreeColumns;
 }
 
 /**
- * SQLite returns the page as one JSON text, which is several times faster than mapping each row.
- * Concatenation avoids reparsing the values, which are stored as JSON; ids need no escaping. The
- * unary plus makes SQLite scan an item's values once instead of searching for each of `defIds`.
+ * Returns one object per item, with at least the values of `defIds`. Concatenation avoids reparsing
+ * the values, which are stored as JSON; ids need no escaping. `instr` is faster than `in` here.
  */
-async function getRollupDrafts(
+async function getValues(
   database: LocalDatabase,
   itemIds: readonly string[],
   defIds: readonly string[],
-): Promise<ItemDraft[]> {
-  const { rows } = await sql<{ itemsJson: string | null }>`
-    select '[' || group_concat(concat(
-      '{"id":"', item.id,
-      '","parentId":"', item.parent_id,
-      '","title":', json_quote(item.title),
-      iif(item.checked, ',"checked":true', ''),
-      iif(item.checked_quantity, ',"checkedQuantity":' || item.checked_quantity, ''),
-      ',"values":{', (
-        select group_concat('"' || def_id || '":' || attribute_value.value)
-        from attribute_value
-        where item_id = item.id and +def_id in (${sql.join(defIds)})
-      ), '}}'
-    )) || ']' as items_json
-    from json_each(${JSON.stringify(itemIds)}) as page cross join item on item.id = page.value
+): Promise<ValuesByDefId[]> {
+  const { rows } = await sql<{ valuesJson: string }>`
+    select '[{' || group_concat(coalesce((
+      select group_concat('"' || def_id || '":' || attribute_value.value) from attribute_value
+      where item_id = page.value and instr(${defIds.join()}, def_id)
+    ), ''), '},{') || '}]' as values_json
+    from json_each(${JSON.stringify(itemIds)}) as page
   `.execute(database);
-  return JSON.parse(rows[0]?.itemsJson ?? '[]') as ItemDraft[];
+  return JSON.parse(rows[0]?.valuesJson ?? '') as ValuesByDefId[];
 }
 
 /** Returns what a rollup reads of the subtree at `itemId`, or null if that item is deleted. */
@@ -76,11 +74,28 @@ export async function getRollupContent(
 
   const attributeDefs = await getAttributeDefs(database, topItem.rootId);
   const defIds = getRollupDefIds(findRollupDefs(attributeDefs));
+  const { ids, depths, titles, checkedFlags, checkedQuantities } = await getSubtreeColumns(
+    database,
+    itemId,
+  );
   const items: ItemDraft[] = [];
-  for (const itemIds of splitIntoChunks(await getSubtreeIds(database, itemId), PAGE_ITEM_COUNT)) {
-    if (items.length > 0) await yieldToEventLoop();
+  const parentIdsByDepth = [NO_PARENT_ID];
+  for (const pageIds of splitIntoChunks(ids, PAGE_ITEM_COUNT)) {
     if (signal?.aborted) throw new Error(`Reading the subtree of itemId "${itemId}" was aborted`);
-    items.push(...(await getRollupDrafts(database, itemIds, defIds)));
+    for (const values of await getValues(database, pageIds, defIds)) {
+      const index = items.length;
+      const id = ids[index] as string;
+      const depth = depths[index] as number;
+      parentIdsByDepth[depth + 1] = id;
+      items.push({
+        id,
+        parentId: parentIdsByDepth[depth] as string,
+        title: titles[index] as string,
+        checked: checkedFlags[index] === 1,
+        checkedQuantity: checkedQuantities[index] ?? 0,
+        values,
+      });
+    }
   }
   return { rootId: topItem.rootId, attributeDefs, items };
 }

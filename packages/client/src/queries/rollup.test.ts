@@ -74,6 +74,25 @@ describe('getRollup', () => {
     ]);
   });
 
+  test('a checked assembly leaves none of its parts remaining', async () => {
+    const rootId = await createBomList([
+      { title: 'Shelf', checked: true, children: [{ title: 'Board' }] },
+      { title: 'Oil' },
+    ]);
+    const rollup = await getRollup(client.database, rootId);
+    expect(rollup?.parts.map((part) => toPlainText(part.remainingQuantity))).toEqual(['0', '1']);
+  });
+
+  test('ignores a cleared value', async () => {
+    const { rootId, ids } = await createShelfList();
+    await executeOperation(client, rootId, 'setAttributeValue', {
+      itemIds: [ids.Shelf!],
+      defId: 'quantity',
+      value: null,
+    });
+    expect(await getQuantities(rootId)).toEqual(['4 Screw', '1 Board', '1 Oil']);
+  });
+
   test('leaves out deleted items', async () => {
     const { rootId, ids } = await createShelfList();
     await executeOperation(client, rootId, 'deleteItems', { itemIds: [ids.Shelf!] });
@@ -110,12 +129,12 @@ describe('getRollup', () => {
 });
 
 describe('getTotals', () => {
-  async function getBlockedTitles(itemId: string): Promise<string[] | undefined> {
+  async function getBlockedTitles(itemId: string): Promise<string[]> {
     const totals = await getTotals(client.database, itemId, {
       buildCount: 1,
       groupsByStore: false,
     });
-    return totals?.workPlan.blockedSteps.map((step) => step.item.title);
+    return totals?.workPlan?.blockedSteps.map((step) => step.item.title) ?? [];
   }
 
   async function createCrossListDependency() {
@@ -135,6 +154,19 @@ describe('getTotals', () => {
     const { rootId } = await createCrossListDependency();
     expect(await getBlockedTitles(rootId)).toEqual(['Paint']);
   });
+
+  test.each([
+    [false, undefined],
+    [true, ['Shelf', 'Screw', 'Board', 'Oil']],
+  ])(
+    'with includesWorkPlan %s has the ready steps %j',
+    async (includesWorkPlan, expectedTitles) => {
+      const { rootId } = await createShelfList();
+      const options = { buildCount: 1, groupsByStore: false, includesWorkPlan };
+      const totals = await getTotals(client.database, rootId, options);
+      expect(totals?.workPlan?.readySteps.map((step) => step.item.title)).toEqual(expectedTitles);
+    },
+  );
 
   test('a dependency is met once its target is checked', async () => {
     const { rootId, toRootId, toId } = await createCrossListDependency();

@@ -22,6 +22,7 @@ export async function getRollup(
 export interface TotalsOptions {
   buildCount: number;
   groupsByStore: boolean;
+  includesWorkPlan?: boolean;
   retainedItemIds?: readonly string[];
   signal?: AbortSignal;
 }
@@ -30,24 +31,25 @@ export interface Totals {
   rollup: Rollup;
   /** Null unless `groupsByStore` is set. */
   storeGroups: StoreGroup[] | null;
-  workPlan: WorkPlan;
+  /** Null unless `includesWorkPlan` is set or the list has an unmet dependency. */
+  workPlan: WorkPlan | null;
 }
 
 /** Returns all that the Totals view shows, or null if the item is deleted. */
 export async function getTotals(
   database: LocalDatabase,
   itemId: string,
-  { buildCount, groupsByStore, retainedItemIds, signal }: TotalsOptions,
+  { buildCount, groupsByStore, includesWorkPlan, retainedItemIds, signal }: TotalsOptions,
 ): Promise<Totals | null> {
   const content = await getRollupContent(database, itemId, signal);
   if (!content) return null;
   const rollup = await computeRollup(content, { buildCount, topItemId: itemId });
   const storeGroups = groupsByStore ? await groupPartsByStore(rollup) : null;
-  const workPlan = await computeWorkPlan(content.items, {
-    topItemId: itemId,
-    dependencies: await getListDependencies(database, content.rootId),
-    retainedItemIds,
-  });
+  const dependencies = await getListDependencies(database, content.rootId);
+  const workPlan =
+    includesWorkPlan || dependencies.some((dependency) => !dependency.isMet)
+      ? await computeWorkPlan(content.items, { topItemId: itemId, dependencies, retainedItemIds })
+      : null;
   return { rollup, storeGroups, workPlan };
 }
 

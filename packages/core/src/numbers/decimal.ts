@@ -61,6 +61,16 @@ export function toDecimal(value: number): Decimal {
   );
 }
 
+/** Returns a `toDecimal` that converts each distinct value once. A list repeats few quantities and prices. */
+export function createDecimalConverter(): (value: number) => Decimal {
+  const decimalsByValue = new Map<number, Decimal>();
+  return (value) => {
+    let decimal = decimalsByValue.get(value);
+    if (!decimal) decimalsByValue.set(value, (decimal = toDecimal(value)));
+    return decimal;
+  };
+}
+
 /** Returns the nearest double, which is Infinity or 0 outside the range of doubles. */
 export function toNumber(value: Decimal): number {
   return Number(`${value.coefficient}e${value.exponent}`);
@@ -83,6 +93,9 @@ function scaleCoefficient(value: Decimal, exponent: number): bigint {
 }
 
 export function addDecimals(first: Decimal, second: Decimal): Decimal {
+  if (first.exponent === second.exponent) {
+    return createDecimal(first.coefficient + second.coefficient, first.exponent);
+  }
   if (isZero(first)) return second;
   if (isZero(second)) return first;
   if (first.exponent - second.exponent > MAX_EXPONENT_GAP) return first;

@@ -14,44 +14,36 @@ import type { Cost, Occurrence, UnitPrice } from './types';
 // While nothing is checked, a remaining value is the same object as its total, which halves the
 // arithmetic.
 
+/** The cost of the occurrences with one currency and pack size, before the division by that size. */
+export interface PackCost extends Cost {
+  packSize: number;
+}
+
 /** A cost whose amounts are still to be divided by `divisor`, so that it is rounded only once. */
-export interface ExactCost extends Cost {
+interface ExactCost extends Cost {
   divisor: Decimal;
 }
 
-export function getExactCost(occurrence: Occurrence, price: UnitPrice): ExactCost {
-  const packPrice = toDecimal(price.amount);
-  const { totalQuantity, remainingQuantity } = occurrence;
-  const amount = multiplyDecimals(totalQuantity, packPrice);
-  return {
-    currencyCode: price.currencyCode,
-    amount,
-    remainingAmount:
-      remainingQuantity === totalQuantity ? amount : multiplyDecimals(remainingQuantity, packPrice),
-    divisor: toDecimal(price.packSize),
-  };
-}
-
-function isSameDivisor(first: Decimal, second: Decimal): boolean {
-  return first.coefficient === second.coefficient && first.exponent === second.exponent;
-}
-
-function addAmounts(sum: Cost, cost: Cost): void {
-  const isUnchecked = sum.remainingAmount === sum.amount && cost.remainingAmount === cost.amount;
-  sum.amount = addDecimals(sum.amount, cost.amount);
+function addAmounts(sum: Cost, amount: Decimal, remainingAmount: Decimal): void {
+  const isUnchecked = sum.remainingAmount === sum.amount && remainingAmount === amount;
+  sum.amount = addDecimals(sum.amount, amount);
   sum.remainingAmount = isUnchecked
     ? sum.amount
-    : addDecimals(sum.remainingAmount, cost.remainingAmount);
+    : addDecimals(sum.remainingAmount, remainingAmount);
 }
 
-/** Adds `cost` to `sums`, which holds one entry per currency and divisor. Takes over `cost`. */
-export function addExactCost(sums: ExactCost[], cost: ExactCost): void {
-  const sum = sums.find(
-    ({ currencyCode, divisor }) =>
-      currencyCode === cost.currencyCode && isSameDivisor(divisor, cost.divisor),
-  );
-  if (sum) addAmounts(sum, cost);
-  else sums.push(cost);
+/** Adds the cost of `occurrence` to `sums`, which holds one entry per currency and pack size. */
+export function addPackCost(sums: PackCost[], occurrence: Occurrence, price: UnitPrice): void {
+  const { totalQuantity, remainingQuantity } = occurrence;
+  const { exactAmount: packPrice, currencyCode, packSize } = price;
+  const amount = multiplyDecimals(totalQuantity, packPrice);
+  const remainingAmount =
+    remainingQuantity === totalQuantity ? amount : multiplyDecimals(remainingQuantity, packPrice);
+  for (const sum of sums) {
+    if (sum.currencyCode === currencyCode && sum.packSize === packSize)
+      return addAmounts(sum, amount, remainingAmount);
+  }
+  sums.push({ currencyCode, amount, remainingAmount, packSize });
 }
 
 function addFractions(first: ExactCost, second: ExactCost): ExactCost {
@@ -75,10 +67,11 @@ function roundAmount(amount: Decimal, divisor: Decimal): Decimal {
 }
 
 /** Returns one cost per currency, each the exact sum of its entries rounded half up. */
-export function roundExactCosts(exactCosts: readonly ExactCost[]): Cost[] {
+export function roundPackCosts(packCosts: readonly PackCost[]): Cost[] {
   const sums: ExactCost[] = [];
-  for (const cost of exactCosts) {
-    const sum = sums.find(({ currencyCode }) => currencyCode === cost.currencyCode);
+  for (const { currencyCode, amount, remainingAmount, packSize } of packCosts) {
+    const cost = { currencyCode, amount, remainingAmount, divisor: toDecimal(packSize) };
+    const sum = sums.find((candidate) => candidate.currencyCode === currencyCode);
     if (sum) sums[sums.indexOf(sum)] = addFractions(sum, cost);
     else sums.push(cost);
   }
@@ -96,7 +89,7 @@ export function roundExactCosts(exactCosts: readonly ExactCost[]): Cost[] {
 /** Adds `cost` to `totals`, which holds one entry per currency. */
 export function addCost(totals: Cost[], cost: Cost): void {
   const total = totals.find(({ currencyCode }) => currencyCode === cost.currencyCode);
-  if (total) addAmounts(total, cost);
+  if (total) addAmounts(total, cost.amount, cost.remainingAmount);
   else totals.push({ ...cost });
 }
 

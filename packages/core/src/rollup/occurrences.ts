@@ -1,5 +1,7 @@
 import type { ItemDraft } from '../model/drafts';
+import type { ValuesByDefId } from '../model/types';
 import {
+  createDecimalConverter,
   type Decimal,
   multiplyDecimals,
   subtractDecimals,
@@ -10,22 +12,16 @@ import { forEachInSlices } from '../scheduling';
 import type { RollupDefs } from './rollup-defs';
 import type { Occurrence, UnitPrice } from './types';
 
-function getNumberValue(item: ItemDraft, defId: string | undefined): number | null {
-  const value = defId === undefined ? undefined : item.values?.[defId];
+const NO_VALUES: ValuesByDefId = {};
+
+function getNumberValue(values: ValuesByDefId, defId: string | undefined): number | null {
+  const value = defId === undefined ? undefined : values[defId];
   return typeof value === 'number' ? value : null;
 }
 
-function getTextValue(item: ItemDraft, defId: string | undefined): string | null {
-  const value = defId === undefined ? undefined : item.values?.[defId];
+function getTextValue(values: ValuesByDefId, defId: string | undefined): string | null {
+  const value = defId === undefined ? undefined : values[defId];
   return typeof value === 'string' ? value.trim() : null;
-}
-
-function getUnitPrice(item: ItemDraft, defs: RollupDefs, packSize: number): UnitPrice | null {
-  for (const { id, currencyCode } of defs.priceDefs) {
-    const amount = getNumberValue(item, id);
-    if (amount !== null) return { amount, currencyCode, packSize };
-  }
-  return null;
 }
 
 function subtractCheckedQuantity(item: ItemDraft, quantity: number, needed: Decimal): Decimal {
@@ -52,13 +48,26 @@ export async function computeOccurrences(
 ): Promise<Occurrence[]> {
   const buildMultiplier = toDecimal(buildCount);
   const occurrences: Occurrence[] = [];
-  const occurrencesByItemId = new Map<string, Occurrence>();
+  const convertToDecimal = createDecimalConverter();
+  let previous: Occurrence | null = null;
+
+  function getUnitPrice(values: ValuesByDefId, packSize: number): UnitPrice | null {
+    for (const { id, currencyCode } of defs.priceDefs) {
+      const amount = values[id];
+      if (typeof amount !== 'number') continue;
+      return { amount, exactAmount: convertToDecimal(amount), currencyCode, packSize };
+    }
+    return null;
+  }
 
   await forEachInSlices(items, (item) => {
-    const parent = occurrencesByItemId.get(item.parentId) ?? null;
-    const quantity = getNumberValue(item, defs.quantityDefId) ?? 1;
-    const packSize = getNumberValue(item, defs.packSizeDefId);
-    const ownQuantity = toDecimal(quantity);
+    const { parentId, values = NO_VALUES } = item;
+    // In preorder, the parent is the previous item or one of its ancestors.
+    let parent = previous;
+    while (parent && parent.itemId !== parentId) parent = parent.parent;
+    const quantity = getNumberValue(values, defs.quantityDefId) ?? 1;
+    const packSize = getNumberValue(values, defs.packSizeDefId);
+    const ownQuantity = convertToDecimal(quantity);
     const totalQuantity = multiplyDecimals(parent?.totalQuantity ?? buildMultiplier, ownQuantity);
     const neededQuantity =
       parent && parent.remainingQuantity !== parent.totalQuantity
@@ -68,9 +77,9 @@ export async function computeOccurrences(
       itemId: item.id,
       title: item.title,
       parent,
-      unit: getTextValue(item, defs.unitDefId),
-      store: getTextValue(item, defs.storeDefId),
-      price: getUnitPrice(item, defs, packSize ?? 1),
+      unit: getTextValue(values, defs.unitDefId),
+      store: getTextValue(values, defs.storeDefId),
+      price: getUnitPrice(values, packSize ?? 1),
       packSize,
       quantity,
       totalQuantity,
@@ -81,7 +90,7 @@ export async function computeOccurrences(
     if (parent) parent.hasChildren = true;
     if (occurrence.price) markAncestorsOfPricedItem(parent);
     occurrences.push(occurrence);
-    occurrencesByItemId.set(item.id, occurrence);
+    previous = occurrence;
   });
   return occurrences;
 }

@@ -1,11 +1,11 @@
 import { addDecimals, ZERO } from '../numbers/decimal';
 import { forEachInSlices } from '../scheduling';
-import { addCost, addExactCost, type ExactCost, getExactCost, roundExactCosts } from './costs';
+import { addCost, addPackCost, type PackCost, roundPackCosts } from './costs';
 import type { Occurrence, Part, PartSummary, UnitPrice } from './types';
 
 interface PartAccumulator {
   part: Part;
-  exactCosts: ExactCost[];
+  packCosts: PackCost[];
 }
 
 export function getPartKey({ title, unit }: Occurrence): string {
@@ -43,19 +43,23 @@ function addStore(stores: string[], store: string): void {
   if (!stores.some((knownStore) => knownStore.toLowerCase() === storeKey)) stores.push(store);
 }
 
-function addOccurrence({ part, exactCosts }: PartAccumulator, occurrence: Occurrence): void {
-  const { price, store } = occurrence;
+function addOccurrence({ part, packCosts }: PartAccumulator, occurrence: Occurrence): void {
+  const { price, store, totalQuantity, remainingQuantity } = occurrence;
   part.occurrences.push(occurrence);
-  part.quantity = addDecimals(part.quantity, occurrence.totalQuantity);
-  part.remainingQuantity = addDecimals(part.remainingQuantity, occurrence.remainingQuantity);
+  const isUnchecked =
+    part.remainingQuantity === part.quantity && remainingQuantity === totalQuantity;
+  part.quantity = addDecimals(part.quantity, totalQuantity);
+  part.remainingQuantity = isUnchecked
+    ? part.quantity
+    : addDecimals(part.remainingQuantity, remainingQuantity);
   if (store !== null) addStore(part.stores, store);
   if (price === null) {
     part.unpricedCount += 1;
     return;
   }
-  if (exactCosts.length === 0) part.unitPrice = price;
+  if (packCosts.length === 0) part.unitPrice = price;
   else if (part.unitPrice && !isSamePrice(part.unitPrice, price)) part.unitPrice = null;
-  addExactCost(exactCosts, getExactCost(occurrence, price));
+  addPackCost(packCosts, occurrence, price);
 }
 
 /** Merges the occurrences that have the same key. */
@@ -70,14 +74,14 @@ export async function mergeOccurrences(
     const key = getKey(occurrence);
     let accumulator = accumulatorsByKey.get(key);
     if (!accumulator) {
-      accumulator = { part: createPart(key, occurrence), exactCosts: [] };
+      accumulator = { part: createPart(key, occurrence), packCosts: [] };
       accumulators.push(accumulator);
       accumulatorsByKey.set(key, accumulator);
     }
     addOccurrence(accumulator, occurrence);
   });
-  await forEachInSlices(accumulators, ({ part, exactCosts }) => {
-    part.costs = roundExactCosts(exactCosts);
+  await forEachInSlices(accumulators, ({ part, packCosts }) => {
+    part.costs = roundPackCosts(packCosts);
     parts.push(part);
   });
   return parts;

@@ -3,6 +3,7 @@ import type { Decimal } from '../numbers/decimal';
 /** `amount` buys `packSize` units. */
 export interface UnitPrice {
   amount: number;
+  exactAmount: Decimal;
   currencyCode: string;
   packSize: number;
 }

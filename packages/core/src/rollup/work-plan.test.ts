@@ -50,6 +50,19 @@ test('leaves out the descendants of a checked item', async () => {
   expect((await getStepIds(subtree, [])).readyIds).toEqual([]);
 });
 
+test('gives each step the title of its parent, unless that is the top item', async () => {
+  const subtree = [
+    createItem('top', { parentId: '' }),
+    createItem('a'),
+    createItem('nail', { parentId: 'a' }),
+    createItem('tip', { parentId: 'nail' }),
+    createItem('glue', { parentId: 'a' }),
+    createItem('b'),
+  ];
+  const { readySteps } = await computeWorkPlan(subtree, { topItemId: 'top', dependencies: [] });
+  expect(readySteps.map((step) => step.parentTitle)).toEqual([null, 'a', 'nail', 'a', null]);
+});
+
 test('keeps a checked item that is in retainedItemIds', async () => {
   const { readyIds } = await getStepIds([createItem('a', { checked: true })], [], ['a']);
   expect(readyIds).toEqual(['a']);

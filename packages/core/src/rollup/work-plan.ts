@@ -13,7 +13,7 @@ export interface WorkStep {
   item: ItemDraft;
   /** Null for the top item and its children. */
   parentTitle: string | null;
-  unmetDependencies: Dependency[];
+  unmetDependencies: readonly Dependency[];
 }
 
 export interface WorkPlan {
@@ -22,6 +22,15 @@ export interface WorkPlan {
   /** Items with unmet dependencies, each after the items that it depends on. */
   blockedSteps: WorkStep[];
 }
+
+interface PathNode {
+  item: ItemDraft;
+  parent: PathNode | null;
+  /** Whether the item or one of its ancestors is checked. */
+  isCompleted: boolean;
+}
+
+const NO_DEPENDENCIES: readonly Dependency[] = [];
 
 /** Returns ids in depth-first postorder. Visiting each id once also ends a cycle in local data. */
 function sortByDependencies(
@@ -62,22 +71,24 @@ export async function computeWorkPlan(
     dependencies.filter((dependency) => !dependency.isMet),
     (dependency) => dependency.fromId,
   );
-  const titlesById = new Map<string, string>();
-  const completedItemIds = new Set<string>();
+  let previous: PathNode | null = null;
   const linkedSteps: WorkStep[] = [];
   const unlinkedSteps: WorkStep[] = [];
   const blockedStepsById = new Map<string, WorkStep>();
 
   await forEachInSlices(items, (item) => {
-    const unmetDependencies = dependenciesByFromId.get(item.id) ?? [];
-    const step = { item, parentTitle: titlesById.get(item.parentId) ?? null, unmetDependencies };
+    let parent = previous;
+    while (parent && parent.item.id !== item.parentId) parent = parent.parent;
     const isChecked = item.checked === true && !retainedItemIds.includes(item.id);
-    const isCompleted = isChecked || completedItemIds.has(item.parentId);
-    if (isCompleted) completedItemIds.add(item.id);
-    if (item.id !== topItemId) titlesById.set(item.id, item.title);
+    const isCompleted = isChecked || parent?.isCompleted === true;
+    previous = { item, parent, isCompleted };
 
+    const isLinked = linkedItemIds.has(item.id);
+    const unmetDependencies = (isLinked && dependenciesByFromId.get(item.id)) || NO_DEPENDENCIES;
+    const parentTitle = parent && parent.item.id !== topItemId ? parent.item.title : null;
+    const step = { item, parentTitle, unmetDependencies };
     if (unmetDependencies.length > 0) blockedStepsById.set(item.id, step);
-    else if (linkedItemIds.has(item.id) && !isChecked) linkedSteps.push(step);
+    else if (isLinked && !isChecked) linkedSteps.push(step);
     else if (item.id !== topItemId && !isCompleted) unlinkedSteps.push(step);
   });
 

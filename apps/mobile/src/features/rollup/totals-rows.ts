@@ -2,7 +2,7 @@ import type { Totals } from '@planner/client/queries/rollup';
 import { formatNumber } from '@planner/core/numbers/format-number';
 import type { StoreGroup } from '@planner/core/rollup/store-groups';
 import type { Part } from '@planner/core/rollup/types';
-import type { WorkStep } from '@planner/core/rollup/work-plan';
+import type { WorkPlan, WorkStep } from '@planner/core/rollup/work-plan';
 import { formatCosts } from './rollup-wording';
 
 export type TotalsMode = 'parts' | 'stores' | 'steps';
@@ -50,7 +50,7 @@ function* generateStoreRows(groups: readonly StoreGroup[], locale: string): Gene
 }
 
 function* generateWorkPlanRows(
-  { workPlan: { readySteps, blockedSteps } }: Totals,
+  { readySteps, blockedSteps }: WorkPlan,
   { isExpanded, locale }: TotalsRowOptions,
 ): Generator<TotalsRow> {
   const hasBlockedSteps = blockedSteps.length > 0;
@@ -68,9 +68,10 @@ function* generateWorkPlanRows(
 }
 
 function* generateRollupRows(
-  { rollup: { parts }, workPlan: { blockedSteps } }: Totals,
+  { rollup: { parts }, workPlan }: Totals,
   { isExpanded, locale }: TotalsRowOptions,
 ): Generator<TotalsRow> {
+  const blockedSteps = workPlan?.blockedSteps ?? [];
   if (blockedSteps.length > 0) yield createHeaderRow('Waiting on', blockedSteps.length, locale);
   yield* generateStepRows(blockedSteps, isExpanded ? Infinity : COLLAPSED_BLOCKED_STEP_COUNT);
   if (parts.length > 0) yield createHeaderRow('Parts', parts.length, locale);
@@ -78,7 +79,8 @@ function* generateRollupRows(
 }
 
 function generateRows(totals: Totals, options: TotalsRowOptions): Generator<TotalsRow> {
-  if (options.mode === 'steps') return generateWorkPlanRows(totals, options);
+  if (options.mode === 'steps' && totals.workPlan)
+    return generateWorkPlanRows(totals.workPlan, options);
   if (totals.storeGroups) return generateStoreRows(totals.storeGroups, options.locale);
   return generateRollupRows(totals, options);
 }

@@ -23,7 +23,12 @@ export function useTotals(rootId: string, itemId: string): TotalsState {
   // A step that is checked here keeps its row until the mode changes, so the tick can be undone.
   const [retainedItemIds, setRetainedItemIds] = useState<string[]>([]);
 
-  const options = { buildCount, groupsByStore: mode === 'stores', retainedItemIds };
+  const options = {
+    buildCount,
+    groupsByStore: mode === 'stores',
+    includesWorkPlan: mode === 'steps',
+    retainedItemIds,
+  };
   // No rootId: a dependency can be checked in another list.
   const { data: totals } = useLocalQuery({
     queryKey: ['totals', itemId, options],
