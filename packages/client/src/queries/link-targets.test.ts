@@ -23,6 +23,23 @@ test('returns the siblings with their path for blank text', async () => {
   ]);
 });
 
+test.each([
+  ['C', ['Bench', 'A', 'B']],
+  ['D', ['Bench', '…', 'B', 'C']],
+  ['E', ['Bench', '…', 'C', 'D']],
+])('gives the siblings of %s the path %j', async (title, expectedPath) => {
+  const d = { title: 'D', children: ['E', 'E2'] };
+  const items = [
+    {
+      title: 'A',
+      children: [{ title: 'B', children: [{ title: 'C', children: [d, 'D2'] }, 'C2'] }],
+    },
+  ];
+  const { ids } = await createTestList(client, { title: 'Bench', items });
+  const [result] = await findLinkTargets(client.database, ids[title]!, '');
+  expect(result?.path).toEqual(expectedPath);
+});
+
 test('leaves out the source item', async () => {
   const { ids } = await createTestList(client, { items: ['Saw', 'Saw blade'] });
   expect(await findTitles(ids.Saw!, 'saw')).toEqual(['Saw blade']);

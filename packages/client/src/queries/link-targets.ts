@@ -12,7 +12,8 @@ async function getNearbyItems(database: LocalDatabase, itemId: string): Promise<
   const list = item && (await getList(database, item.rootId));
   if (!item || !list) return [];
 
-  const titles = (await getAncestors(database, itemId)).map((ancestor) => ancestor.title).slice(1);
+  const ancestors = await getAncestors(database, itemId, MAX_PATH_LENGTH + 1);
+  const titles = ancestors.map((ancestor) => ancestor.title).slice(1);
   const path =
     titles.length < MAX_PATH_LENGTH
       ? [list.title, ...titles]
@@ -29,6 +30,22 @@ async function getNearbyItems(database: LocalDatabase, itemId: string): Promise<
   return rows.map((row) => ({ ...row, notes: '', template: list.template, role: list.role, path }));
 }
 
+async function searchEditableListsFirst(
+  database: LocalDatabase,
+  text: string,
+): Promise<SearchResult[]> {
+  const results = await searchItems(database, { text, isEditable: true });
+  // A search that no list can satisfy would still visit every match.
+  const viewOnlyList = await database
+    .selectFrom('list')
+    .select('rootId')
+    .where('role', '=', 'view')
+    .limit(1)
+    .executeTakeFirst();
+  if (!viewOnlyList) return results;
+  return results.concat(await searchItems(database, { text, isEditable: false }));
+}
+
 /**
  * Returns the items that `itemId` can link to: matches in lists that the user can edit, then in
  * view-only lists. For blank `text` it returns nearby items.
@@ -41,9 +58,6 @@ export async function findLinkTargets(
   const results =
     text.trim() === ''
       ? await getNearbyItems(database, itemId)
-      : [
-          ...(await searchItems(database, { text, isEditable: true })),
-          ...(await searchItems(database, { text, isEditable: false })),
-        ];
+      : await searchEditableListsFirst(database, text);
   return results.filter((result) => result.id !== itemId);
 }

@@ -51,6 +51,14 @@ test('finds an equal title behind more than `limit` other matches', async () => 
   expect(await searchTitles(list, 'top', { limit: 2 })).toEqual(['Top', 'Top 1']);
 });
 
+test('does not count deleted matches or repeated matches towards `limit`', async () => {
+  const list = await createListFixture({ items: ['Top', 'Top 1', 'Top 2', 'Worktop'] });
+
+  await list.deleteItem('Top 1');
+
+  expect(await searchTitles(list, 'top', { limit: 3 })).toEqual(['Top', 'Top 2', 'Worktop']);
+});
+
 test('finds a renamed item by its new title only', async () => {
   const list = await createListFixture({ items: ['Milk'] });
   await searchTitles(list, 'milk');

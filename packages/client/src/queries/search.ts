@@ -42,14 +42,14 @@ interface Criteria {
 
 /**
  * Finds items that contain every word of `text`, ignoring case and accents. Equal titles come first,
- * then titles that start with `text`, other titles, and notes. Each of these queries stops at the
- * limit, so the time does not grow with the number of matches.
+ * then titles that start with `text`, other titles, and notes. SQLite evaluates these criteria in
+ * turn and stops at the limit, so the time does not grow with the number of matches.
  */
 export async function searchItems(
   database: LocalDatabase,
   options: SearchOptions,
 ): Promise<SearchResult[]> {
-  const { text, includesNotes = false, limit = DEFAULT_RESULT_LIMIT } = options;
+  const { text, includesNotes = false } = options;
   const terms = splitSearchTerms(cleanText(text));
   if (terms.length === 0) return [];
   await updateSearchIndex(database);
@@ -61,27 +61,20 @@ export async function searchItems(
     { substrings: terms, includesNotes: false },
     ...(includesNotes ? [{ substrings: terms, includesNotes }] : []),
   ];
-  const resultsById = new Map<string, SearchResult>();
-  for (const criteria of rankedCriteria) {
-    for (const { pathJson, ...row } of await findRows(database, criteria, { ...options, limit })) {
-      if (resultsById.size < limit && !resultsById.has(row.id)) {
-        resultsById.set(row.id, {
-          ...row,
-          path: (JSON.parse(pathJson) as (string | null)[]).filter((title) => title !== null),
-        });
-      }
-    }
-    if (resultsById.size === limit) break;
-  }
-  return [...resultsById.values()];
+  const rows = await findRows(database, rankedCriteria, options);
+  return rows.map(({ pathJson, ...row }) => ({
+    ...row,
+    path: (JSON.parse(pathJson) as (string | null)[]).filter((title) => title !== null),
+  }));
 }
 
 async function findRows(
   database: LocalDatabase,
-  criteria: Criteria,
-  { rootId, isEditable, limit }: SearchOptions,
+  rankedCriteria: Criteria[],
+  { rootId, isEditable, limit = DEFAULT_RESULT_LIMIT }: SearchOptions,
 ): Promise<ResultRow[]> {
-  const conditions = buildTextConditions(criteria);
+  const matches = rankedCriteria.map(selectMatchingRowids);
+  const conditions = [sql`not item.deleted and list.is_downloaded`];
   if (rootId !== undefined) conditions.push(sql`item.root_id = ${rootId}`);
   if (isEditable !== undefined) conditions.push(sql`(list.role != 'view') = ${isEditable}`);
 
@@ -93,19 +86,19 @@ async function findRows(
         iif(grandparent.id = root.id, null, grandparent.title),
         iif(parent.id = root.id, null, parent.title)
       ) as path_json
-    from search_index
-    cross join item on item.rowid = search_index.rowid
+    from (select distinct rowid from (${sql.join(matches, sql` union all `)})) as hit
+    cross join item on item.rowid = hit.rowid
     cross join list on list.root_id = item.root_id
     cross join item as root on root.id = item.root_id
     left join item as parent on parent.id = item.parent_id
     left join item as grandparent on grandparent.id = parent.parent_id
-    where ${sql.join(conditions, sql` and `)} and not item.deleted and list.is_downloaded
+    where ${sql.join(conditions, sql` and `)}
     limit ${limit}
   `.execute(database);
   return rows;
 }
 
-function buildTextConditions({ substrings, includesNotes }: Criteria): RawBuilder<unknown>[] {
+function selectMatchingRowids({ substrings, includesNotes }: Criteria): RawBuilder<unknown> {
   const searchedText = includesNotes
     ? sql`search_index.title || search_index.notes`
     : sql`search_index.title`;
@@ -117,5 +110,5 @@ function buildTextConditions({ substrings, includesNotes }: Criteria): RawBuilde
     else phrases.push(`${includesNotes ? '' : 'title:'}"${substring.replaceAll('"', '""')}"`);
   }
   if (phrases.length > 0) conditions.push(sql`search_index match ${phrases.join(' AND ')}`);
-  return conditions;
+  return sql`select rowid from search_index where ${sql.join(conditions, sql` and `)}`;
 }
