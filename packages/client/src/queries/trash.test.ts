@@ -20,6 +20,25 @@ test('has one entry per deletion, with the descendants that it deleted', async (
   expect(await getCountsByTitle(client)).toEqual({ Door: 0, Shed: 1 });
 });
 
+test('counts the descendants of each top item of one deletion', async () => {
+  const { client, ids, runOperation } = await createListFixture(options);
+
+  await runOperation('deleteItems', { itemIds: [ids.Shed, ids.Fence] });
+
+  expect(await getCountsByTitle(client)).toEqual({ Shed: 2, Fence: 0 });
+});
+
+test('does not count the items of another deletion with the same deletedAt', async () => {
+  const { client, rootId, ids } = await createListFixture(options);
+
+  await client.executeOperations(rootId, [
+    { name: 'deleteItems', args: { itemIds: [ids.Fence] } },
+    { name: 'deleteItems', args: { itemIds: [ids.Shed] } },
+  ]);
+
+  expect(await getCountsByTitle(client)).toEqual({ Shed: 2, Fence: 0 });
+});
+
 test('shows a deleted list without its own entries', async () => {
   const { client, rootId, deleteItem, runOperation } = await createListFixture(options);
   await deleteItem('Fence');

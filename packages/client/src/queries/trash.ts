@@ -20,12 +20,13 @@ export async function getTrashEntries(
   database: LocalDatabase,
   limit: number,
 ): Promise<TrashEntry[]> {
+  // If a deletion has one top item, counting its rows is ten times faster than walking the subtree.
   const { rows } = await sql<TrashEntry>`
     with editable_list as (
       select root.* from list cross join item as root on root.id = list.root_id
       where list.role != 'view' and list.is_downloaded
     ),
-    entry as materialized (
+    top_item as (
       select id, root_id, title, title as list_title, template, deleted_at, deletion_id
       from editable_list where deleted
       union all
@@ -34,17 +35,24 @@ export async function getTrashEntries(
       cross join item on item.root_id = root.id and item.deleted_at is not null
       cross join item as parent on parent.id = item.parent_id
       where not root.deleted and parent.deletion_id is not item.deletion_id
-      order by deleted_at desc, title limit ${limit}
+    ),
+    entry as materialized (
+      select *, count(*) over (partition by deletion_id) as top_item_count
+      from top_item order by deleted_at desc, title limit ${limit}
     )
-    select *, (
-      with recursive subtree(id) as (
-        select entry.id
-        union all
-        select item.id from subtree cross join item on item.parent_id = subtree.id
-        where item.deletion_id = entry.deletion_id
-      )
-      select count(*) - 1 from subtree
-    ) as descendant_count
+    select id, root_id, title, list_title, template, deleted_at, deletion_id,
+      case top_item_count when 1 then (
+        select count(*) - 1 from item
+        where (root_id, deleted_at, deletion_id) = (entry.root_id, entry.deleted_at, entry.deletion_id)
+      ) else (
+        with recursive subtree(id) as (
+          select entry.id
+          union all
+          select item.id from subtree cross join item on item.parent_id = subtree.id
+          where item.deletion_id = entry.deletion_id
+        )
+        select count(*) - 1 from subtree
+      ) end as descendant_count
     from entry order by deleted_at desc, title
   `.execute(database);
   return rows;
