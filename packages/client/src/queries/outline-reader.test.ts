@@ -6,14 +6,15 @@ import {
 import { createOfflineClient } from '../../../../test/support/offline-client';
 import { openSqliteConnection } from '../../../../test/support/sqlite-connection';
 import type { PlannerClient } from '../types';
+import type { Grouping } from './outline-groups';
 import { createOutlineReader, type Outline, type OutlineRequest } from './outline-reader';
-import { getUncheckedCountsByGroup, type Grouping } from './outline-structure';
 
 const BY_AISLE: Grouping = {
   def: { id: 'aisle', type: 'text', options: [], groupOrder: [] },
   includesAllLeaves: false,
   locale: 'en-US',
 };
+const ALL_LEAVES_BY_AISLE: Grouping = { ...BY_AISLE, includesAllLeaves: true };
 
 let client: PlannerClient;
 let readRowCount = 0;
@@ -176,9 +177,7 @@ describe('grouping', () => {
   test('with includesAllLeaves groups the leaves in outline order', async () => {
     const { readOutline } = await openOutline(ITEMS);
 
-    const lines = getLines(
-      await readOutline({ grouping: { ...BY_AISLE, includesAllLeaves: true } }),
-    );
+    const lines = getLines(await readOutline({ grouping: ALL_LEAVES_BY_AISLE }));
 
     expect(lines).toEqual(['[2]', 'Basil', 'Lemons', '[10]', 'Rice', 'Flour', '[null]', 'Candles']);
   });
@@ -193,13 +192,63 @@ describe('grouping', () => {
     expect(getLines(await readOutline({ grouping: BY_AISLE }))).toEqual(['[3]', 'Salt']);
   });
 
-  test('counts the unchecked members of each group', async () => {
-    const { rootId } = await openOutline(ITEMS);
+  test('counts the unchecked members of each group, also beyond limit', async () => {
+    const { readOutline } = await openOutline(ITEMS);
 
-    const grouping = { ...BY_AISLE, includesAllLeaves: true };
-    const counts = await getUncheckedCountsByGroup(client.database, rootId, grouping);
+    const outline = await readOutline({ grouping: ALL_LEAVES_BY_AISLE, limit: 1 });
 
-    expect(Object.fromEntries(counts)).toEqual({ '2': 2, '10': 1, '': 1 });
+    expect(Object.fromEntries(outline.uncheckedCountsByGroup)).toEqual({ '2': 2, '10': 1, '': 1 });
+  });
+
+  test('counts again after one item is checked and another unchecked', async () => {
+    const { rootId, ids, readOutline, checkItem } = await openOutline(ITEMS);
+    await readOutline({ grouping: ALL_LEAVES_BY_AISLE });
+
+    await checkItem('Basil');
+    await executeOperation(client, rootId, 'setChecked', { itemIds: [ids.Flour!], checked: false });
+
+    const outline = await readOutline({ grouping: ALL_LEAVES_BY_AISLE });
+    expect(Object.fromEntries(outline.uncheckedCountsByGroup)).toEqual({ '2': 1, '10': 2, '': 1 });
+  });
+
+  test('does not count again when only range changes', async () => {
+    const { readOutline } = await openOutline(ITEMS);
+    const { uncheckedCountsByGroup } = await readOutline({ grouping: BY_AISLE });
+
+    const outline = await readOutline({
+      grouping: BY_AISLE,
+      range: { startIndex: 1, endIndex: 3 },
+    });
+
+    expect(outline.uncheckedCountsByGroup).toBe(uncheckedCountsByGroup);
+  });
+
+  test('keeps the outline order within a group whose values differ in case', async () => {
+    const aisles = ['Dairy', 'dairy', 'Dairy'];
+    const { readOutline } = await openOutline(
+      aisles.map((aisle, index) => ({ title: `Item ${index}`, values: { aisle } })),
+    );
+
+    expect(getLines(await readOutline({ grouping: BY_AISLE }))).toEqual([
+      '[Dairy]',
+      ...createTitles(3),
+    ]);
+  });
+
+  test('with hidesChecked leaves out checked leaves', async () => {
+    const { readOutline } = await openOutline(ITEMS);
+
+    const outline = await readOutline({ grouping: ALL_LEAVES_BY_AISLE, hidesChecked: true });
+
+    expect(getLines(outline)).not.toContain('Flour');
+  });
+
+  test('with includesAllLeaves has no group for an item without children', async () => {
+    const { ids, readOutline } = await openOutline(ITEMS);
+
+    const outline = await readOutline({ itemId: ids.Rice!, grouping: ALL_LEAVES_BY_AISLE });
+
+    expect(outline.entries).toEqual([]);
   });
 });
 

@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
+import { getUncheckedCountsByGroup } from './outline-groups';
 import { getOutlineRows, type OutlineRow } from './outline-rows';
 import {
   getOutlineStructure,
@@ -16,17 +18,33 @@ export interface OutlineRequest extends StructureOptions {
 
 export interface Outline extends OutlineStructure {
   rowsById: ReadonlyMap<string, OutlineRow>;
+  uncheckedCountsByGroup: ReadonlyMap<string, number>;
 }
 
 export type OutlineReader = (database: LocalDatabase, request: OutlineRequest) => Promise<Outline>;
 
+const NO_COUNTS: ReadonlyMap<string, number> = new Map();
+
+/** Keeps the latest read, also while it is in flight, until `key` changes or the read fails. */
+function createReadCache<Result>(): (key: string, read: () => Promise<Result>) => Promise<Result> {
+  let entry: { key: string; result: Promise<Result> } | null = null;
+  return (key, read) => {
+    if (entry?.key !== key) {
+      entry = { key, result: read() };
+      entry.result.catch(() => (entry = null));
+    }
+    return entry.result;
+  };
+}
+
 /**
  * Creates the reader of one open outline. It reuses the structure until the list's
- * `structureVersion` or the request changes, so checking an item rereads only the range's rows.
- * A row that has not changed keeps its object identity.
+ * `structureVersion` or the request changes, so checking an item rereads only the range's rows and
+ * the groups' counts. A row that has not changed keeps its object identity.
  */
 export function createOutlineReader(): OutlineReader {
-  let cache: { key: string; structure: OutlineStructure } | null = null;
+  const getCachedStructure = createReadCache<OutlineStructure>();
+  const getCachedCounts = createReadCache<Map<string, number>>();
   let rowsById = new Map<string, OutlineRow>();
 
   function reuseUnchangedRow(row: OutlineRow): OutlineRow {
@@ -35,15 +53,20 @@ export function createOutlineReader(): OutlineReader {
   }
 
   return async (database, { range, ...options }) => {
-    const list = await database
-      .selectFrom('list')
-      .select('structureVersion')
-      .where('rootId', '=', options.rootId)
-      .executeTakeFirst();
-    const key = JSON.stringify([list?.structureVersion, options]);
-    const structure =
-      cache?.key === key ? cache.structure : await getOutlineStructure(database, options);
-    cache = { key, structure };
+    // `total_changes()` grows with every write, so scrolling alone never counts the groups again.
+    const {
+      rows: [versions],
+    } = await sql<{ structureVersion: number; changeCount: number }>`
+      select structure_version, total_changes() as change_count from list where root_id = ${options.rootId}
+    `.execute(database);
+    const key = JSON.stringify([versions?.structureVersion, options]);
+    const structure = await getCachedStructure(key, () => getOutlineStructure(database, options));
+    const { membership } = structure;
+    const uncheckedCountsByGroup = membership
+      ? await getCachedCounts(`${versions?.changeCount} ${key}`, () =>
+          getUncheckedCountsByGroup(database, membership),
+        )
+      : NO_COUNTS;
 
     // After a bulk delete the range can lie beyond the last entry.
     const overshoot = Math.max(0, range.endIndex - structure.entries.length);
@@ -52,6 +75,6 @@ export function createOutlineReader(): OutlineReader {
       .map((entry) => entry.id);
     const rows = await getOutlineRows(database, rangeIds);
     rowsById = new Map(rows.map((row) => [row.id, reuseUnchangedRow(row)]));
-    return { ...structure, rowsById };
+    return { ...structure, rowsById, uncheckedCountsByGroup };
   };
 }

@@ -31,7 +31,7 @@ async function getSubtreeColumns(database: LocalDatabase, itemId: string): Promi
       'ids', json_group_array(item.id),
       'depths', json_group_array(depth),
       'titles', json_group_array(title),
-      'checkedFlags', json_group_array(checked),
+      'checkedFlags', json_group_array(item.checked),
       'checkedQuantities', json_group_array(nullif(checked_quantity, 0))
     ) as columns_json
     from ${selectPreorder([itemId])} cross join item on item.rowid = item_rowid

@@ -1,24 +1,26 @@
 import type { AttributeDef, Value } from '../model/types';
 import { groupByValue, mergeGroupOrder } from './group-by-value';
 
-function getGroupValues(values: (Value | null)[], def: Partial<AttributeDef> = {}) {
-  const members = values.map((value) => ({ value }));
-  return groupByValue(members, { type: 'text', options: [], groupOrder: [], ...def }, 'en-US').map(
-    (group) => group.value,
+async function getGroupValues(values: (Value | null)[], def: Partial<AttributeDef> = {}) {
+  const groups = await groupByValue(
+    values,
+    { type: 'text', options: [], groupOrder: [], ...def },
+    'en-US',
   );
+  return groups.map((group) => group.value);
 }
 
 describe('groupByValue', () => {
-  test('orders text naturally', () => {
-    expect(getGroupValues(['10', '2', 'Bakery', '2B'])).toEqual(['2', '2B', '10', 'Bakery']);
+  test('orders text naturally', async () => {
+    expect(await getGroupValues(['10', '2', 'Bakery', '2B'])).toEqual(['2', '2B', '10', 'Bakery']);
   });
 
-  test('merges texts that differ only in case or whitespace', () => {
-    expect(getGroupValues(['Bakery', 'bakery '])).toEqual(['Bakery']);
+  test('merges texts that differ only in case or whitespace', async () => {
+    expect(await getGroupValues(['Bakery', 'bakery '])).toEqual(['Bakery']);
   });
 
-  test('puts null last', () => {
-    expect(getGroupValues([null, '2', 'Bakery'])).toEqual(['2', 'Bakery', null]);
+  test('puts null last', async () => {
+    expect(await getGroupValues([null, '2', 'Bakery'])).toEqual(['2', 'Bakery', null]);
   });
 
   test.each<[Partial<AttributeDef>, Value[], Value[]]>([
@@ -26,12 +28,12 @@ describe('groupByValue', () => {
     [{ type: 'date' }, ['2027-10-01', '2027-03-09'], ['2027-03-09', '2027-10-01']],
     [{ type: 'boolean' }, [false, true], [true, false]],
     [{ type: 'choice', options: ['Low', 'High'] }, ['High', 'Low'], ['Low', 'High']],
-  ])('orders the values of %j', (def, values, expectedValues) => {
-    expect(getGroupValues(values, def)).toEqual(expectedValues);
+  ])('orders the values of %j', async (def, values, expectedValues) => {
+    expect(await getGroupValues(values, def)).toEqual(expectedValues);
   });
 
-  test('puts the keys of groupOrder before the others', () => {
-    const groupValues = getGroupValues([null, '1', '2', 'Bakery', '7'], {
+  test('puts the keys of groupOrder before the others', async () => {
+    const groupValues = await getGroupValues([null, '1', '2', 'Bakery', '7'], {
       groupOrder: ['bakery', '7'],
     });
 

@@ -1,5 +1,6 @@
 import { MAX_ORDERED_GROUPS, MAX_TEXT_VALUE_LENGTH } from '../limits';
 import type { AttributeDef, Value } from '../model/types';
+import { forEachInSlices } from '../scheduling';
 import { countCodePoints } from '../text/clean-text';
 
 type GroupingDef = Pick<AttributeDef, 'type' | 'options' | 'groupOrder'>;
@@ -7,11 +8,12 @@ type GroupingDef = Pick<AttributeDef, 'type' | 'options' | 'groupOrder'>;
 /** No value has this key, because a text value or an option is never blank. */
 const UNGROUPED_KEY = '';
 
-export interface ValueGroup<Member> {
+export interface ValueGroup {
   key: string;
   /** The value of the first member, or null for the "Ungrouped" group. */
   value: Value | null;
-  members: Member[];
+  /** The ascending indexes of the members in the grouped values. */
+  indexes: number[];
 }
 
 /** Text values that differ only in case or whitespace have the same key. */
@@ -22,20 +24,23 @@ export function getGroupKey(def: Pick<AttributeDef, 'type'>, value: Value | null
 }
 
 /** Groups are ordered by `def.groupOrder`, then naturally, with "Ungrouped" last. */
-export function groupByValue<Member extends { value: Value | null }>(
-  members: readonly Member[],
+export async function groupByValue(
+  values: readonly (Value | null)[],
   def: GroupingDef,
   locale: string,
-): ValueGroup<Member>[] {
-  const groupsByKey = new Map<string, ValueGroup<Member>>();
-  const keysByValue = new Map<Value | null, string>();
-  for (const member of members) {
-    const key = keysByValue.get(member.value) ?? getGroupKey(def, member.value);
-    keysByValue.set(member.value, key);
-    const group = groupsByKey.get(key);
-    if (group) group.members.push(member);
-    else groupsByKey.set(key, { key, value: member.value, members: [member] });
-  }
+): Promise<ValueGroup[]> {
+  const groupsByKey = new Map<string, ValueGroup>();
+  const groupsByValue = new Map<Value | null, ValueGroup>();
+  await forEachInSlices(values, (value, index) => {
+    let group = groupsByValue.get(value);
+    if (!group) {
+      const key = getGroupKey(def, value);
+      group = groupsByKey.get(key) ?? { key, value, indexes: [] };
+      groupsByKey.set(key, group);
+      groupsByValue.set(value, group);
+    }
+    group.indexes.push(index);
+  });
 
   const ranksByKey = new Map(def.groupOrder.map((key, index) => [key, index]));
   ranksByKey.set(UNGROUPED_KEY, def.groupOrder.length + 1);

@@ -16,7 +16,7 @@ interface GroupHeaderProps {
   group: GroupEntry;
   title: string;
   /** Undefined while it is being read. */
-  uncheckedCount: number | undefined;
+  uncheckedCount: number;
   canEdit: boolean;
   isDragged: boolean;
   onAdd: (group: GroupEntry) => void;
@@ -30,7 +30,7 @@ export const GroupHeader = memo(function GroupHeader(props: GroupHeaderProps) {
     <View style={props.isDragged && styles.dragged} testID={testID}>
       <SectionHeader
         title={title}
-        detail={uncheckedCount === undefined ? undefined : remainingText}
+        detail={remainingText}
         trailing={
           <IconButton
             icon={Plus}

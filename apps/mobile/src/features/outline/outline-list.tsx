@@ -87,13 +87,12 @@ export function OutlineList(props: OutlineListProps): ReactNode {
     const isDragged =
       drag.source !== null && index >= drag.source.startIndex && index < drag.source.endIndex;
     if (entry.type === 'group') {
-      const counts = data.uncheckedCountsByGroup;
       return (
         groupDef && (
           <GroupHeader
             group={entry}
             title={getGroupTitle(groupDef, entry, locale)}
-            uncheckedCount={counts && (counts.get(entry.groupKey) ?? 0)}
+            uncheckedCount={outline.uncheckedCountsByGroup.get(entry.groupKey) ?? 0}
             canEdit={page.canEdit}
             isDragged={isDragged}
             onAdd={props.onAddToGroup}

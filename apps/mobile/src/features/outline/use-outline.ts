@@ -3,7 +3,6 @@ import {
   type Outline,
   type OutlineRequest,
 } from '@planner/client/queries/outline-reader';
-import { getUncheckedCountsByGroup } from '@planner/client/queries/outline-structure';
 import { MAX_ITEMS_PER_LIST } from '@planner/core/limits';
 import type { Item } from '@planner/core/model/types';
 import { useState } from 'react';
@@ -25,7 +24,6 @@ const HIDE_CHECKED_DELAY_MS = 1_200;
 export interface OutlineData {
   /** Undefined until the first read. */
   outline: Outline | undefined;
-  uncheckedCountsByGroup: ReadonlyMap<string, number> | undefined;
   setFirstVisibleIndex(index: number): void;
   loadMore(): void;
   loadAll(): void;
@@ -61,18 +59,9 @@ export function useOutline(item: Item, settings: OutlineSettings): OutlineData {
     keepPreviousData: true,
     structuralSharing: false,
   });
-  const { data: uncheckedCountsByGroup } = useLocalQuery({
-    queryKey: ['uncheckedCountsByGroup', itemId, grouping],
-    rootId,
-    queryFn: async (database) =>
-      grouping ? getUncheckedCountsByGroup(database, itemId, grouping) : new Map<string, number>(),
-    enabled: grouping !== null && outline !== undefined,
-    keepPreviousData: true,
-  });
 
   return {
     outline,
-    uncheckedCountsByGroup,
     setFirstVisibleIndex: (index) => setAnchorIndex(index - (index % RANGE_STEP)),
     loadMore() {
       if (outline?.hasMore && !isPlaceholderData) setLimit(limit * PAGE_GROWTH_FACTOR);
