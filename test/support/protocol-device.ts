@@ -3,7 +3,7 @@ import { createSyncApi } from '@planner/client/api/sync-api';
 import { splitIntoChunks } from '@planner/core/collections';
 import { MAX_ITEMS_PER_OPERATION } from '@planner/core/limits';
 import { generateId } from '@planner/core/model/ids';
-import { unpackRows } from '@planner/core/model/row-batch';
+import { unpackRows, type RowBatch } from '@planner/core/model/row-batch';
 import { KEY_COLUMNS, type SyncedTableName, type SyncedTables } from '@planner/core/model/tables';
 import { getTemplateAttributeDefs } from '@planner/core/model/templates';
 import type { LinkKind } from '@planner/core/model/types';
@@ -19,7 +19,7 @@ import type {
 } from '@planner/core/protocol/sync';
 import { openProtocolSocket, type ProtocolSocket } from './protocol-socket';
 
-type PullOptions = Partial<Pick<PullRequest, 'cursor' | 'syncEpoch' | 'pageToken'>>;
+type PullOptions = Partial<Omit<PullRequest, 'rootId' | 'deviceId'>>;
 
 export type PullResult = PullCompletion & { isSnapshot: boolean; pages: PullResponse[] };
 
@@ -82,11 +82,25 @@ export function getPulledRows<Table extends SyncedTableName>(
   table: Table,
 ): SyncedTables[Table][] {
   const rowsByKey = new Map<string, unknown>();
-  const batches = pages.flatMap((page) => page.batches).filter((batch) => batch.table === table);
-  for (const row of batches.flatMap(unpackRows)) {
+  const batches = pages.flatMap((page) => page.batches);
+  for (const row of batches.flatMap((batch) => getBatchRows(batch, table))) {
     rowsByKey.set(KEY_COLUMNS[table].map((name) => row[name]).join(), row);
   }
   return [...rowsByKey.values()] as SyncedTables[Table][];
+}
+
+function getBatchRows(batch: RowBatch, table: SyncedTableName): Record<string, unknown>[] {
+  if (batch.table === table) return unpackRows(batch);
+  const { itemValues } = batch;
+  if (table !== 'attributeValue' || !itemValues) return [];
+  return unpackRows(batch).flatMap(({ id: itemId, rootId }, index) =>
+    Object.entries(itemValues[index] ?? {}).map(([defId, value]) => ({
+      itemId,
+      defId,
+      rootId,
+      value,
+    })),
+  );
 }
 
 export function createProtocolDevice(serverUrl: string, session: Session): ProtocolDevice {

@@ -25,6 +25,8 @@ const pullStateSchema = yup.object({
   syncEpoch: yup.string().defined(),
   purgeSequence: sequenceSchema,
   isSnapshot: yup.boolean().defined(),
+  /** Whether each item comes with all of its values. Only a snapshot does that. */
+  embedsValues: yup.boolean().default(false),
   position: pullPositionSchema.test(
     'keyLength',
     ({ table, lastRow }) => !lastRow || lastRow.key.length === KEY_COLUMNS[table].length,

@@ -1,10 +1,16 @@
 import { generateId } from '@planner/core/model/ids';
+import type { Value } from '@planner/core/model/types';
+import type { Operation } from '@planner/core/operations/operation';
 import { buildDelete, buildRename, getPulledRows } from '../../../../test/support/protocol-device';
 import { setUpProtocolFixture } from '../../../../test/support/protocol-fixture';
 import { MAX_PAGE_BYTES, MAX_PAGE_ROW_COUNT } from './read-page';
 import { changeSyncEpoch } from './sync-epoch';
 
 const fixture = setUpProtocolFixture();
+
+function buildSetValue(itemId: string, defId: string, value: Value | null): Operation {
+  return { name: 'setAttributeValue', args: { itemIds: [itemId], defId, value } };
+}
 
 describe('a pull', () => {
   test('from cursor 0 returns the whole list as a snapshot', async () => {
@@ -71,6 +77,37 @@ describe('a pull', () => {
   });
 });
 
+describe('a pull of a list with values', () => {
+  beforeEach(async () => {
+    const { owner, rootId, itemId } = fixture;
+    await owner.push(
+      rootId,
+      buildSetValue(itemId, 'quantity', 2),
+      buildSetValue(itemId, 'aisle', '7'),
+      buildSetValue(itemId, 'aisle', null),
+    );
+  });
+
+  test('sends values as itemValues with acceptsItemValues, cleared ones included', async () => {
+    const { batches } = await fixture.owner.pullPage(fixture.rootId, { acceptsItemValues: true });
+
+    expect(batches.map(({ table, itemValues }) => [table, itemValues])).toEqual([
+      ['attributeDef', undefined],
+      ['item', [{}, { quantity: 2, aisle: null }]],
+    ]);
+  });
+
+  test.each([
+    ['without acceptsItemValues', {}],
+    ['after a cursor', { acceptsItemValues: true, cursor: 2 }],
+  ])('sends values as a batch of their own %s', async (_description, options) => {
+    const { batches } = await fixture.owner.pullPage(fixture.rootId, options);
+
+    expect(batches.find((batch) => batch.table === 'attributeValue')?.rows).toHaveLength(2);
+    expect(batches.filter((batch) => batch.itemValues)).toEqual([]);
+  });
+});
+
 test('a page ends at MAX_PAGE_BYTES', async () => {
   const { owner, rootId } = fixture;
   const notes = 'x'.repeat(5_000);
@@ -123,6 +160,30 @@ describe('a pull of several pages', () => {
     expect(new Map(items.map((item) => [item.id, item]))).toEqual(
       new Map(expectedItems.map((item) => [item.id, item])),
     );
+  });
+
+  test('with acceptsItemValues ends at the current values when rows change between pages', async () => {
+    const { owner, rootId, itemId } = fixture;
+    const lastId = itemIds.at(-1)!;
+    await owner.push(rootId, buildSetValue(itemId, 'aisle', '7'));
+    // Pages are in version order, so this leaves itemId within the first page.
+    await owner.push(rootId, {
+      name: 'setChecked',
+      args: { itemIds: itemIds.slice(0, 200), checked: true },
+    });
+    await owner.push(rootId, buildSetValue(lastId, 'quantity', 2));
+    const firstPage = await owner.pullPage(rootId, { acceptsItemValues: true });
+    await owner.push(
+      rootId,
+      { name: 'deleteAttributeDef', args: { defId: 'aisle' } },
+      buildRename(lastId, 'Renamed'),
+    );
+
+    const rest = await owner.pull(rootId, { pageToken: firstPage.nextPageToken! });
+
+    const expectedValues = getPulledRows((await owner.pull(rootId)).pages, 'attributeValue');
+    const values = getPulledRows([firstPage, ...rest.pages], 'attributeValue');
+    expect(new Set(values)).toEqual(new Set(expectedValues));
   });
 
   test('authorizes each page', async () => {

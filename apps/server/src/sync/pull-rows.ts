@@ -25,6 +25,7 @@ export const pullRequestSchema = yup.object({
   deviceId: idSchema.optional(),
   cursor: sequenceSchema.default(0),
   syncEpoch: yup.string(),
+  acceptsItemValues: yup.boolean().default(false),
   pageToken: yup.string(),
 });
 
@@ -52,7 +53,7 @@ export function pullRows(
       const list = await getViewableList(transaction, userId, query.rootId);
       const state = query.pageToken ? resumePull(list, query.pageToken) : startPull(list, query);
       const { isSnapshot } = state;
-      const { batches, nextPosition } = await readPage(transaction, list, state.position);
+      const { batches, nextPosition } = await readPage(transaction, list, state);
       if (nextPosition) {
         const nextPageToken = encodePageToken({ ...state, position: nextPosition });
         return { isSnapshot, batches, nextPageToken, completion: null };
@@ -91,7 +92,8 @@ function startPull(list: PulledList, query: PullQuery): PullState {
   const { syncEpoch, purgeSequence, changeSequence } = list;
   const isSnapshot = cursor === 0 || cursor < purgeSequence || !isKnownCursor(list, query);
   const position = startRound(isSnapshot ? 0 : cursor, changeSequence);
-  return { syncEpoch, purgeSequence, isSnapshot, position };
+  const embedsValues = isSnapshot && query.acceptsItemValues;
+  return { syncEpoch, purgeSequence, isSnapshot, embedsValues, position };
 }
 
 function resumePull(list: PulledList, pageToken: string): PullState {

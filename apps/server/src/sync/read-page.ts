@@ -1,4 +1,4 @@
-import { packRows, type RowBatch } from '@planner/core/model/row-batch';
+import { packRows, type ItemValues, type RowBatch } from '@planner/core/model/row-batch';
 import {
   KEY_COLUMNS,
   SYNCED_COLUMNS,
@@ -7,15 +7,19 @@ import {
 } from '@planner/core/model/tables';
 import { sql } from 'kysely';
 import type { ServerDatabase } from '../database/schema';
-import type { PullPosition } from './page-token';
+import type { PullPosition, PullState } from './page-token';
 
 export const MAX_PAGE_ROW_COUNT = 5_000;
 /** A page ends with the row that reaches this size, measured before `packRows`. */
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
-/** Bounds the memory of one query, since one row can exceed 20 kB. */
-const QUERY_ROW_LIMIT = 500;
+/** Bounds the memory of one query, since an item with its values can exceed 100 kB. */
+const QUERY_ROW_LIMIT = 250;
 
-type VersionedRow = Record<string, unknown> & { version: number };
+const ITEM_VALUES_COLUMN = sql`(
+  select coalesce(json_object_agg(def_id, value), '{}') from attribute_value where item_id = item.id
+) as item_values`;
+
+type VersionedRow = Record<string, unknown> & { version: number; itemValues?: ItemValues };
 
 export interface Page {
   batches: RowBatch[];
@@ -27,20 +31,20 @@ export function startRound(sinceVersion: number, untilVersion: number): PullPosi
   return { sinceVersion, untilVersion, table: SYNCED_TABLE_NAMES[0], lastRow: null };
 }
 
-/** Reads from `startPosition`. `changeSequence` must come from the snapshot of `transaction`. */
+/** Reads from `state.position`. `changeSequence` must come from the snapshot of `transaction`. */
 export async function readPage(
   transaction: ServerDatabase,
   list: { rootId: string; changeSequence: number },
-  startPosition: PullPosition,
+  state: Pick<PullState, 'position' | 'embedsValues'>,
 ): Promise<Page> {
   const rowsByTable = new Map<SyncedTableName, VersionedRow[]>();
   let rowCount = 0;
   let byteCount = 0;
 
-  let position: PullPosition | null = startPosition;
+  let position: PullPosition | null = state.position;
   while (position) {
     const { table } = position;
-    const rows = await readRows(transaction, list.rootId, position);
+    const rows = await readRows(transaction, list.rootId, position, state.embedsValues);
     for (const row of rows) {
       // A row of a later round replaces one with the same key, so each table keeps its order.
       const tableRows = rowsByTable.get(table) ?? [];
@@ -64,7 +68,10 @@ export async function readPage(
 }
 
 function packTables(rowsByTable: Map<SyncedTableName, VersionedRow[]>): RowBatch[] {
-  return Array.from(rowsByTable, ([table, rows]) => packRows(table, SYNCED_COLUMNS[table], rows));
+  return Array.from(rowsByTable, ([table, rows]) => ({
+    ...packRows(table, SYNCED_COLUMNS[table], rows),
+    ...(rows[0]?.itemValues && { itemValues: rows.map((row) => row.itemValues ?? {}) }),
+  }));
 }
 
 function getPositionAfterRow(position: PullPosition, row: VersionedRow): PullPosition {
@@ -87,9 +94,13 @@ async function readRows(
   transaction: ServerDatabase,
   rootId: string,
   { sinceVersion, untilVersion, table, lastRow }: PullPosition,
+  embedsValues: boolean,
 ): Promise<VersionedRow[]> {
   if (sinceVersion === untilVersion) return [];
+  // Later rounds still need the table, because a value can change while its item does not.
+  if (embedsValues && table === 'attributeValue' && sinceVersion === 0) return [];
   const columns = SYNCED_COLUMNS[table].map((column) => sql.ref(column));
+  if (embedsValues && table === 'item') columns.push(ITEM_VALUES_COLUMN);
   const order = sql.join(['version', ...KEY_COLUMNS[table]].map((column) => sql.ref(column)));
   const isAfterPosition = lastRow
     ? sql`(${order}) > (${sql.join([lastRow.version, ...lastRow.key])})`

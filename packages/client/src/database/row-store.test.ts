@@ -1,12 +1,13 @@
 import { packRows } from '@planner/core/model/row-batch';
+import { SYNCED_COLUMNS } from '@planner/core/model/tables';
 import { createListFixture } from '../../../../test/operations/list-fixture';
-import { convertBatchToWrite, storeWrites } from './row-store';
+import { storeBatches } from './row-store';
 
 async function storeValues(rows: Record<string, unknown>[]): Promise<unknown[]> {
   const { client, rootId } = await createListFixture();
   const fullRows = rows.map((row, index) => ({ itemId: `${index}`, defId: 'a', rootId, ...row }));
   const batch = packRows('attributeValue', Object.keys(fullRows[0]), fullRows);
-  await storeWrites(client.database, rootId, [convertBatchToWrite(batch)]);
+  await storeBatches(client.database, rootId, [batch]);
   const storedRows = await client.database.selectFrom('attributeValue').select('value').execute();
   return storedRows.map((row) => row.value);
 }
@@ -24,3 +25,22 @@ test.each(VALUES)('stores the constant value %j with its type', async (value) =>
 test('ignores a column that the schema lacks', async () => {
   expect(await storeValues([{ value: 1, addedLater: true }])).toEqual([1]);
 });
+
+test.each(['price-EUR', '0', '-1', '_a'])(
+  'stores the itemValues of defId %j with their types',
+  async (defId) => {
+    const { client, rootId } = await createListFixture();
+    const { database } = client;
+    const root = await database.selectFrom('item').selectAll().executeTakeFirstOrThrow();
+    const items = VALUES.map((_, index) => ({ ...root, id: `${index}`, parentId: rootId }));
+    const itemValues = VALUES.map((value) => ({ [defId]: value }));
+
+    await storeBatches(database, rootId, [
+      { ...packRows('item', SYNCED_COLUMNS.item, items), itemValues },
+    ]);
+
+    expect(await database.selectFrom('attributeValue').selectAll().execute()).toEqual(
+      VALUES.map((value, index) => ({ itemId: `${index}`, defId, rootId, value })),
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import { packRows, type RowBatch } from '@planner/core/model/row-batch';
+import { getColumnValues, packRows, type RowBatch } from '@planner/core/model/row-batch';
 import { groupChanges, type RowChange } from '@planner/core/model/row-change';
 import {
   convertToSnakeCase,
@@ -21,20 +21,19 @@ export function convertChangesToWrites(changes: readonly RowChange[]): RowWrite[
   }));
 }
 
-export function convertBatchToWrite(batch: RowBatch): RowWrite {
-  return { ...batch, eventType: 'INSERT' };
-}
-
 /** Stores rows of the list `rootId`. An INSERT replaces a row that has the same key. */
 export async function storeWrites(
   database: LocalDatabase,
   rootId: string,
   writes: readonly RowWrite[],
 ): Promise<void> {
-  for (const write of writes) await database.executeQuery(compileWrite(write));
+  for (const write of writes) {
+    await database.executeQuery(compileWrite(write));
+    if (write.itemValues) await database.executeQuery(compileValueInsert(rootId, write));
+  }
 
   // Values decide the grouping. A trigger, as on `item`, would double the time to store them.
-  if (writes.some((write) => write.table === 'attributeValue')) {
+  if (writes.some((write) => write.table === 'attributeValue' || write.itemValues)) {
     await database.executeQuery(
       CompiledQuery.raw(
         'update list set structure_version = structure_version + 1 where root_id = ?',
@@ -42,6 +41,18 @@ export async function storeWrites(
       ),
     );
   }
+}
+
+export function storeBatches(
+  database: LocalDatabase,
+  rootId: string,
+  batches: readonly RowBatch[],
+): Promise<void> {
+  return storeWrites(
+    database,
+    rootId,
+    batches.map((batch) => ({ ...batch, eventType: 'INSERT' })),
+  );
 }
 
 export async function deleteListRows(database: LocalDatabase, rootId: string): Promise<void> {
@@ -84,6 +95,17 @@ function compileWrite(write: RowWrite): CompiledQuery {
   );
 }
 
+function compileValueInsert(rootId: string, batch: RowBatch): CompiledQuery {
+  const entries = getColumnValues(batch, 'id').map((id, index) => [id, batch.itemValues?.[index]]);
+  return CompiledQuery.raw(
+    `insert into attribute_value (item_id, def_id, root_id, value)
+    select item.key, def.key, ?, nullif(item.value -> def.key, 'null')
+    from jsonb_each(?) as item, jsonb_each(item.value) as def where true
+    on conflict do update set value = excluded.value`,
+    [rootId, JSON.stringify(Object.fromEntries(entries))],
+  );
+}
+
 /** Selects `columns` of the batch. Its rows are one JSON parameter, which SQLite unpacks natively. */
 function compileSource(
   batch: RowBatch,
@@ -93,7 +115,9 @@ function compileSource(
   const expressions = columns.map((column) => {
     const isJson = JSON_COLUMNS.has(column);
     const index = batch.columns.indexOf(column);
-    if (index >= 0) return isJson ? `nullif(value -> ${index}, 'null')` : `value ->> ${index}`;
+    // SQLite would convert a bare index to this path for each row.
+    const path = `'$[${index}]'`;
+    if (index >= 0) return isJson ? `nullif(value -> ${path}, 'null')` : `value ->> ${path}`;
 
     const constant = batch.constants[column];
     parameters.push(isJson && constant !== null ? JSON.stringify(constant) : constant);

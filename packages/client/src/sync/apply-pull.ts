@@ -1,11 +1,11 @@
 import { purgeDeletedItems } from '@planner/core/model/purge';
-import { unpackRows, type RowBatch } from '@planner/core/model/row-batch';
+import { countItemRows, getColumnValues, type RowBatch } from '@planner/core/model/row-batch';
 import type { RowChange } from '@planner/core/model/row-change';
 import type { PullCompletion } from '@planner/core/protocol/sync';
 import {
-  convertBatchToWrite,
   convertChangesToWrites,
   deleteListRows,
+  storeBatches,
   storeWrites,
 } from '../database/row-store';
 import { deleteAcknowledgedOperations } from './apply-commit';
@@ -62,7 +62,7 @@ export async function applyPull(
 
   await rebaseList(transaction, rootId, async () => {
     if (pull.replacesRows) await deleteListRows(database, rootId);
-    await storeWrites(database, rootId, batches.map(convertBatchToWrite));
+    await storeBatches(database, rootId, batches);
     await replaceCrossListLinks(transaction, pull);
     if (completion.purgedBefore) await purgeDeletedItems(database, rootId, completion.purgedBefore);
     await updateListState(database, rootId, {
@@ -104,8 +104,7 @@ async function replaceCrossListLinks(
 }
 
 function getHighlightedItemIds(batches: RowBatch[]): string[] {
+  if (countItemRows(batches) > MAX_HIGHLIGHTED_ITEMS) return [];
   const itemBatches = batches.filter((batch) => batch.table === 'item');
-  const itemCount = itemBatches.reduce((count, batch) => count + batch.rows.length, 0);
-  if (itemCount > MAX_HIGHLIGHTED_ITEMS) return [];
-  return itemBatches.flatMap(unpackRows).map((item) => item.id as string);
+  return itemBatches.flatMap((batch) => getColumnValues(batch, 'id') as string[]);
 }

@@ -1,15 +1,29 @@
-import type { RowBatch } from '@planner/core/model/row-batch';
+import { countItemRows, type RowBatch } from '@planner/core/model/row-batch';
 import type { PullRequest, PullResponse } from '@planner/core/protocol/sync';
 import { ApiError } from '../api/errors';
-import { convertBatchToWrite, deleteListRows, storeWrites } from '../database/row-store';
+import { deleteListRows, storeBatches } from '../database/row-store';
 import { applyPull } from './apply-pull';
 import { getListState, type ListState } from './local-transaction';
 import type { SyncContext } from './sync-context';
 
+/**
+ * Ids are random, so each commit rewrites most of each index. More pages would keep the user's edits
+ * waiting for too long, and take too much memory.
+ */
+export const DOWNLOAD_PAGES_PER_TRANSACTION = 4;
+
 interface UnfinishedPull {
   request: PullRequest;
-  /** The pages so far, unless this is a first download, which stores each page at once. */
-  batches: RowBatch[];
+  /** The pages that are not stored yet. Only a first download stores pages before its last. */
+  pages: PullResponse[];
+  hasStoredPages: boolean;
+  receivedItemCount: number;
+}
+
+export interface ListPullerCallbacks {
+  /** Called after each page of a first download. After the last one, the list is visible. */
+  onDownloadProgress(receivedItemCount: number): Promise<void>;
+  isStopped(): boolean;
 }
 
 /**
@@ -18,7 +32,7 @@ interface UnfinishedPull {
  */
 export function createListPuller(
   { runTransaction, syncApi, token, deviceId }: SyncContext,
-  { onPageDownloaded, isStopped }: { onPageDownloaded(): Promise<void>; isStopped(): boolean },
+  { onDownloadProgress, isStopped }: ListPullerCallbacks,
 ): (list: ListState) => Promise<boolean> {
   let unfinishedPull: UnfinishedPull | undefined;
 
@@ -32,46 +46,60 @@ export function createListPuller(
     }
   }
 
-  async function storeDownloadedPage(
-    { rootId, pageToken }: PullRequest,
-    batches: RowBatch[],
-  ): Promise<void> {
+  async function storeDownloadedPages(pull: UnfinishedPull): Promise<void> {
+    const { rootId } = pull.request;
     await runTransaction(async ({ database }) => {
       if (!(await getListState(database, rootId))) return;
-      if (pageToken === undefined) await deleteListRows(database, rootId);
-      await storeWrites(database, rootId, batches.map(convertBatchToWrite));
+      // An earlier run of the app can have left the rows of an incomplete download.
+      if (!pull.hasStoredPages) await deleteListRows(database, rootId);
+      await storeBatches(database, rootId, getBatches(pull));
     });
+    pull.pages = [];
+    pull.hasStoredPages = true;
   }
 
   return async ({ rootId, cursor, syncEpoch, isDownloaded }) => {
     const pull = (unfinishedPull ??= {
-      request: { rootId, deviceId, cursor, syncEpoch: syncEpoch ?? undefined },
-      batches: [],
+      request: {
+        rootId,
+        deviceId,
+        cursor,
+        syncEpoch: syncEpoch ?? undefined,
+        acceptsItemValues: true,
+      },
+      pages: [],
+      hasStoredPages: false,
+      receivedItemCount: 0,
     });
     for (;;) {
+      if (!isDownloaded && pull.pages.length >= DOWNLOAD_PAGES_PER_TRANSACTION)
+        await storeDownloadedPages(pull);
       const page = await fetchPage(pull.request);
       // The list was removed. If it has since been shared again, another puller downloads it.
       if (isStopped()) return false;
-      if (isDownloaded) pull.batches.push(...page.batches);
-      else await storeDownloadedPage(pull.request, page.batches);
+      pull.pages.push(page);
+      pull.receivedItemCount += countItemRows(page.batches);
 
       if (page.completion) {
         unfinishedPull = undefined;
-        const replacesRows = page.isSnapshot && isDownloaded;
         const completedPull = {
           rootId,
-          replacesRows,
-          batches: pull.batches,
+          replacesRows: page.isSnapshot && !pull.hasStoredPages,
+          batches: getBatches(pull),
           completion: page.completion,
         };
         const isApplied = await runTransaction((transaction) =>
           applyPull(transaction, completedPull),
         );
-        if (!isDownloaded) await onPageDownloaded();
+        if (!isDownloaded) await onDownloadProgress(pull.receivedItemCount);
         return isApplied;
       }
       pull.request = { ...pull.request, pageToken: page.nextPageToken };
-      if (!isDownloaded) await onPageDownloaded();
+      if (!isDownloaded) await onDownloadProgress(pull.receivedItemCount);
     }
   };
+}
+
+function getBatches({ pages }: UnfinishedPull): RowBatch[] {
+  return pages.flatMap((page) => page.batches);
 }

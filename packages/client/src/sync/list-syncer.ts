@@ -28,7 +28,7 @@ export interface ListSyncerCallbacks {
   requestListRefresh(): void;
   /** A push or a pull ended, so operations on other lists may no longer have to wait. */
   onQueueChange(): Promise<void>;
-  onPageDownloaded(): Promise<void>;
+  onDownloadProgress(receivedItemCount: number): Promise<void>;
 }
 
 /** Pushes and then pulls one list. Each list has its own backoff, so a failure delays only that list. */
@@ -40,7 +40,7 @@ export function createListSyncer(
 ): ListSyncer {
   const { database, runTransaction, syncApi, token, deviceId } = context;
   const pullList = createListPuller(context, {
-    onPageDownloaded: callbacks.onPageDownloaded,
+    onDownloadProgress: callbacks.onDownloadProgress,
     isStopped: () => isStopped,
   });
   let reportedStates: ServerListState[] = [];

@@ -10,7 +10,7 @@ export interface StatusStore {
   getStatus(): SyncStatus;
   updateStatus(fields: Partial<SyncStatus>): void;
   recordFetchedLists(summaries: readonly ListSummary[]): Promise<void>;
-  refreshDownloadProgress(): Promise<void>;
+  recordDownloadProgress(rootId: string, receivedItemCount: number): Promise<void>;
 }
 
 export async function countPendingOperations(database: LocalDatabase): Promise<number> {
@@ -31,8 +31,8 @@ export async function createStatusStore(
     hasFetchedLists: (await getPreference<boolean>(database, HAS_FETCHED_LISTS_KEY)) ?? false,
     downloadProgress: null,
   };
-  /** The server's item count of each list in the current round of first downloads. */
-  const expectedItemCounts = new Map<string, number>();
+  /** The lists in the current round of first downloads, finished ones included. */
+  const downloadsByRootId = new Map<string, { expectedCount: number; receivedCount: number }>();
 
   function updateStatus(fields: Partial<SyncStatus>): void {
     if (Object.entries(fields).every(([name, value]) => status[name as keyof SyncStatus] === value))
@@ -44,27 +44,31 @@ export async function createStatusStore(
   async function getDownloadProgress(
     summaries: readonly ListSummary[] = [],
   ): Promise<number | null> {
-    const downloads = await database
+    const rows = await database
       .selectFrom('list')
-      .select(['rootId', 'itemCount'])
+      .select('rootId')
       .where('isDownloaded', '=', false)
       .execute();
-    if (downloads.length === 0) {
-      expectedItemCounts.clear();
+    if (rows.length === 0) {
+      downloadsByRootId.clear();
       return null;
     }
 
-    const storedCounts = new Map(downloads.map((list) => [list.rootId, list.itemCount]));
+    const unfinishedRootIds = new Set(rows.map((row) => row.rootId));
     for (const { rootId, itemCount } of summaries) {
-      if (storedCounts.has(rootId)) expectedItemCounts.set(rootId, itemCount);
+      if (unfinishedRootIds.has(rootId) && !downloadsByRootId.has(rootId))
+        downloadsByRootId.set(rootId, { expectedCount: itemCount, receivedCount: 0 });
     }
     let expectedTotal = 0;
-    let storedTotal = 0;
-    for (const [rootId, expectedCount] of expectedItemCounts) {
+    let receivedTotal = 0;
+    for (const [rootId, { expectedCount, receivedCount }] of downloadsByRootId) {
       expectedTotal += expectedCount;
-      storedTotal += Math.min(storedCounts.get(rootId) ?? expectedCount, expectedCount);
+      // receivedCount includes the root and deleted items.
+      receivedTotal += unfinishedRootIds.has(rootId)
+        ? Math.min(receivedCount, expectedCount)
+        : expectedCount;
     }
-    return storedTotal / Math.max(expectedTotal, 1);
+    return receivedTotal / Math.max(expectedTotal, 1);
   }
 
   return {
@@ -77,7 +81,9 @@ export async function createStatusStore(
         hasFetchedLists: true,
       });
     },
-    async refreshDownloadProgress() {
+    async recordDownloadProgress(rootId, receivedItemCount) {
+      const download = downloadsByRootId.get(rootId);
+      if (download) download.receivedCount = receivedItemCount;
       updateStatus({ downloadProgress: await getDownloadProgress() });
     },
   };

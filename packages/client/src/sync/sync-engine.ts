@@ -82,7 +82,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       createListSyncer(context, rootId, retryPolicy, {
         requestListRefresh: refreshTask.requestRun,
         onQueueChange: () => wakeDependentLists(rootId),
-        onPageDownloaded: statusStore.refreshDownloadProgress,
+        onDownloadProgress: (itemCount) => statusStore.recordDownloadProgress(rootId, itemCount),
       });
     syncersByRootId.set(rootId, syncer);
     return syncer;

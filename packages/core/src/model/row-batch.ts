@@ -1,4 +1,8 @@
 import type { SyncedTableName } from './tables';
+import type { Value } from './types';
+
+/** Maps a defId to the item's value, or to null if that was cleared. */
+export type ItemValues = Record<string, Value | null>;
 
 /**
  * Rows of one table. A column that has one value throughout, such as `rootId`, is stated once, which
@@ -11,6 +15,11 @@ export interface RowBatch {
   /** The other columns. Each row is an array in this order. */
   columns: string[];
   rows: unknown[][];
+  /**
+   * In a batch of items, the `attributeValue` rows of each item, in the order of `rows`. As a batch of
+   * their own they would repeat the ids, which are random and make up most of a compressed page.
+   */
+  itemValues?: ItemValues[];
 }
 
 export function packRows(
@@ -40,15 +49,24 @@ export function unpackRows({ constants, columns, rows }: RowBatch): Record<strin
   }));
 }
 
+export function countItemRows(batches: readonly RowBatch[]): number {
+  return batches.reduce(
+    (count, { table, rows }) => count + (table === 'item' ? rows.length : 0),
+    0,
+  );
+}
+
+export function getColumnValues(batch: RowBatch, column: string): unknown[] {
+  const index = batch.columns.indexOf(column);
+  return batch.rows.map((values) => (index < 0 ? batch.constants[column] : values[index]));
+}
+
 /** Returns the first row in which `column` has `value`, without unpacking the others. */
 export function findRow(
   batch: RowBatch,
   column: string,
   value: unknown,
 ): Record<string, unknown> | undefined {
-  const index = batch.columns.indexOf(column);
-  const row = batch.rows.find(
-    (values) => (index < 0 ? batch.constants[column] : values[index]) === value,
-  );
+  const row = batch.rows[getColumnValues(batch, column).indexOf(value)];
   return row && unpackRows({ ...batch, rows: [row] })[0];
 }

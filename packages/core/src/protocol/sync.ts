@@ -80,6 +80,8 @@ export interface PullRequest {
   cursor: number;
   /** The epoch of `cursor`. */
   syncEpoch?: string;
+  /** Lets a snapshot send values as `RowBatch.itemValues`, which the first release cannot read. */
+  acceptsItemValues?: boolean;
   pageToken?: string;
 }
 
