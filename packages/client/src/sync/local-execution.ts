@@ -13,6 +13,7 @@ import {
   type WarningCode,
 } from '@planner/core/operations/outcome';
 import type { QueuedOperation } from '@planner/core/protocol/sync';
+import { mergeWrites } from '../database/merge-writes';
 import { convertChangesToWrites, storeWrites, type RowWrite } from '../database/row-store';
 import type { ExecutionResult } from '../types';
 import { getListState, type ListState, type LocalTransaction } from './local-transaction';
@@ -65,13 +66,19 @@ export async function applyOperation(
   return { outcome, undoWrites: undoLines.join('\n') };
 }
 
-export async function undoOperation(
+/** Takes the `undoWrites` of consecutive operations, the latest first. */
+export async function undoOperations(
   { database }: LocalTransaction,
   rootId: string,
-  undoWrites: string,
+  undoTexts: readonly string[],
 ): Promise<void> {
-  for (const line of undoWrites.split('\n').filter(Boolean)) {
-    await storeWrites(database, rootId, [JSON.parse(line) as RowWrite]);
+  for (const write of mergeWrites(parseWrites(undoTexts))) await storeWrites(database, rootId, [write]);
+}
+
+/** Parses on demand, because all lines of a large change at once would block the UI. */
+function* parseWrites(undoTexts: readonly string[]): Generator<RowWrite> {
+  for (const line of undoTexts.flatMap((text) => text.split('\n'))) {
+    if (line !== '') yield JSON.parse(line) as RowWrite;
   }
 }
 

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@planner/core/collections';
 import type { QueuedOperation } from '@planner/core/protocol/sync';
-import { applyOperation, undoOperation } from './local-execution';
+import { applyOperation, undoOperations } from './local-execution';
 import { getListState, type LocalTransaction } from './local-transaction';
 
 const OPERATIONS_PER_QUERY = 50;
@@ -48,9 +48,7 @@ async function revertPendingOperations(
       .where('queueIndex', 'in', queueIndexes)
       .orderBy('queueIndex', 'desc')
       .execute();
-    for (const { undoWrites } of rows) {
-      await undoOperation(transaction, rootId, undoWrites);
-    }
+    await undoOperations(transaction, rootId, rows.map((row) => row.undoWrites));
   }
   return chunks.length > 0;
 }
