@@ -4,6 +4,7 @@ import { cleanJson } from '@planner/core/text/clean-text';
 import mitt from 'mitt';
 import { openLocalDatabase } from './database/open-database';
 import type { LocalDatabase } from './database/schema';
+import { indexShortQueue } from './database/search-index';
 import { getPreference, setPreference } from './queries/preferences';
 import { enqueueOperations, RejectionError } from './sync/local-execution';
 import type { LocalTransaction } from './sync/local-transaction';
@@ -52,10 +53,11 @@ export async function createPlannerClient(options: ClientOptions): Promise<Plann
     };
     const { result, pendingOperationCount } = await database
       .transaction()
-      .execute(async (transaction) => ({
-        result: await work({ database: transaction, user, ...effects }),
-        pendingOperationCount: await countPendingOperations(transaction),
-      }));
+      .execute(async (transaction) => {
+        const result = await work({ database: transaction, user, ...effects });
+        if (effects.dataChanges.length > 0) await indexShortQueue(transaction);
+        return { result, pendingOperationCount: await countPendingOperations(transaction) };
+      });
     statusStore.updateStatus({ pendingOperationCount });
     for (const dataChange of effects.dataChanges) events.emit('dataChange', dataChange);
     for (const notice of effects.notices) events.emit('notice', notice);

@@ -3,7 +3,12 @@ import { foldText } from '@planner/core/text/fold-text';
 import { sql } from 'kysely';
 import type { LocalDatabase } from './schema';
 
-const ROWS_PER_TRANSACTION = 500;
+/** Folding the text of these rows is one JavaScript task. */
+const ROWS_PER_BATCH = 500;
+/** Ids are random, so each commit rewrites much of the history's indexes. */
+const BACKLOG_BATCHES_PER_TRANSACTION = 4;
+/** Indexing this many rows adds little to the time of an edit. */
+const MAX_INLINE_ROW_COUNT = 20;
 
 /** Surrounds each indexed title, so that a match at its start or of all of it is a substring too. */
 export const TITLE_BOUNDARY = '\n';
@@ -11,21 +16,46 @@ export const TITLE_BOUNDARY = '\n';
 /** Indexes the items whose title or notes changed since the last call. */
 export async function updateSearchIndex(database: LocalDatabase): Promise<void> {
   const yieldIfDue = createYieldPoint();
-  while (await indexNextBatch(database)) await yieldIfDue();
+  while (await reduceIndexBacklog(database)) await yieldIfDue();
 }
 
-/** Indexes up to ROWS_PER_TRANSACTION queued items. Returns false if none was queued. */
-export async function indexNextBatch(database: LocalDatabase): Promise<boolean> {
-  const { rows } = await sql`select 1 from search_queue limit 1`.execute(database);
-  if (rows.length === 0) return false;
-  await database.transaction().execute(indexQueuedItems);
+/** Indexes a part of the queue in one transaction. Returns false if the queue was empty. */
+export function reduceIndexBacklog(database: LocalDatabase): Promise<boolean> {
+  return indexBatches(database, BACKLOG_BATCHES_PER_TRANSACTION);
+}
+
+/** Like `reduceIndexBacklog`, but short enough to run while the user types. */
+export function indexNextBatch(database: LocalDatabase): Promise<boolean> {
+  return indexBatches(database, 1);
+}
+
+/** Call it within the transaction of an edit, so that indexing that edit needs no commit of its own. */
+export async function indexShortQueue(transaction: LocalDatabase): Promise<void> {
+  const rowCount = await countQueuedRows(transaction, MAX_INLINE_ROW_COUNT + 1);
+  if (rowCount > 0 && rowCount <= MAX_INLINE_ROW_COUNT) await indexQueuedItems(transaction);
+}
+
+async function indexBatches(database: LocalDatabase, maxBatchCount: number): Promise<boolean> {
+  const rowCount = await countQueuedRows(database, maxBatchCount * ROWS_PER_BATCH);
+  if (rowCount === 0) return false;
+  await database.transaction().execute(async (transaction) => {
+    for (let index = 0; index < rowCount; index += ROWS_PER_BATCH)
+      await indexQueuedItems(transaction);
+  });
   return true;
+}
+
+async function countQueuedRows(database: LocalDatabase, limit: number): Promise<number> {
+  const { rows } = await sql<{ rowCount: number }>`
+    select count(*) as row_count from (select 1 from search_queue limit ${limit})
+  `.execute(database);
+  return rows[0]?.rowCount ?? 0;
 }
 
 async function indexQueuedItems(transaction: LocalDatabase): Promise<void> {
   const { rows } = await sql<{ itemRowid: number; title: string; notes: string }>`
     select item_rowid, title, notes from search_queue cross join item on item.rowid = item_rowid
-    order by item_rowid limit ${ROWS_PER_TRANSACTION}
+    order by item_rowid limit ${ROWS_PER_BATCH}
   `.execute(transaction);
   const entries = rows.map(({ itemRowid, title, notes }) => [
     itemRowid,

@@ -1,4 +1,4 @@
-import { indexNextBatch } from '@planner/client/database/search-index';
+import { reduceIndexBacklog } from '@planner/client/database/search-index';
 import { useEffect } from 'react';
 import { useServices } from '../../services/services-context';
 import { useClient } from '../../session/account-context';
@@ -22,7 +22,7 @@ export function useSearchIndexing(): void {
     }
 
     async function indexBatch(): Promise<void> {
-      if ((await indexNextBatch(client.database)) && isActive) scheduleBatch(BATCH_PAUSE_MS);
+      if ((await reduceIndexBacklog(client.database)) && isActive) scheduleBatch(BATCH_PAUSE_MS);
     }
 
     const scheduleUpdate = () => scheduleBatch(IDLE_DELAY_MS);
