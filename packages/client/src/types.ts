@@ -52,7 +52,14 @@ export type ClientEvents = {
 };
 
 export type ExecutionResult =
-  { status: 'accepted'; operationIds: string[]; warning?: WarningCode } | Rejection;
+  | {
+      status: 'accepted';
+      operationIds: string[];
+      /** The change in the number of items that are neither deleted nor the root. */
+      itemCountDelta: number;
+      warning?: WarningCode;
+    }
+  | Rejection;
 
 export interface ClientOptions {
   session: Session;

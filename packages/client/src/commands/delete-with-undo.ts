@@ -1,7 +1,6 @@
 import type { Operation } from '@planner/core/operations/operation';
 import { rejectOperation, type Rejection } from '@planner/core/operations/outcome';
 import { getItem } from '../queries/items';
-import { getPreorderIds } from '../queries/list-content';
 import type { PlannerClient } from '../types';
 import { createDeleteOperations, createUndoDeleteOperations } from './item-batches';
 
@@ -22,13 +21,12 @@ export async function deleteWithUndo(
 ): Promise<Deletion | Rejection> {
   const firstItem = await getItem(client.database, itemIds[0] ?? '');
   if (!firstItem) return rejectOperation('itemNotFound');
-  const deletedIds = await getPreorderIds(client.database, itemIds);
   const result = await client.executeOperations(rootId, createDeleteOperations(itemIds));
   if (result.status === 'rejected') return result;
   return {
     status: 'accepted',
     title: firstItem.title,
-    deletedCount: deletedIds.length,
+    deletedCount: Number(itemIds.includes(rootId)) - result.itemCountDelta,
     undoOperations: createUndoDeleteOperations(itemIds, result.operationIds),
   };
 }

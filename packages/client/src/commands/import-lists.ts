@@ -3,7 +3,7 @@ import type { ImportedList } from '@planner/core/import/types';
 import type { LinkDraft } from '@planner/core/model/drafts';
 import type { Rejection } from '@planner/core/operations/outcome';
 import { NO_PARENT_ID } from '../queries/list-content';
-import type { ExecutionResult, PlannerClient } from '../types';
+import type { PlannerClient } from '../types';
 import { createListWithContent } from './create-list';
 import {
   insertContent,
@@ -92,14 +92,12 @@ async function createImportedLists(
 export async function undoImport(
   client: PlannerClient,
   { insertions }: Pick<ImportReceipt, 'insertions'>,
-): Promise<ExecutionResult> {
-  const operationIds: string[] = [];
+): Promise<Rejection | null> {
   for (const { rootId, topItemIds } of insertions) {
     const result = await client.executeOperations(rootId, createDeleteOperations(topItemIds));
     if (result.status === 'rejected') return result;
-    operationIds.push(...result.operationIds);
   }
-  return { status: 'accepted', operationIds };
+  return null;
 }
 
 function createImportedList(

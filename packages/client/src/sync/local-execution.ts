@@ -72,7 +72,8 @@ export async function undoOperations(
   rootId: string,
   undoTexts: readonly string[],
 ): Promise<void> {
-  for (const write of mergeWrites(parseWrites(undoTexts))) await storeWrites(database, rootId, [write]);
+  for (const write of mergeWrites(parseWrites(undoTexts)))
+    await storeWrites(database, rootId, [write]);
 }
 
 /** Parses on demand, because all lines of a large change at once would block the UI. */
@@ -94,6 +95,7 @@ export async function enqueueOperations(
   if (!list?.isDownloaded) throw new RejectionError(rejectOperation('listNotFound'));
 
   const createdAt = new Date().toISOString();
+  const previousItemCount = list.itemCount;
   const operationIds: string[] = [];
   let warning: WarningCode | undefined;
   for (const operation of operations) {
@@ -123,7 +125,8 @@ export async function enqueueOperations(
       .execute();
   }
   transaction.dataChanges.push({ rootId, remoteItemIds: [] });
-  return { status: 'accepted', operationIds, ...(warning && { warning }) };
+  const itemCountDelta = list.itemCount - previousItemCount;
+  return { status: 'accepted', operationIds, itemCountDelta, ...(warning && { warning }) };
 }
 
 async function insertUnconfirmedList(

@@ -2,7 +2,7 @@ import type { RowChange } from '../model/row-change';
 import { SYNCED_COLUMNS } from '../model/tables';
 import type { AttributeDef, AttributeValue, Value } from '../model/types';
 import type { OperationContext } from './definition';
-import { mapItemPages } from './item-pages';
+import { getSelectedIds, mapItemPages } from './item-pages';
 
 /** Returns the list's definitions in display order, deleted ones included. */
 export function getAllAttributeDefs(context: OperationContext): Promise<AttributeDef[]> {
@@ -42,13 +42,13 @@ export function getItemValues(
  * Returns the updates that set values of `defId` to `newValue`, those of deleted items included.
  * With `oldValue`, only equal values change.
  */
-export function replaceDefValues(
+export async function replaceDefValues(
   context: OperationContext,
   { defId, oldValue, newValue }: { defId: string; oldValue?: Value; newValue: Value | null },
 ): Promise<RowChange[]> {
   const { database, rootId } = context;
   const itemIdQuery = database.selectFrom('item').select('id').where('rootId', '=', rootId);
-  return mapItemPages(context, itemIdQuery, async (itemIds) => {
+  return mapItemPages(await getSelectedIds(context, itemIdQuery), async (itemIds) => {
     const rows = await database
       .selectFrom('attributeValue')
       .select(SYNCED_COLUMNS.attributeValue)

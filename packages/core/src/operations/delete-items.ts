@@ -1,6 +1,6 @@
 import { selectSubtreeIds } from '../model/tree-queries';
 import { createArgsSchema, itemIdsSchema, type OperationDefinition } from './definition';
-import { mapItemPages } from './item-pages';
+import { getSelectedIds, mapItemPages } from './item-pages';
 import { createItemUpdate, getItems } from './item-rows';
 import { acceptChanges, rejectOperation } from './outcome';
 
@@ -28,7 +28,8 @@ export const deleteItems: OperationDefinition<DeleteItemsArgs> = {
     if (topIds.length === 0) return rejectOperation('itemNotFound');
 
     const fields = { deleted: true, deletedAt: context.timestamp, deletionId: context.operationId };
-    const changes = await mapItemPages(context, selectSubtreeIds(topIds), async (pageIds) => {
+    const subtreeIds = await getSelectedIds(context, selectSubtreeIds(topIds));
+    const changes = await mapItemPages(subtreeIds, async (pageIds) => {
       const items = await context.database
         .selectFrom('item')
         .select(DELETION_COLUMNS)

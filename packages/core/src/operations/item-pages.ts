@@ -4,23 +4,29 @@ import type { OperationContext } from './definition';
 
 const ITEMS_PER_PAGE = 1_000;
 
-/**
- * Passes the ids that `itemIdQuery` selects to `processPage` in pages, and joins the results. On a
- * phone each query ends a JavaScript task, so a change to a whole list never blocks the UI for long.
- */
-export async function mapItemPages<Result>(
+/** Reads the ids as one value, because a row for each id of a whole list would block the UI. */
+export async function getSelectedIds(
   { database }: OperationContext,
   itemIdQuery: Expression<unknown>,
-  processPage: (itemIds: string[]) => Promise<Result[]>,
-): Promise<Result[]> {
+): Promise<string[]> {
   const { joinedIds } = await database
     .selectFrom(sql`${itemIdQuery}`.as('selected'))
     .select(sql<string | null>`string_agg(id, ',')`.as('joinedIds'))
     .executeTakeFirstOrThrow();
+  return joinedIds?.split(',') ?? [];
+}
 
+/**
+ * Passes `itemIds` to `processPage` in pages, and joins the results. On a phone each query ends a
+ * JavaScript task, so a change to a whole list never blocks the UI for long.
+ */
+export async function mapItemPages<Result>(
+  itemIds: readonly string[],
+  processPage: (pageIds: string[]) => Promise<Result[]>,
+): Promise<Result[]> {
   const results: Result[] = [];
-  for (const itemIds of splitIntoChunks(joinedIds?.split(',') ?? [], ITEMS_PER_PAGE)) {
-    results.push(...(await processPage(itemIds)));
+  for (const pageIds of splitIntoChunks(itemIds, ITEMS_PER_PAGE)) {
+    results.push(...(await processPage(pageIds)));
   }
   return results;
 }

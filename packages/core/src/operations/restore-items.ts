@@ -1,4 +1,3 @@
-import type { RawBuilder } from 'kysely';
 import { findPath, getReachableDependencies } from '../model/dependency-graph';
 import { idSchema } from '../model/field-schemas';
 import type { RowChange } from '../model/row-change';
@@ -12,7 +11,7 @@ import {
   type OperationDefinition,
 } from './definition';
 import { DELETION_COLUMNS } from './delete-items';
-import { mapItemPages } from './item-pages';
+import { getSelectedIds, mapItemPages } from './item-pages';
 import { allocateSortKeys } from './item-position';
 import { createItemUpdate, getItem, getItems } from './item-rows';
 import { createLinkUpdate } from './link-rows';
@@ -38,12 +37,10 @@ export const restoreItems: OperationDefinition<RestoreItemsArgs> = {
     const topItems = namedItems.filter((item) => item.deletionId === deletionId);
     if (topItems.length === 0) return acceptChanges([]);
 
-    const subtreeIds = selectSubtreeIds(
-      topItems.map((item) => item.id),
-      deletionId,
-    );
+    const topIds = topItems.map((item) => item.id);
+    const subtreeIds = await getSelectedIds(context, selectSubtreeIds(topIds, deletionId));
     const orphanPositions = await getOrphanPositions(context, topItems, subtreeIds);
-    const itemChanges = await mapItemPages(context, subtreeIds, async (pageIds) => {
+    const itemChanges = await mapItemPages(subtreeIds, async (pageIds) => {
       const items = await context.database
         .selectFrom('item')
         .select([...DELETION_COLUMNS, 'parentId', 'sortKey'])
@@ -59,14 +56,7 @@ export const restoreItems: OperationDefinition<RestoreItemsArgs> = {
       );
     });
 
-    const dependencies = await context.database
-      .selectFrom('link')
-      .select(SYNCED_COLUMNS.link)
-      .where('fromId', 'in', subtreeIds)
-      .where('kind', '=', 'dependsOn')
-      .where('deleted', '=', false)
-      .orderBy('id')
-      .execute();
+    const dependencies = await getDependencies(context, subtreeIds);
     const linkChanges = await deleteCyclicLinks(context, dependencies, deletionId);
     return acceptChanges(
       itemChanges.concat(linkChanges),
@@ -79,7 +69,7 @@ export const restoreItems: OperationDefinition<RestoreItemsArgs> = {
 async function getOrphanPositions(
   context: OperationContext,
   topItems: Item[],
-  restoredIdQuery: RawBuilder<string>,
+  restoredIds: readonly string[],
 ): Promise<Map<string, Partial<Pick<Item, 'parentId' | 'sortKey'>>>> {
   const deletedParents = await context.database
     .selectFrom('item')
@@ -90,9 +80,9 @@ async function getOrphanPositions(
       topItems.map((item) => item.parentId ?? context.rootId),
     )
     .where('deleted', '=', true)
-    .where('id', 'not in', restoredIdQuery)
     .execute();
   const deletedParentIds = new Set<string | null>(deletedParents.map((parent) => parent.id));
+  for (const id of restoredIds) deletedParentIds.delete(id);
   const orphanIds = topItems
     .filter((item) => deletedParentIds.has(item.parentId))
     .map((item) => item.id)
@@ -106,6 +96,23 @@ async function getOrphanPositions(
     keyCount: orphanIds.length,
   });
   return new Map(orphanIds.map((id, index) => [id, { parentId, sortKey: sortKeys[index] }]));
+}
+
+/** Returns the active dependsOn links from `fromIds`, ordered by id. */
+async function getDependencies(
+  context: OperationContext,
+  fromIds: readonly string[],
+): Promise<Link[]> {
+  const links = await mapItemPages(fromIds, (pageIds) =>
+    context.database
+      .selectFrom('link')
+      .select(SYNCED_COLUMNS.link)
+      .where('fromId', 'in', pageIds)
+      .where('kind', '=', 'dependsOn')
+      .where('deleted', '=', false)
+      .execute(),
+  );
+  return links.sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
 /** Every new cycle leaves a restored item through one of `dependencies`, all of which are in this list. */
