@@ -4,7 +4,7 @@ import { setUpAcceptanceCheck } from './harness/acceptance-check';
 
 const check = setUpAcceptanceCheck();
 
-test('check 6: a dependency that closes a cycle is refused and not saved', async () => {
+test('check 06: a dependency that closes a cycle is refused and not saved', async () => {
   const { driver, device } = check;
   const { rootId, ids } = await createTestList(device, { title: 'Plan', items: ['A', 'B'] });
   const link = { fromId: ids.A!, toId: ids.B!, toRootId: rootId, kind: 'dependsOn' } as const;
