@@ -1,8 +1,9 @@
+import { accessibility } from '../../apps/mobile/src/adapters/accessibility';
 import { createOpSqliteDatabases } from '../../apps/mobile/src/adapters/op-sqlite-databases';
 import { createServerServices } from '../../apps/mobile/src/services/server-services';
 import type { KeyValueStorage, Services } from '../../apps/mobile/src/services/types';
 
-/** The production API clients and op-sqlite adapter, with fakes for the other device services. */
+/** The production API clients, op-sqlite and accessibility adapters, and fakes for the rest. */
 export function createTestServices(serverUrl: string, databaseDirectory: string): Services {
   return {
     ...createServerServices({ serverUrl, fetch }),
@@ -11,6 +12,7 @@ export function createTestServices(serverUrl: string, databaseDirectory: string)
     deviceStorage: createMemoryStorage(),
     network: { subscribe: () => () => {} },
     haptics: { playEffect: jest.fn() },
+    accessibility,
     files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => {}) },
     clipboard: { getText: jest.fn(async () => ''), setText: jest.fn(async () => {}) },
     dialogs: { requestConfirmation: jest.fn(async () => true) },

@@ -6,7 +6,7 @@ import { browserNetwork } from './browser-network';
 import { createBrowserStorage } from './browser-storage';
 import { createSqliteWorkerDatabases } from './sqlite-worker-databases';
 
-/** A browser has no haptics and no currency, and sends no reports. */
+/** A browser has no haptics, accessibility settings or currency, and sends no reports. */
 export function createBrowserServices(storageKeyPrefix = ''): DeviceServices {
   return {
     databases: createSqliteWorkerDatabases(),
@@ -14,6 +14,7 @@ export function createBrowserServices(storageKeyPrefix = ''): DeviceServices {
     deviceStorage: createBrowserStorage(`${storageKeyPrefix}device.`),
     network: browserNetwork,
     haptics: { playEffect: () => {} },
+    accessibility: { announceMessage: () => {}, getTimeoutMs: async (timeoutMs) => timeoutMs },
     files: browserFiles,
     clipboard: {
       getText: () => navigator.clipboard.readText(),

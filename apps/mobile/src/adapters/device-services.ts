@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 import type { DeviceServices } from '../services/types';
+import { accessibility } from './accessibility';
 import { DatePicker } from './date-picker';
 import { dialogs } from './dialogs';
 import { files } from './files';
@@ -28,6 +29,7 @@ export function createDeviceServices({ sentryDsn }: { sentryDsn?: string } = {})
         NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     },
     haptics,
+    accessibility,
     files,
     clipboard: {
       getText: () => Clipboard.getStringAsync(),

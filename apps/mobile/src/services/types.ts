@@ -25,6 +25,7 @@ export interface DeviceServices {
   deviceStorage: KeyValueStorage;
   network: NetworkMonitor;
   haptics: Haptics;
+  accessibility: Accessibility;
   files: FileExchange;
   clipboard: Clipboard;
   dialogs: Dialogs;
@@ -60,6 +61,13 @@ export type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
 
 export interface Haptics {
   playEffect(effect: HapticEffect): void;
+}
+
+export interface Accessibility {
+  /** Speaks `message` if a screen reader is on. */
+  announceMessage(message: string): void;
+  /** Resolves to `defaultTimeoutMs`, or to more for a user who needs longer to reach a control. */
+  getTimeoutMs(defaultTimeoutMs: number): Promise<number>;
 }
 
 export interface PickedFile {

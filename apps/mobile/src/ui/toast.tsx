@@ -1,16 +1,17 @@
-import { useEffect, useId, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, useId, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { create } from 'zustand';
+import { useServices } from '../services/services-context';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { durationMs, radius, shadow, size, spacing } from './tokens';
 
-const TOAST_DURATION_MS = 5_000;
+const DEFAULT_TIMEOUT_MS = 5_000;
 
 /** Clears the add bar, the action bar and Home's round button. */
 const BOTTOM_BAR_CLEARANCE = 88;
@@ -37,10 +38,6 @@ function clearToast(): void {
 /** Replaces the visible toast. The testIDs are `toast.message` and `toast.action`. */
 export function showToast(content: ToastContent): void {
   useToastState.setState({ content });
-  const { message, action } = content;
-  AccessibilityInfo.announceForAccessibility(
-    action ? `${message}. ${action.label} is available.` : message,
-  );
 }
 
 export function showUndoToast(message: string, onUndo: () => void): void {
@@ -90,9 +87,21 @@ const TOAST_CONFIG: ToastConfig = {
 const SLIDE_ANIMATION = { type: 'timing', duration: durationMs.medium } as const;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
-/** Shows toasts while no sheet or panel is open. Render it once, after the root navigator. */
+/**
+ * Announces every toast, and shows it while no sheet or panel is open. Render it once, after the
+ * root navigator.
+ */
 export function ToastHost(): ReactNode {
   const isCovered = useToastState(({ modalHostIds }) => modalHostIds.length > 0);
+  const content = useToastState((state) => state.content);
+  const { accessibility } = useServices();
+
+  useEffect(() => {
+    if (!content) return;
+    const { message, action } = content;
+    accessibility.announceMessage(action ? `${message}. ${action.label} is available.` : message);
+  }, [accessibility, content]);
+
   useEffect(() => clearToast, []);
   return isCovered ? null : <ToastLayer hasBottomBar />;
 }
@@ -120,6 +129,8 @@ export function ModalToastHost(): ReactNode {
 
 function ToastLayer({ hasBottomBar }: { hasBottomBar: boolean }) {
   const content = useToastState((state) => state.content);
+  const { accessibility } = useServices();
+  const [timeoutMs, setTimeoutMs] = useState(DEFAULT_TIMEOUT_MS);
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -127,9 +138,14 @@ function ToastLayer({ hasBottomBar }: { hasBottomBar: boolean }) {
   const bottom =
     Math.max(keyboardHeight, insets.bottom) + (hasBottomBar ? barClearance : spacing.lg);
 
+  // Android sends no event when its timeout setting changes, so each toast reads it.
   useEffect(() => {
-    if (content) Toast.show({ type: 'message', props: content, onHide: clearToast });
-  }, [content]);
+    if (content) void accessibility.getTimeoutMs(DEFAULT_TIMEOUT_MS).then(setTimeoutMs);
+  }, [accessibility, content]);
+
+  useEffect(() => {
+    if (content) Toast.show({ props: content, visibilityTime: timeoutMs, onHide: clearToast });
+  }, [content, timeoutMs]);
 
   return (
     // The library's own keyboard avoidance is for iOS only.
@@ -140,7 +156,6 @@ function ToastLayer({ hasBottomBar }: { hasBottomBar: boolean }) {
         position="bottom"
         bottomOffset={0}
         avoidKeyboard={false}
-        visibilityTime={TOAST_DURATION_MS}
         animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
       />
     </View>
