@@ -3,6 +3,9 @@ const { configure } = require('@testing-library/react-native');
 // The app talks to a real server.
 globalThis.fetch = globalThis.nodeFetch;
 
+// React Native sets this. Without it, expo-router runs its layout effects late, as on a server.
+Object.defineProperty(globalThis, 'navigator', { value: { product: 'ReactNative' } });
+
 // The default of 1 second is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -7,10 +7,11 @@ import { useSyncTriggers } from '../features/sync-status/use-sync-triggers';
 import { AccountProvider } from '../session/account-context';
 import { useSessionState } from '../session/session-context';
 import { useTheme } from '../ui/theme';
+import { ModalToastHost } from '../ui/toast';
 import { isSheetRoute } from './route-names';
 import { getSheetOptions } from './sheet-options';
-import { SheetRouteContent } from './sheet-route-content';
 import { StackScreenContent } from './stack-screen-content';
+import { useCoveredSheetDismissal } from './use-covered-sheet-dismissal';
 import { useLastViewedItem } from './use-last-viewed-item';
 
 export function SignedInLayout(): ReactNode {
@@ -30,6 +31,7 @@ function SignedInStack(): ReactNode {
   useSyncNotices();
   useSyncTriggers();
   useLastViewedItem();
+  useCoveredSheetDismissal();
   useSearchIndexing();
   useUnfinishedImportCheck();
 
@@ -42,7 +44,8 @@ function SignedInStack(): ReactNode {
       })}
       screenLayout={({ route, children }) => (
         <StackScreenContent routeKey={route.key}>
-          {isSheetRoute(route) ? <SheetRouteContent>{children}</SheetRouteContent> : children}
+          {children}
+          {isSheetRoute(route) && <ModalToastHost />}
         </StackScreenContent>
       )}
     />

@@ -20,17 +20,22 @@ export function useAppNavigation(): AppNavigation {
   function openItem(itemId: string, { view }: { view?: ItemView } = {}): void {
     const routes = navigation.getState()?.routes ?? [];
     const itemRoute = routes.findLast((route) => getRouteItemId(route) === itemId);
-    const baseRoute = itemRoute ?? routes.findLast((route) => !isSheetRoute(route));
-    const dismissCount = baseRoute ? routes.length - 1 - routes.indexOf(baseRoute) : 0;
 
-    if (itemRoute && view) {
-      navigation.dispatch({ ...CommonActions.setParams({ view }), source: itemRoute.key });
+    if (itemRoute) {
+      if (view)
+        navigation.dispatch({ ...CommonActions.setParams({ view }), source: itemRoute.key });
+      const dismissCount = routes.length - 1 - routes.indexOf(itemRoute);
+      if (dismissCount > 0) router.dismiss(dismissCount);
+      return;
     }
-    if (dismissCount > 0) router.dismiss(dismissCount);
+
+    const href = { pathname: '/items/[itemId]', params: { itemId, ...(view && { view }) } };
+    const sheetCount = routes.filter(isSheetRoute).length;
     // Unlike `push`, `navigate` opens one page when a double tap calls it twice.
-    if (!itemRoute) {
-      router.navigate({ pathname: '/items/[itemId]', params: { itemId, ...(view && { view }) } });
-    }
+    if (sheetCount === 0) return router.navigate(href);
+    if (sheetCount > 1) router.dismiss(sheetCount - 1);
+    // One action, so that a sheet that refuses to close also stops the page from opening.
+    router.replace(href);
   }
 
   const openHome = () => router.dismissTo('/');
