@@ -46,6 +46,12 @@ test('keeps temporary tables and statement journals in memory', async () => {
   ]);
 });
 
+test('sets a timeout for a locked file', async () => {
+  expect(await selectRows('user-1', 'SELECT * FROM pragma_busy_timeout')).toEqual([
+    { timeout: 10_000 },
+  ]);
+});
+
 test('hasDatabase is true only for the userId that has written data', async () => {
   await writeNote('user-1', 'Milk');
 

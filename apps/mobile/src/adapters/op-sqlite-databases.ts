@@ -2,7 +2,12 @@ import { open } from '@op-engineering/op-sqlite';
 import type { SqlConnection } from '@planner/client/database/sql-connection';
 import type { AccountDatabases } from '../services/types';
 
+// Android recreates the activity after a change of font size. The new React root then opens the file
+// while the old one is still closing it, and op-sqlite sets no timeout for a locked file.
+const BUSY_TIMEOUT_PRAGMA = 'PRAGMA busy_timeout = 10000';
+
 const CONNECTION_PRAGMAS = [
+  BUSY_TIMEOUT_PRAGMA,
   'PRAGMA journal_mode = WAL',
   // With NORMAL, a power loss can roll back commits that the user has already seen.
   'PRAGMA synchronous = FULL',
@@ -41,6 +46,7 @@ export function createOpSqliteDatabases(directory?: string): AccountDatabases {
   async function hasDatabase(userId: string): Promise<boolean> {
     const database = openFile(userId);
     try {
+      await database.execute(BUSY_TIMEOUT_PRAGMA);
       const { rows } = await database.execute('SELECT 1 FROM sqlite_master LIMIT 1');
       return rows.length > 0;
     } finally {
