@@ -1,4 +1,3 @@
-import * as Sentry from '@sentry/react-native';
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -7,18 +6,16 @@ import { waitUntil } from '../../../../test/support/wait-until';
 import type { CrashReporter } from '../services/types';
 import { createSentryCrashReporter } from './sentry-crash-reporter';
 
-declare const nodeFetch: typeof fetch;
+// Evaluating the SDK starts a 5-second timer, which would keep the Jest worker from exiting.
+jest.useFakeTimers();
+const Sentry = jest.requireActual<typeof import('@sentry/react-native')>('@sentry/react-native');
+jest.useRealTimers();
 
 const USER_TEXTS = ['Divorce lawyer', 'pat@example.com', '1234.56'];
 
 let receiver: Server;
 let reports: string[];
 let reporter: CrashReporter;
-
-beforeAll(() => {
-  // Sentry's transport calls the global fetch.
-  globalThis.fetch = nodeFetch;
-});
 
 beforeEach(async () => {
   reports = [];

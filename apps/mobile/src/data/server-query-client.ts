@@ -11,6 +11,8 @@ import { persistQueryClient, type Persister } from '@tanstack/react-query-persis
 
 const PREFERENCE_KEY = 'serverQueries';
 const STALE_TIME_MS = 60_000;
+/** The persister cannot cancel or flush a delayed write, which is lost if the account closes first. */
+const PERSIST_THROTTLE_MS = 100;
 
 export interface PersistedQueryClient {
   queryClient: QueryClient;
@@ -51,6 +53,7 @@ export async function createServerQueryClient(
 function createDatabasePersister({ database }: PlannerClient): Persister {
   return createAsyncStoragePersister({
     key: PREFERENCE_KEY,
+    throttleTime: PERSIST_THROTTLE_MS,
     storage: {
       getItem: (key) => getPreference<string>(database, key),
       setItem: (key, value) => setPreference(database, key, value),
