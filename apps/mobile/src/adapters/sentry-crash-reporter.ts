@@ -18,6 +18,7 @@ export function createSentryCrashReporter(
       dsn,
       release,
       // The native SDKs send their own events and breadcrumbs, which bypass `beforeSend`.
+      // package.json therefore excludes them from autolinking.
       enableNative: false,
       enableNativeNagger: false,
       enableAutoSessionTracking: false,
