@@ -1,5 +1,6 @@
+import type { ProgressListener } from '@planner/client/commands/insert-content';
 import type { ExecutionResult, PlannerClient } from '@planner/client/types';
-import type { Operation } from '@planner/core/operations/operation';
+import type { Operation, OperationName } from '@planner/core/operations/operation';
 import {
   REJECTION_MESSAGES,
   WARNING_MESSAGES,
@@ -7,9 +8,18 @@ import {
 } from '@planner/core/operations/outcome';
 import { useServices } from '../services/services-context';
 import { useClient } from '../session/account-context';
+import { runWithBusyIndicator } from '../ui/busy-indicator';
 import { showToast, showUndoToast } from '../ui/toast';
 
 const WRITE_FAILED_MESSAGE = "Couldn't save that. Check your phone's free space and try again.";
+
+const BUSY_LABELS_BY_OPERATION: Partial<Record<OperationName, string>> = {
+  deleteItems: 'Deleting…',
+  deleteAttributeDef: 'Deleting…',
+  restoreItems: 'Restoring…',
+};
+
+type Command<Result> = (client: PlannerClient, onProgress: ProgressListener) => Promise<Result>;
 
 type Accepted<Result> = Exclude<Result, Rejection>;
 
@@ -19,9 +29,13 @@ export interface Executor {
     rootId: string,
     operations: Operation[],
   ): Promise<Accepted<ExecutionResult> | null>;
-  /** Runs a function of `@planner/client/commands`, which may resolve to a `Rejection`. */
+  /**
+   * Runs a function of `@planner/client/commands`, which may resolve to a `Rejection`. If it takes
+   * long, the user sees `busyLabel`, so it must not wait for a dialog.
+   */
   executeCommand<Result>(
-    command: (client: PlannerClient) => Promise<Result>,
+    command: Command<Result>,
+    busyLabel?: string,
   ): Promise<Accepted<Result> | null>;
   /** Shows `message` with an action that executes `undoOperations`. */
   offerUndo(message: string, rootId: string, undoOperations: Operation[]): void;
@@ -38,11 +52,12 @@ export function useExecute(): Executor {
   }
 
   async function executeCommand<Result>(
-    command: (client: PlannerClient) => Promise<Result>,
+    command: Command<Result>,
+    busyLabel = 'Working…',
   ): Promise<Accepted<Result> | null> {
     let result: Result;
     try {
-      result = await command(client);
+      result = await runWithBusyIndicator(busyLabel, (onProgress) => command(client, onProgress));
     } catch (error) {
       crashReporter.reportError(error);
       return showFailure(WRITE_FAILED_MESSAGE);
@@ -54,7 +69,8 @@ export function useExecute(): Executor {
   }
 
   function executeOperations(rootId: string, operations: Operation[]) {
-    return executeCommand(() => client.executeOperations(rootId, operations));
+    const busyLabel = operations[0] && BUSY_LABELS_BY_OPERATION[operations[0].name];
+    return executeCommand(() => client.executeOperations(rootId, operations), busyLabel);
   }
 
   function offerUndo(message: string, rootId: string, undoOperations: Operation[]): void {

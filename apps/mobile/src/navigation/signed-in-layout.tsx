@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useUnfinishedImportCheck } from '../features/import-export/use-unfinished-import';
+import { useUnfinishedInsertionCheck } from '../features/import-export/use-unfinished-insertion';
 import { useSearchIndexing } from '../features/search/use-search-indexing';
 import { useSyncNotices } from '../features/sync-status/use-sync-notices';
 import { useSyncTriggers } from '../features/sync-status/use-sync-triggers';
@@ -33,7 +33,7 @@ function SignedInStack(): ReactNode {
   useLastViewedItem();
   useCoveredSheetDismissal();
   useSearchIndexing();
-  useUnfinishedImportCheck();
+  useUnfinishedInsertionCheck();
 
   return (
     <Stack

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { useServices } from '../services/services-context';
+import { BusyIndicator } from './busy-indicator';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -150,6 +151,7 @@ function ToastLayer({ hasBottomBar }: { hasBottomBar: boolean }) {
   return (
     // The library's own keyboard avoidance is for iOS only.
     <View style={[styles.host, { bottom }]}>
+      {!content && <BusyIndicator />}
       <Toast
         config={TOAST_CONFIG}
         type="message"

@@ -7,6 +7,7 @@ import { takeCodePoints } from '@planner/core/text/truncate-text';
 import type { PlannerClient } from '../types';
 import { createListWithContent } from './create-list';
 import type { InsertedContent } from './insert-content';
+import { trackInsertion } from './unfinished-insertions';
 
 // Any id that is not among the items makes them top-level.
 const TOP_LEVEL_PARENT_ID = 'root';
@@ -19,9 +20,12 @@ export async function createShoppingList(
   const content = await createShoppingContent(rollup, TOP_LEVEL_PARENT_ID);
   const defs = [...getTemplateAttributeDefs('shopping', currencyCode), ...content.attributeDefs];
   const attributeDefs = [...new Map(defs.map((def) => [def.id, def])).values()];
-  return createListWithContent(client, {
-    title: takeCodePoints(title, MAX_LIST_TITLE_LENGTH),
-    template: 'shopping',
-    content: { ...content, attributeDefs },
-  });
+  return trackInsertion(client.database, 'shop', (beforeInsert) =>
+    createListWithContent(client, {
+      title: takeCodePoints(title, MAX_LIST_TITLE_LENGTH),
+      template: 'shopping',
+      content: { ...content, attributeDefs },
+      beforeInsert,
+    }),
+  );
 }

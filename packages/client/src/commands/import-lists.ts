@@ -6,14 +6,15 @@ import { NO_PARENT_ID } from '../queries/list-content';
 import type { PlannerClient } from '../types';
 import { createListWithContent } from './create-list';
 import {
+  deleteInsertions,
   insertContent,
   insertLinks,
   type InsertedContent,
   type Insertion,
   type InsertionListener,
+  type ProgressListener,
 } from './insert-content';
-import { createDeleteOperations } from './item-batches';
-import { trackImport } from './unfinished-imports';
+import { trackInsertion } from './unfinished-insertions';
 
 export interface ImportReceipt {
   status: 'accepted';
@@ -21,8 +22,6 @@ export interface ImportReceipt {
   insertions: Insertion[];
   skippedLinkCount: number;
 }
-
-type ProgressListener = (fraction: number) => void;
 
 /** Appends the items of `list` to the children of `parent`. */
 export async function importUnderItem(
@@ -32,7 +31,7 @@ export async function importUnderItem(
   onProgress?: ProgressListener,
 ): Promise<ImportReceipt | Rejection> {
   const { id: parentId, rootId } = parent;
-  const result = await trackImport(client.database, (beforeInsert) =>
+  const result = await trackInsertion(client.database, 'import', (beforeInsert) =>
     insertContent(client, { rootId, parentId, content: list.content, onProgress, beforeInsert }),
   );
   if (result.status === 'rejected') return result;
@@ -46,7 +45,7 @@ export function importAsNewLists(
   lists: readonly ImportedList[],
   onProgress?: ProgressListener,
 ): Promise<ImportReceipt | Rejection> {
-  return trackImport(client.database, (beforeInsert) =>
+  return trackInsertion(client.database, 'import', (beforeInsert) =>
     createImportedLists(client, lists, beforeInsert, onProgress),
   );
 }
@@ -67,7 +66,7 @@ async function createImportedLists(
       onProgress?.((storedCount + fraction * itemCount) / totalCount),
     );
     if (result.status === 'rejected') {
-      await undoImport(client, receipt);
+      await deleteInsertions(client, receipt.insertions);
       return result;
     }
     storedCount += itemCount;
@@ -86,18 +85,6 @@ async function createImportedLists(
     receipt.skippedLinkCount += await insertLinks(client, source.rootId, links);
   }
   return receipt;
-}
-
-/** Moves everything that the import created to Trash. */
-export async function undoImport(
-  client: PlannerClient,
-  { insertions }: Pick<ImportReceipt, 'insertions'>,
-): Promise<Rejection | null> {
-  for (const { rootId, topItemIds } of insertions) {
-    const result = await client.executeOperations(rootId, createDeleteOperations(topItemIds));
-    if (result.status === 'rejected') return result;
-  }
-  return null;
 }
 
 function createImportedList(

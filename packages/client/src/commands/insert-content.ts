@@ -19,6 +19,9 @@ export interface Insertion {
 
 export type InsertionListener = (insertion: Insertion) => Promise<void>;
 
+/** Receives the fraction of the items that is stored. */
+export type ProgressListener = (fraction: number) => void;
+
 export interface InsertContentRequest {
   rootId: string;
   parentId: string;
@@ -26,9 +29,8 @@ export interface InsertContentRequest {
   position?: ItemPosition;
   /** An id that `content` uses for the item `parentId`, as a copied list does for its root. */
   parentDraftId?: string;
-  /** Receives the fraction of the items that is stored. */
-  onProgress?: (fraction: number) => void;
-  /** Awaited before each transaction that creates children of `parentId`. */
+  onProgress?: ProgressListener;
+  /** Awaited before each transaction that creates children of `parentId`. See `trackInsertion`. */
   beforeInsert?: InsertionListener;
 }
 
@@ -90,7 +92,7 @@ export async function insertContent(
       { name: 'createItems', args: { items, position } },
     ]);
     if (result.status === 'rejected') {
-      await client.executeOperations(rootId, createDeleteOperations(topItemIds));
+      await deleteInsertions(client, [{ rootId, topItemIds }]);
       return result;
     }
     topItemIds.push(...newTopIds);
@@ -102,6 +104,18 @@ export async function insertContent(
   const links = content.links.map((link) => redirectLink(link, rootId, itemIdsByDraftId));
   const skippedLinkCount = await insertLinks(client, rootId, links);
   return { status: 'accepted', rootId, topItemIds, itemIdsByDraftId, skippedLinkCount };
+}
+
+/** Moves everything that `insertions` created to Trash. */
+export async function deleteInsertions(
+  client: PlannerClient,
+  insertions: readonly Insertion[],
+): Promise<Rejection | null> {
+  for (const { rootId, topItemIds } of insertions) {
+    const result = await client.executeOperations(rootId, createDeleteOperations(topItemIds));
+    if (result.status === 'rejected') return result;
+  }
+  return null;
 }
 
 /** Creates the links that can be created, and returns the number of the others. */

@@ -18,8 +18,9 @@ import { findListedItem, foldTitle, getHistoryEntries } from '../queries/item-hi
 import { getItem } from '../queries/items';
 import { getListedItemSuggestion, type Suggestion } from '../queries/suggestions';
 import type { PlannerClient } from '../types';
-import { insertContent, type InsertedContent } from './insert-content';
+import { insertContent, type InsertedContent, type ProgressListener } from './insert-content';
 import { createValueOperations, prepareAmount } from './item-amount';
+import { trackInsertion } from './unfinished-insertions';
 
 export interface Destination {
   rootId: string;
@@ -125,6 +126,7 @@ export async function addPastedContent(
   destination: Destination,
   content: ListContent,
   locale: string,
+  onProgress?: ProgressListener,
 ): Promise<InsertedContent | Rejection> {
   const { rootId, parentId, position, presetValues } = destination;
   let defs = await getAttributeDefs(client.database, rootId);
@@ -154,7 +156,16 @@ export async function addPastedContent(
     };
     items.push({ ...draft, title: entry.title, values });
   });
-  return insertContent(client, { rootId, parentId, position, content: { ...content, items } });
+  return trackInsertion(client.database, 'paste', (beforeInsert) =>
+    insertContent(client, {
+      rootId,
+      parentId,
+      position,
+      content: { ...content, items },
+      onProgress,
+      beforeInsert,
+    }),
+  );
 }
 
 /** A line with explicit values comes from an export, in which the title is already final. */

@@ -4,14 +4,17 @@ import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
 import { getListContent } from '../queries/list-content';
 import type { PlannerClient } from '../types';
-import { insertContent } from './insert-content';
+import { insertContent, type ProgressListener } from './insert-content';
 import { createDeleteOperations } from './item-batches';
+import { trackInsertion } from './unfinished-insertions';
 
 /** `itemIds` are in outline order. One inside another's subtree goes along as part of it. */
 export interface TransferRequest {
   rootId: string;
   itemIds: readonly string[];
   target: { id: string; rootId: string };
+  /** A move is one transaction, and reports none. */
+  onProgress?: ProgressListener;
 }
 
 /** `undoOperations` belong to the target's list. */
@@ -38,16 +41,20 @@ export async function moveItems(
 /** Appends copies of the subtrees to `target`, which can be in any list. */
 export async function copyItems(
   client: PlannerClient,
-  { rootId, itemIds, target }: TransferRequest,
+  { rootId, itemIds, target, onProgress }: TransferRequest,
 ): Promise<TransferResult> {
   const content = await getListContent(client.database, rootId, itemIds);
   const usedDefIds = new Set(content.items.flatMap((item) => Object.keys(item.values ?? {})));
   const attributeDefs = content.attributeDefs.filter((def) => usedDefIds.has(def.id));
-  const result = await insertContent(client, {
-    rootId: target.rootId,
-    parentId: target.id,
-    content: { ...content, attributeDefs },
-  });
+  const result = await trackInsertion(client.database, 'copy', (beforeInsert) =>
+    insertContent(client, {
+      rootId: target.rootId,
+      parentId: target.id,
+      content: { ...content, attributeDefs },
+      onProgress,
+      beforeInsert,
+    }),
+  );
   if (result.status === 'rejected') return result;
   return { status: 'accepted', undoOperations: createDeleteOperations(result.topItemIds) };
 }

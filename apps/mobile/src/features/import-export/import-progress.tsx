@@ -4,6 +4,7 @@ import Import from 'lucide-react-native/icons/import';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
+import { useHiddenBusyIndicator } from '../../ui/busy-indicator';
 import { EmptyState } from '../../ui/empty-state';
 import { ProgressBar } from '../../ui/progress';
 import { Text } from '../../ui/text';
@@ -29,6 +30,7 @@ interface ImportProgressProps {
 
 export function ImportProgress({ fraction, itemCount }: ImportProgressProps): ReactNode {
   const { languageTag } = useServices().locale;
+  useHiddenBusyIndicator();
   const storedText = formatNumber(Math.round(fraction * itemCount), languageTag);
   return (
     <EmptyState icon={Import} title="Importing…" message="Keep the app open until it's done.">

@@ -1,9 +1,9 @@
 import {
   importAsNewLists,
   importUnderItem,
-  undoImport,
   type ImportReceipt,
 } from '@planner/client/commands/import-lists';
+import { deleteInsertions } from '@planner/client/commands/insert-content';
 import { countItems } from '@planner/core/import/count-items';
 import type { ImportedList } from '@planner/core/import/types';
 import type { Item } from '@planner/core/model/types';
@@ -13,7 +13,7 @@ import { useExecute } from '../../data/use-execute';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import { showUndoToast } from '../../ui/toast';
-import { useUnfinishedImportPrompt } from './use-unfinished-import';
+import { useUnfinishedInsertionPrompt } from './use-unfinished-insertion';
 
 export interface ImportCommand {
   /** From 0 to 1, or null while no import runs. */
@@ -26,7 +26,7 @@ export function useImportCommand(): ImportCommand {
   const { haptics, locale } = useServices();
   const { executeCommand } = useExecute();
   const { openItem, openHome } = useAppNavigation();
-  const promptAboutUnfinishedImport = useUnfinishedImportPrompt();
+  const promptAboutUnfinishedImport = useUnfinishedInsertionPrompt();
   const [progress, setProgress] = useState<number | null>(null);
   const isRunning = useRef(false);
   const isMounted = useRef(false);
@@ -47,7 +47,8 @@ export function useImportCommand(): ImportCommand {
       skippedLinkCount > 0 ? `, without ${formatCount(skippedLinkCount, 'link', languageTag)}` : '';
     showUndoToast(
       `Imported ${formatCount(countItems(lists), 'item', languageTag)}${listText}${linkText}`,
-      () => void executeCommand((client) => undoImport(client, receipt)),
+      () =>
+        void executeCommand((client) => deleteInsertions(client, receipt.insertions), 'Deleting…'),
     );
   }
 
@@ -56,11 +57,15 @@ export function useImportCommand(): ImportCommand {
     if (!firstList || isRunning.current) return;
     isRunning.current = true;
     setProgress(0);
-    const receipt = await executeCommand((client) =>
-      parent
-        ? importUnderItem(client, firstList, parent, setProgress)
-        : importAsNewLists(client, lists, setProgress),
-    );
+    const receipt = await executeCommand((client, onProgress) => {
+      function reportProgress(fraction: number): void {
+        setProgress(fraction);
+        onProgress(fraction);
+      }
+      return parent
+        ? importUnderItem(client, firstList, parent, reportProgress)
+        : importAsNewLists(client, lists, reportProgress);
+    }, 'Importing…');
     if (!receipt) {
       isRunning.current = false;
       setProgress(null);

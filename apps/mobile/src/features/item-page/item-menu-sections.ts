@@ -119,7 +119,10 @@ export function useTransferSection(page: ItemPage): MenuAction[] {
   const { executeCommand } = useExecute();
 
   async function duplicateAndOpenList(): Promise<void> {
-    const copy = await executeCommand((client) => duplicateList(client, item.rootId));
+    const copy = await executeCommand(
+      (client, onProgress) => duplicateList(client, item.rootId, onProgress),
+      'Duplicating…',
+    );
     if (copy) openItem(copy.rootId);
   }
 

@@ -44,7 +44,10 @@ export function useItemActions({ item }: ItemPage): ItemActions {
   }
 
   async function deleteItems(itemIds: string[]): Promise<void> {
-    const deletion = await executeCommand((client) => deleteWithUndo(client, rootId, itemIds));
+    const deletion = await executeCommand(
+      (client) => deleteWithUndo(client, rootId, itemIds),
+      'Deleting…',
+    );
     if (!deletion) return;
     offerUndo(describeDeletion(deletion, itemIds.length), rootId, deletion.undoOperations);
   }
@@ -77,7 +80,10 @@ export function useItemActions({ item }: ItemPage): ItemActions {
     },
 
     async duplicateItems(itemIds) {
-      const result = await executeCommand((client) => duplicateItems(client, rootId, itemIds));
+      const result = await executeCommand(
+        (client, onProgress) => duplicateItems(client, rootId, itemIds, onProgress),
+        'Duplicating…',
+      );
       if (!result) return;
       const { copyIds } = result;
       offerUndo(

@@ -63,8 +63,10 @@ export function MoveSheet(): ReactNode {
 
   async function transferToTarget(chosenTarget: Target): Promise<void> {
     setIsSaving(true);
-    const result = await executeCommand((client) =>
-      mode.transferItems(client, { rootId, itemIds, target: chosenTarget }),
+    const result = await executeCommand(
+      (client, onProgress) =>
+        mode.transferItems(client, { rootId, itemIds, target: chosenTarget, onProgress }),
+      isMove ? 'Moving…' : 'Copying…',
     );
     setIsSaving(false);
     if (!result) return;

@@ -103,8 +103,10 @@ export function useAddCommands(
     );
     if (!parsedItems) return false;
     const { content, warnings } = parsedItems;
-    const insertion = await executeCommand((client) =>
-      addPastedContent(client, destination, content, languageTag),
+    const insertion = await executeCommand(
+      (client, onProgress) =>
+        addPastedContent(client, destination, content, languageTag, onProgress),
+      'Adding…',
     );
     const lastItemId = insertion?.topItemIds.at(-1);
     if (!insertion || !lastItemId) return false;
