@@ -11,13 +11,18 @@ interface ChipProps extends Omit<PressableProps, 'children' | 'feedback'> {
   /** The visible text, where it is shorter than `label`. */
   text?: string;
   icon?: LucideIcon;
-  /** `tinted` marks an active option, `filled` the selected one of several. */
-  variant?: 'neutral' | 'tinted' | 'filled';
+  /** `tinted` marks an active option, `filled` the selected one of several, `outlined` a blank. */
+  variant?: 'neutral' | 'outlined' | 'tinted' | 'filled';
   /** Has less padding, for a row of chips that grow to fill it. */
   isDense?: boolean;
 }
 
-const TEXT_COLORS = { neutral: 'secondaryText', tinted: 'tint', filled: 'textOnTint' } as const;
+const TEXT_COLORS = {
+  neutral: 'secondaryText',
+  outlined: 'secondaryText',
+  tinted: 'tint',
+  filled: 'textOnTint',
+} as const;
 
 export function Chip({
   text,
@@ -31,16 +36,24 @@ export function Chip({
   const controlBackground = useControlBackground();
   const backgroundColor = {
     neutral: controlBackground,
+    outlined: 'transparent',
     tinted: colors.tintBackground,
     filled: colors.tint,
   }[variant];
   return (
     <Pressable {...props} style={[styles.target, style]}>
-      <View style={[styles.chip, isDense && styles.dense, { backgroundColor }]}>
+      <View
+        style={[
+          styles.chip,
+          isDense && styles.dense,
+          { backgroundColor },
+          variant === 'outlined' && [styles.outlined, { borderColor: colors.separator }],
+        ]}
+      >
         {Icon && <Icon size={15} color={colors[TEXT_COLORS[variant]]} />}
         <Text
           variant="label"
-          weight={variant === 'neutral' ? 'medium' : 'semibold'}
+          weight={variant === 'tinted' || variant === 'filled' ? 'semibold' : 'medium'}
           color={TEXT_COLORS[variant]}
           numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
@@ -73,6 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,
   },
+  outlined: { borderWidth: 1 },
   dense: { justifyContent: 'center', paddingHorizontal: spacing.sm },
   text: { flexShrink: 1, fontSize: 14 },
 });

@@ -50,25 +50,35 @@ interface TopBarProps {
   /** Shows the back button, which has the testID `top-bar.back`. */
   onBack?: () => void;
   backLabel?: string;
-  /** A small title after the back button. It adds a separator under the bar. */
+  /** A small title, which replaces the back button's text. */
   title?: string;
+  /** Defaults to true with a `title`. */
+  hasSeparator?: boolean;
   /** The controls at the end of the bar. */
   children?: ReactNode;
 }
 
-export function TopBar({ onBack, backLabel = 'Back', title, children }: TopBarProps): ReactNode {
+export function TopBar({
+  onBack,
+  backLabel = 'Back',
+  title,
+  hasSeparator = title !== undefined,
+  children,
+}: TopBarProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.topBar}>
       {onBack && (
         <Pressable label={backLabel} onPress={onBack} style={styles.back} testID="top-bar.back">
           <ChevronLeft size={26} color={colors.tint} />
-          <Text color="tint" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {backLabel}
-          </Text>
+          {title === undefined && (
+            <Text color="tint" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {backLabel}
+            </Text>
+          )}
         </Pressable>
       )}
-      <View style={styles.title}>
+      <View style={[styles.title, onBack && styles.titleAfterBack]}>
         {title !== undefined && (
           <Text
             role="heading"
@@ -81,9 +91,7 @@ export function TopBar({ onBack, backLabel = 'Back', title, children }: TopBarPr
         )}
       </View>
       {children}
-      {title !== undefined && (
-        <View style={[styles.separator, { backgroundColor: colors.separator }]} />
-      )}
+      {hasSeparator && <View style={[styles.separator, { backgroundColor: colors.separator }]} />}
     </View>
   );
 }
@@ -106,8 +114,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
-  back: { minHeight: size.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, paddingHorizontal: spacing.md },
+  back: {
+    minWidth: size.touchTarget,
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  title: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  titleAfterBack: { paddingLeft: 0 },
   separator: {
     position: 'absolute',
     left: 0,
@@ -115,5 +129,5 @@ const styles = StyleSheet.create({
     bottom: 0,
     height: StyleSheet.hairlineWidth,
   },
-  screenTitle: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
+  screenTitle: { paddingHorizontal: spacing.page, marginBottom: spacing.md },
 });

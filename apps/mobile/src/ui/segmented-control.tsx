@@ -30,9 +30,12 @@ export function SegmentedControl<Value extends string>({
   testID,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors, isDark } = useTheme();
-  // On a dark card, pressedBackground is as light as the selected segment.
-  const isOnDarkCard = use(BackgroundContext) === 'card' && isDark;
-  const trackColor = isOnDarkCard ? colors.background : colors.pressedBackground;
+  const trackColor = {
+    page: colors.controlBackground,
+    grouped: colors.pressedBackground,
+    // On a dark card, pressedBackground is as light as the selected segment.
+    card: isDark ? colors.background : colors.pressedBackground,
+  }[use(BackgroundContext)];
   return (
     <View role="tablist" aria-label={label} style={[styles.control, style]} testID={testID}>
       <View style={[styles.track, { backgroundColor: trackColor }]} />

@@ -1,10 +1,11 @@
 import type { ComponentRef, Ref, ReactNode } from 'react';
 import {
   TextInput as NativeTextInput,
+  Platform,
   StyleSheet,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { useTheme } from './theme';
+import { getHighlightColor, useTheme } from './theme';
 import { typography } from './tokens';
 
 export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
@@ -29,6 +30,8 @@ export function TextInput({
     <NativeTextInput
       aria-label={label}
       placeholderTextColor={colors.secondaryText}
+      // iOS tints the caret with selectionColor, whereas Android paints it behind selected text.
+      selectionColor={Platform.OS === 'ios' ? colors.tint : getHighlightColor(colors.tint)}
       cursorColor={colors.tint}
       selectionHandleColor={colors.tint}
       keyboardAppearance={isDark ? 'dark' : 'light'}

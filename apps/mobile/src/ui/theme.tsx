@@ -77,6 +77,11 @@ export function getTintedBackground(color: string): string {
   return `${color}1C`;
 }
 
+/** Returns the `#RRGGBB` value `color` at 24% opacity, to mark part of a text. */
+export function getHighlightColor(color: string): string {
+  return `${color}3D`;
+}
+
 function createThemes(isDark: boolean): Record<Template | 'accent', Theme> {
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const templateTints = isDark ? DARK_TEMPLATE_TINTS : LIGHT_TEMPLATE_TINTS;

@@ -6,9 +6,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Pressable } from '../../ui/pressable';
+import { ScrollEdgeFade } from '../../ui/scroll-edge-fade';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { size, spacing } from '../../ui/tokens';
+import { COMPACT_FONT_SCALE, size, spacing } from '../../ui/tokens';
 import { AncestorPanel } from './ancestor-panel';
 
 /** Ancestors between the root and the nearest ones are listed in `AncestorPanel`. */
@@ -37,14 +38,13 @@ export function Breadcrumb({ page: { item, list } }: { page: ItemPage }): ReactN
   }
 
   return (
-    <>
+    <View style={styles.breadcrumb}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-        style={styles.scrollView}
         contentContainerStyle={styles.content}
         testID="breadcrumb"
       >
@@ -53,14 +53,22 @@ export function Breadcrumb({ page: { item, list } }: { page: ItemPage }): ReactN
           <Crumb title="All levels…" onPress={() => setIsPanelOpen(true)} testID="breadcrumb.all" />
         )}
         {nearestAncestors.map(renderAncestor)}
-        <Text variant="label" color="secondaryText" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="label"
+          color="secondaryText"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {item.title}
         </Text>
       </ScrollView>
+      <ScrollEdgeFade edge="left" />
+      <ScrollEdgeFade edge="right" />
       {isTruncated && (
         <AncestorPanel item={item} isOpen={isPanelOpen} onClose={() => setIsPanelOpen(false)} />
       )}
-    </>
+    </View>
   );
 }
 
@@ -74,7 +82,14 @@ function Crumb({ title, onPress, testID }: CrumbProps) {
   const { colors } = useTheme();
   return (
     <Pressable role="link" label={title} onPress={onPress} style={styles.crumb} testID={testID}>
-      <Text variant="label" weight="medium" color="tint" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="label"
+        weight="medium"
+        color="tint"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.separator}>
@@ -85,7 +100,7 @@ function Crumb({ title, onPress, testID }: CrumbProps) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginTop: -spacing.sm, marginBottom: -spacing.xs },
+  breadcrumb: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
   content: { alignItems: 'center', paddingHorizontal: spacing.page },
   crumb: {
     minWidth: size.touchTarget,

@@ -1,15 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createTestList, getChildTitles } from '../../../../../test/support/list-builder';
+import { screen } from '@testing-library/react-native';
+import { createTestList } from '../../../../../test/support/list-builder';
+import { waitForChildTitles } from '../../../../../test/support/outline-actions';
 import { enterText, pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 
 const app = setUpScreenTest();
-
-function waitForChildTitles(parentId: string, expectedTitles: string[]): Promise<void> {
-  return waitFor(async () =>
-    expect(await getChildTitles(app.device, parentId)).toEqual(expectedTitles),
-  );
-}
 
 test('moves an item under a search result', async () => {
   const items = ['Hinge', { title: 'Shed', children: ['Door'] }];
@@ -20,7 +15,7 @@ test('moves an item under a search result', async () => {
   await pressElement('move.result.Door');
   await pressElement('move.confirm');
 
-  await waitForChildTitles(ids.Door!, ['Hinge']);
+  await waitForChildTitles(app, ids.Door!, ['Hinge']);
 });
 
 test('copies an item to another list', async () => {
@@ -31,11 +26,21 @@ test('copies an item to another list', async () => {
   await pressElement('move.node.Weekly');
   await pressElement('move.confirm');
 
-  await waitForChildTitles(target.rootId, ['Hinge']);
+  await waitForChildTitles(app, target.rootId, ['Hinge']);
 });
 
 test('names a list that is no longer on the device', async () => {
   await app.renderSignedIn('/sheets/move?rootId=unknown&itemIds=unknown');
 
   expect(await screen.findByText('This list is no longer available')).toBeOnTheScreen();
+});
+
+test('clears the target when the search text changes', async () => {
+  const { rootId, ids } = await createTestList(app.device, { items: ['Hinge', 'Shed'] });
+  await app.renderSignedIn(`/sheets/move?rootId=${rootId}&itemIds=${ids.Hinge}`);
+  await pressElement('move.node.Shed');
+
+  await enterText('move.search', 'gate');
+
+  expect(screen.getByTestId('move.confirm')).toBeDisabled();
 });

@@ -78,6 +78,12 @@ export function MoveSheet(): ReactNode {
     );
   }
 
+  /** The new rows may not include the target, and a hidden target must not be confirmed. */
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setTarget(undefined);
+  }
+
   function getNote({ id }: TreeNode): string | undefined {
     if (!isMove) return undefined;
     if (itemIds.includes(id)) return 'Being moved';
@@ -131,7 +137,7 @@ export function MoveSheet(): ReactNode {
           <SearchField
             label={isMove ? 'Search this list' : 'Search your lists'}
             value={searchText}
-            onChangeText={setSearchText}
+            onChangeText={changeSearchText}
             testID="move.search"
           />
         </View>

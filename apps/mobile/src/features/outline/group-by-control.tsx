@@ -4,12 +4,14 @@ import { useRouter } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
+import TextAlignJustify from 'lucide-react-native/icons/text-align-justify';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Card, CardRow } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { Switch } from '../../ui/switch';
+import { AttributeIcon } from '../attributes/attribute-icon';
 import { GroupOrderCard } from './group-order-card';
 import type { OutlineSettings } from './use-outline-settings';
 
@@ -61,6 +63,8 @@ export function GroupByControl({
           <CardRow
             key={def?.id ?? ''}
             title={def?.name ?? 'No grouping'}
+            icon={TextAlignJustify}
+            leading={def && <AttributeIcon def={def} color="secondaryText" />}
             isSelected={def === groupDef}
             onPress={() => selectDef(def?.id ?? null)}
             testID={def ? `group-by.attribute.${def.id}` : 'group-by.none'}

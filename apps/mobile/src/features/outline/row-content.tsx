@@ -1,9 +1,11 @@
 import type { OutlineRow } from '@planner/client/queries/outline-rows';
+import { formatNumber } from '@planner/core/numbers/format-number';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useServices } from '../../services/services-context';
 import { Badge } from '../../ui/badge';
 import { CheckMark } from '../../ui/checkbox';
 import { Text } from '../../ui/text';
@@ -71,7 +73,9 @@ export function ChildCount({
 }): ReactNode {
   const { colors } = useTheme();
   const Chevron = isExpanded ? ChevronDown : ChevronRight;
-  const showsProgress = row.checkedChildCount > 0;
+  const locale = useServices().locale.languageTag;
+  const counts =
+    row.checkedChildCount > 0 ? [row.checkedChildCount, row.childCount] : [row.childCount];
   return (
     <View style={styles.childCount}>
       <Text
@@ -80,7 +84,7 @@ export function ChildCount({
         isTabular
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        {showsProgress ? `${row.checkedChildCount}/${row.childCount}` : row.childCount}
+        {counts.map((count) => formatNumber(count, locale)).join('/')}
       </Text>
       <Chevron size={size.smallIcon} color={colors.secondaryText} />
     </View>

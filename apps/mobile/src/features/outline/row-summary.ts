@@ -34,6 +34,14 @@ function getQuantityText(row: OutlineRow, { defs, locale }: RowFormat): string |
   return isPartlyChecked ? `${formatNumber(row.checkedQuantity, locale)} of ${text}` : text;
 }
 
+/** Distinguishes a price per piece or per pack from the cost of the whole row. */
+function getPriceSuffix(row: OutlineRow, { defs, locale }: RowFormat): string {
+  const packSize = getPackSize(defs, row.values);
+  const { quantity, unit } = getAmount(defs, row.values);
+  if (packSize !== null) return ` per ${formatQuantity(packSize, unit, locale)}`;
+  return unit === null && quantity !== null && quantity > 1 ? ' each' : '';
+}
+
 function getDependencyText(row: OutlineRow): string | null {
   if (row.unmetDependencyTitle === null) return null;
   const otherCount = row.unmetDependencyCount - 1;
@@ -48,9 +56,7 @@ export function getRowSummary(
 ): RowSummary {
   const { defs, locale, groupedDefId } = format;
   const quantityText = getQuantityText(row, format);
-  const packSize = getPackSize(defs, row.values);
-  const { unit } = getAmount(defs, row.values);
-  const packText = packSize === null ? '' : ` per ${formatQuantity(packSize, unit, locale)}`;
+  const priceSuffix = getPriceSuffix(row, format);
   const valueTexts = defs.flatMap((def) => {
     const value = row.values[def.id];
     const isInBadge =
@@ -58,7 +64,7 @@ export function getRowSummary(
     const isOmitted = value === undefined || value === false || def.id === groupedDefId;
     if (isInBadge || isOmitted || def.semanticType === 'packSize') return [];
     return [
-      formatLabelledValue(def, value, locale) + (def.semanticType === 'price' ? packText : ''),
+      formatLabelledValue(def, value, locale) + (def.semanticType === 'price' ? priceSuffix : ''),
     ];
   });
   const notes = row.notesPreview.replace(/\s+/g, ' ').trim();

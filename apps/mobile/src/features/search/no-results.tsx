@@ -14,7 +14,7 @@ export function NoResults({
     <EmptyState
       icon={SearchX}
       title="No results"
-      message={`Nothing matches ${quoteTitle(searchText.trim())}. Try fewer or shorter words.`}
+      message={`Nothing matches ${quoteTitle(searchText.trim())}.\nTry fewer or shorter words.`}
       testID={testID}
     />
   );
