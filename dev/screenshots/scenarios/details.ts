@@ -25,6 +25,9 @@ export const scenarios: Scenario[] = [
       await openDetails(context, 'Moving day');
       await captureState('view-only');
       await page.getByTestId('details.confirm').click();
+      await openDetails(context, 'Moving day', 'Hand over the keys');
+      await captureState('view-only-item');
+      await page.getByTestId('details.confirm').click();
       await context.openPath(`/sheets/attributes/${context.backend.findItem('Moving day').rootId}`);
       await captureState('attributes-view-only');
     },

@@ -46,6 +46,19 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'many-lists',
+    async run({ page, backend, captureState }) {
+      for (const title of ['Allotment', 'Bike repairs', 'Camping', 'Books', 'Party', 'Loft']) {
+        await backend.addList('sam', { title, template: 'blank', items: [] });
+      }
+      await page.getByTestId('home.list.Loft').hover();
+      await page.mouse.wheel(0, 2_000);
+      await captureState('scrolled', ['small']);
+      await page.getByTestId('home.list.Moving day').click({ delay: LONG_PRESS_MS });
+      await captureState('list-menu-view-only');
+    },
+  },
+  {
     name: 'first-download',
     account: null,
     async run({ page, captureState, setOffline }) {

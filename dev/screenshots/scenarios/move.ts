@@ -1,3 +1,4 @@
+import type { DemoItem } from '../../demo-data/types';
 import { ALL_DEVICES, type Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -25,6 +26,24 @@ export const scenarios: Scenario[] = [
       await captureState('copy');
       await page.getByTestId('move.confirm').click();
       await captureState('copied');
+    },
+  },
+  {
+    name: 'long',
+    async run({ page, openPath, captureState, backend }) {
+      const title = 'Everything that the workshop needs before the winter comes';
+      let item: DemoItem = 'Draught strips for the big doors and the skylight';
+      for (let level = 9; level > 0; level--) item = { title: `Box ${level}`, children: [item] };
+      const { rootId } = await backend.addList('sam', { title, template: 'bom', items: [item] });
+      const path = `/sheets/move?rootId=${rootId}&itemIds=${backend.findItem(title, 'Box 9').itemId}`;
+      await openPath(path);
+      await captureState('long', ['small']);
+
+      await backend.executeAs('sam', rootId, [
+        { name: 'deleteItems', args: { itemIds: [rootId] } },
+      ]);
+      await page.getByText('This list is no longer available').waitFor();
+      await captureState('list-deleted');
     },
   },
 ];

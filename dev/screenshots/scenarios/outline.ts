@@ -7,7 +7,7 @@ const LONG_TITLE =
 
 function createNestedItem(level: number, lastLevel: number): DemoItem {
   const children = level < lastLevel ? [createNestedItem(level + 1, lastLevel)] : [];
-  return { title: `Level ${level}`, children };
+  return { title: `Box ${level}`, children };
 }
 
 export const scenarios: Scenario[] = [
@@ -36,7 +36,10 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('rename.confirm').click();
       await setOffline(true);
       await getRowControl(page, 'Basil', 'checkbox').click();
-      await captureState('offline');
+      await captureState('offline', ['small']);
+      await page.getByTestId('item.hide-checked').click();
+      await page.mouse.wheel(0, 500);
+      await captureState('checked-hidden');
     },
   },
   {
@@ -71,6 +74,11 @@ export const scenarios: Scenario[] = [
     async run({ page, openItem, openPath, captureState, backend }) {
       await openItem('Weekly', 'Tomatoes');
       await captureState('leaf', ['small', 'large-text']);
+      await openItem('Lisbon in May', 'Check in online');
+      await captureState('leaf-without-values', ['small']);
+      await page.getByTestId('item.menu').filter({ visible: true }).click();
+      await captureState('leaf-menu');
+      await page.getByTestId('item-menu.confirm').click();
       await openItem('Weekly');
       await page.getByTestId('group-by.open').filter({ visible: true }).click();
       await page.getByTestId('group-by.all-leaves').click();
@@ -78,6 +86,9 @@ export const scenarios: Scenario[] = [
       await captureState('all-leaves');
       await openItem('Moving day');
       await captureState('view-only');
+      await page.getByTestId('item.menu').filter({ visible: true }).click();
+      await captureState('view-only-menu');
+      await page.getByTestId('item-menu.confirm').click();
       await openItem('Moving day', 'Hand over the keys');
       await captureState('view-only-leaf');
       await openPath('/items/aaaaaaaaaaaaaaaaaaaaa');
@@ -93,7 +104,7 @@ export const scenarios: Scenario[] = [
       await getRowControl(page, 'Renew the passport', 'checkbox').waitFor();
       await page.getByTestId('item.menu').filter({ visible: true }).click();
       await page.getByTestId('item-menu.hide-checked').click();
-      await captureState('all-done');
+      await captureState('all-done', ['small', 'large-text']);
     },
   },
   {
@@ -113,13 +124,16 @@ export const scenarios: Scenario[] = [
       });
       await openItem('Everything that the workshop needs before the winter comes');
       for (let level = 1; level <= 7; level++) {
-        await getRowControl(page, `Level ${level}`, 'expand').click();
+        await getRowControl(page, `Box ${level}`, 'expand').click();
       }
       await captureState('long', ['small']);
-      await openItem('Everything that the workshop needs before the winter comes', 'Level 40');
+      await openItem('Everything that the workshop needs before the winter comes', 'Box 40');
       await captureState('deep');
       await page.getByTestId('breadcrumb.all').click();
       await captureState('all-levels');
+      await page.getByTestId('ancestors.confirm').click();
+      await openItem('Everything that the workshop needs before the winter comes', LONG_TITLE);
+      await captureState('long-leaf', ['small']);
     },
   },
   {
@@ -135,15 +149,25 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'first-download',
+    async run({ page, openItem, captureState, backend }) {
+      // The route handler never answers, so the download stays at its start.
+      await page.route('**/items?*', () => {});
+      await backend.addList('sam', { title: 'Garden', template: 'blank', items: ['Spade'] });
+      await openItem('Garden');
+      await captureState('first-download');
+    },
+  },
+  {
     name: 'removed-while-open',
     async run({ page, openItem, openPath, captureState, backend, setOffline }) {
       const { rootId, itemId } = backend.findItem('Weekly', 'Pizza night');
+      await openItem('Weekly');
       await openItem('Weekly', 'Pizza night');
       await backend.executeAs('jo', rootId, [{ name: 'deleteItems', args: { itemIds: [itemId] } }]);
       await page.getByTestId('toast').waitFor();
       await captureState('deleted-while-open');
       await page.getByTestId('toast').waitFor({ state: 'detached' });
-
       await openItem('Moving day');
       await backend.sharingApi.leaveList(backend.tokens.sam, backend.findItem('Moving day').rootId);
       await page.getByTestId('toast').waitFor();

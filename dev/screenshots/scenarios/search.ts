@@ -9,6 +9,10 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('search.field').fill('to');
       await page.getByTestId('search.result.Tomatoes').waitFor();
       await captureState('results', ALL_DEVICES);
+      await page.getByTestId('search.field').fill('the');
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, 2_000);
+      await captureState('notes-results');
       await page.getByTestId('search.field').fill('zeppelin');
       await page.getByTestId('search.no-results').waitFor();
       await captureState('no-results');

@@ -16,6 +16,8 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('quick-add.suggestion.0').click();
       await captureState('raised');
       await page.getByTestId('toast').waitFor({ state: 'detached' });
+      await input.fill('cream 0.25 l');
+      await captureState('trailing-amount', ['large-text']);
       await input.fill('lem');
       await captureState('untick-offer');
       await input.fill('5 spice');
@@ -75,6 +77,18 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('fill-in.confirm').click();
       await openPath(`/sheets/fill-in/${backend.findItem('Weekly', 'Basil').itemId}`);
       await captureState('fill-in-empty');
+      await page.getByTestId('fill-in.confirm').click();
+      const { rootId } = await backend.addList('sam', {
+        title: 'Japan',
+        template: 'travel',
+        items: [
+          { title: 'Arrive in Tokyo', values: { date: '2027-04-03' }, children: ['Check in'] },
+          'Tsukiji and Ginza',
+          'Train to Kyoto',
+        ],
+      });
+      await openPath(`/sheets/fill-in/${rootId}`);
+      await captureState('fill-in-dates', ['small', 'large-text']);
     },
   },
 ];

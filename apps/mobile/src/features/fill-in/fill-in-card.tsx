@@ -1,21 +1,29 @@
+import { setValue } from '@planner/client/commands/set-value';
 import type { ItemPage } from '@planner/client/queries/item-page';
-import { getItemsByIds } from '@planner/client/queries/items';
+import { getItemsByIds, type ItemWithValues } from '@planner/client/queries/items';
 import { getPreorderIds } from '@planner/client/queries/list-content';
-import type { AttributeDef } from '@planner/core/model/types';
+import type { AttributeDef, AttributeType } from '@planner/core/model/types';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
 import { Card, CardRow } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import type { TextInputHandle } from '../../ui/text-input';
+import { AttributeEditor } from '../item-detail/attribute-editor';
+import { FillInHeading } from './fill-in-heading';
 import { FillInRow } from './fill-in-row';
 
 /** The rows are not virtualized, because a recycled input would lose its focus and text. */
 const ROWS_PER_PAGE = 60;
 const PRELOAD_ROW_COUNT = 5;
+const TYPED_ATTRIBUTE_TYPES: AttributeType[] = ['text', 'number', 'currency'];
 
 export function FillInCard({ page, def }: { page: ItemPage; def: AttributeDef }): ReactNode {
   const { id: itemId, rootId } = page.item;
+  const { executeCommand } = useExecute();
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+  const [latestText, setLatestText] = useState('');
   const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
   const inputsRef = useRef(new Map<string, TextInputHandle | null>());
   // Read once, so that a remote change moves no row while the user types.
@@ -54,23 +62,55 @@ export function FillInCard({ page, def }: { page: ItemPage; def: AttributeDef })
   }
 
   const titlesById = new Map(items.map((item) => [item.id, item.title]));
+
+  function renderInputRow(item: ItemWithValues, index: number, rows: ItemWithValues[]) {
+    return (
+      <FillInRow
+        key={item.id}
+        page={page}
+        def={def}
+        item={item}
+        parentTitle={titlesById.get(item.parentId ?? '')}
+        isLast={index === rows.length - 1}
+        isExpanded={page.canEdit && item.id === expandedId}
+        latestText={latestText}
+        onExpand={() => setExpandedId(item.id)}
+        onInputRef={(input) => void inputsRef.current.set(item.id, input)}
+        onSubmit={(text) => {
+          setLatestText(text);
+          focusRow(index + 1);
+        }}
+      />
+    );
+  }
+
+  function renderPickerRow(item: ItemWithValues, index: number, rows: ItemWithValues[]) {
+    const precedingSibling = rows.slice(0, index).findLast((row) => row.parentId === item.parentId);
+    return (
+      <AttributeEditor
+        key={item.id}
+        def={def}
+        label={`${def.name} of ${item.title}`}
+        heading={<FillInHeading title={item.title} caption={titlesById.get(item.parentId ?? '')} />}
+        value={item.values[def.id] ?? null}
+        precedingValue={precedingSibling?.values[def.id]}
+        isMixed={false}
+        canEdit={page.canEdit}
+        savesWhileTyping={false}
+        isExpanded={page.canEdit && item.id === expandedId}
+        setIsExpanded={(isExpanded) => setExpandedId(isExpanded ? item.id : null)}
+        saveValue={(value) => executeCommand((client) => setValue(client, def, [item.id], value))}
+        testID={`fill-in.row.${item.id}`}
+      />
+    );
+  }
+
   return (
     <Card
       title={def.currencyCode ? `${def.name} in ${def.currencyCode}` : def.name}
       testID="fill-in.rows"
     >
-      {items.map((item, index) => (
-        <FillInRow
-          key={`${def.id}.${item.id}`}
-          page={page}
-          def={def}
-          item={item}
-          parentTitle={titlesById.get(item.parentId ?? '')}
-          isLast={index === items.length - 1}
-          onInputRef={(input) => void inputsRef.current.set(item.id, input)}
-          onSubmit={() => focusRow(index + 1)}
-        />
-      ))}
+      {items.map(TYPED_ATTRIBUTE_TYPES.includes(def.type) ? renderInputRow : renderPickerRow)}
       {descendantIds.length > rowLimit && (
         <CardRow
           title="Show more"

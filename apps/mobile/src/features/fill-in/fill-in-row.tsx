@@ -14,10 +14,11 @@ import { parseTrimmedText, useAutosavedField } from '../../forms/use-autosaved-f
 import { useServices } from '../../services/services-context';
 import { useControlBackground } from '../../ui/background-context';
 import { InlineError } from '../../ui/inline-error';
-import { Text } from '../../ui/text';
 import { TextInput, type TextInputHandle } from '../../ui/text-input';
 import { useTheme } from '../../ui/theme';
 import { COMPACT_FONT_SCALE, size, spacing } from '../../ui/tokens';
+import { ValueSuggestions } from '../item-detail/value-suggestions';
+import { FillInHeading } from './fill-in-heading';
 
 interface FillInRowProps {
   page: ItemPage;
@@ -26,8 +27,13 @@ interface FillInRowProps {
   /** Undefined for a child of the page's item. */
   parentTitle: string | undefined;
   isLast: boolean;
+  /** Shows the suggestions of a text attribute. It outlasts a blur, which must move no row. */
+  isExpanded: boolean;
+  /** The text that was submitted in the row before. */
+  latestText: string;
+  onExpand: () => void;
   onInputRef: (input: TextInputHandle | null) => void;
-  onSubmit: () => void;
+  onSubmit: (text: string) => void;
 }
 
 export function FillInRow(props: FillInRowProps): ReactNode {
@@ -54,14 +60,7 @@ export function FillInRow(props: FillInRowProps): ReactNode {
   return (
     <View testID={testID}>
       <View style={styles.row}>
-        <View style={styles.texts}>
-          <Text numberOfLines={2}>{item.title}</Text>
-          {caption !== '' && (
-            <Text variant="caption" color="secondaryText" numberOfLines={1}>
-              {caption}
-            </Text>
-          )}
-        </View>
+        <FillInHeading title={item.title} caption={caption} />
         <TextInput
           {...field.inputProps}
           ref={onInputRef}
@@ -74,8 +73,11 @@ export function FillInRow(props: FillInRowProps): ReactNode {
           submitBehavior="submit"
           selectTextOnFocus
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          onSubmitEditing={onSubmit}
-          onFocus={() => setIsFocused(page.canEdit)}
+          onSubmitEditing={() => onSubmit(field.text)}
+          onFocus={() => {
+            setIsFocused(page.canEdit);
+            props.onExpand();
+          }}
           onBlur={() => {
             setIsFocused(false);
             field.inputProps.onBlur();
@@ -92,6 +94,18 @@ export function FillInRow(props: FillInRowProps): ReactNode {
         />
       </View>
       <InlineError message={field.error} style={styles.error} testID={`${testID}.error`} />
+      {props.isExpanded && def.type === 'text' && (
+        <ValueSuggestions
+          def={def}
+          latestValue={props.latestText.trim()}
+          text={field.text}
+          onSelect={(text) => {
+            field.commitText(text);
+            onSubmit(text);
+          }}
+          testID="fill-in"
+        />
+      )}
     </View>
   );
 }
@@ -132,7 +146,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: 6,
   },
-  texts: { flex: 1, paddingVertical: 6 },
+
   input: {
     width: '36%',
     minHeight: size.touchTarget,

@@ -9,32 +9,33 @@ import { EmptyState } from '../../ui/empty-state';
 import { spacing } from '../../ui/tokens';
 import { EditingSheet } from '../item-detail/editing-sheet';
 import { FillInCard } from './fill-in-card';
-import { getFillInDefs } from './fill-in-defs';
 
 /** Edits one attribute of every item below `itemId`, like a column of a spreadsheet. */
 export function FillInSheet(): ReactNode {
-  const { itemId, attribute } = useLocalSearchParams<{ itemId: string; attribute?: 'price' }>();
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
   return (
     <EditingSheet
       title="Fill in"
       itemId={itemId}
-      renderContent={(page) => <FillInForm page={page} startsAtPrice={attribute === 'price'} />}
+      renderContent={(page) => <FillInForm page={page} />}
       testID="fill-in"
     />
   );
 }
 
-function FillInForm({ page, startsAtPrice }: { page: ItemPage; startsAtPrice: boolean }) {
-  const defs = getFillInDefs(page.defs);
-  const [defId, setDefId] = useState<string | null>(null);
+function FillInForm({ page }: { page: ItemPage }) {
+  const { defs } = page;
+  const params = useLocalSearchParams<{ defId?: string; attribute?: 'price' }>();
+  const [defId, setDefId] = useState(params.defId);
   // Not the initial state: a price attribute that was just created can arrive after the first render.
-  const defaultDef = (startsAtPrice ? findSemanticDef(defs, 'price') : undefined) ?? defs[0];
+  const defaultDef =
+    (params.attribute === 'price' ? findSemanticDef(defs, 'price') : undefined) ?? defs[0];
   const selectedDef = defs.find((def) => def.id === defId) ?? defaultDef;
   if (!selectedDef) {
     return (
       <EmptyState
         title="Nothing to fill in"
-        message="Give this list a text, number or currency attribute first."
+        message="Give this list an attribute first."
         testID="fill-in.no-attributes"
       />
     );
@@ -55,7 +56,7 @@ function FillInForm({ page, startsAtPrice }: { page: ItemPage; startsAtPrice: bo
           />
         ))}
       </View>
-      <FillInCard page={page} def={selectedDef} />
+      <FillInCard key={selectedDef.id} page={page} def={selectedDef} />
     </>
   );
 }

@@ -1,5 +1,9 @@
 import { getRecentValue } from '@planner/client/queries/attribute-values';
-import { formatCalendarDate, toCalendarDate } from '@planner/core/numbers/calendar-date';
+import {
+  formatCalendarDate,
+  toCalendarDate,
+  toLocalDate,
+} from '@planner/core/numbers/calendar-date';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -17,10 +21,14 @@ const SHORTCUTS = [
   { id: 'tomorrow', label: 'Tomorrow', dayOffset: 1 },
 ] as const;
 
+function addDays(date: Date, dayCount: number): string {
+  const shiftedDate = new Date(date);
+  shiftedDate.setDate(date.getDate() + dayCount);
+  return toCalendarDate(shiftedDate);
+}
+
 function getDateFromToday(dayOffset: number): string {
-  const date = new Date();
-  date.setDate(date.getDate() + dayOffset);
-  return toCalendarDate(date);
+  return addDays(new Date(), dayOffset);
 }
 
 export function DateEditor(editor: EditorProps): ReactNode {
@@ -30,8 +38,36 @@ export function DateEditor(editor: EditorProps): ReactNode {
       isClearable={editor.value !== null}
       accessory={editor.isExpanded && <DateOptions {...editor} />}
     >
+      <NextDayChip {...editor} />
       <ValueButton editor={editor} />
     </EditorRow>
+  );
+}
+
+function NextDayChip({
+  label,
+  value,
+  precedingValue,
+  canEdit,
+  setIsExpanded,
+  saveValue,
+  testID,
+}: EditorProps) {
+  const { haptics, locale } = useServices();
+  if (!canEdit || value !== null || typeof precedingValue !== 'string') return null;
+  const date = addDays(toLocalDate(precedingValue), 1);
+  return (
+    <Chip
+      variant="tinted"
+      text="Next day"
+      label={`Set ${label} to ${formatCalendarDate(date, locale.languageTag)}`}
+      onPress={() => {
+        haptics.playEffect('selection');
+        setIsExpanded(false);
+        void saveValue(date);
+      }}
+      testID={`${testID}.next-day`}
+    />
   );
 }
 

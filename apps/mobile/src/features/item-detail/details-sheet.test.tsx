@@ -214,3 +214,12 @@ describe('a shared list', () => {
     expect(await screen.findByTestId('details.unavailable')).toBeOnTheScreen();
   });
 });
+
+test('opens Trash from the deleted state', async () => {
+  const { rootId, itemId } = await openDetails(app);
+  await executeOperation(app.device, rootId, 'deleteItems', { itemIds: [itemId] });
+
+  await pressElement('details.deleted.open-trash');
+
+  expect(await screen.findByTestId('trash.entry.Bolt')).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import { LinksPanel } from '../links/links-panel';
 import { LastChange } from '../sharing/last-change';
 import { AttributeShortcuts } from './attribute-shortcuts';
 import { EditingSheet } from './editing-sheet';
+import type { InitialField } from './initial-field';
 import { NotesField } from './notes-field';
 import { TitleField } from './title-field';
 import { ValuesCard } from './values-card';
@@ -27,14 +28,16 @@ export function DetailsSheet(): ReactNode {
 function DetailsForm({ page }: { page: ItemPage }): ReactNode {
   const { item, defs, canEdit } = page;
   const { executeCommand } = useExecute();
+  const { field, defId } = useLocalSearchParams<InitialField>();
   return (
     <>
       <Card>
         <TitleField page={page} />
-        {(canEdit || item.notes !== '') && <NotesField page={page} />}
+        {(canEdit || item.notes !== '') && <NotesField page={page} autoFocus={field === 'notes'} />}
       </Card>
       <ValuesCard
         defs={defs}
+        initialDefId={defId}
         values={item.values}
         mixedDefIds={[]}
         canEdit={canEdit}

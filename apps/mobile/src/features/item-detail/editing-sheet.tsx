@@ -1,4 +1,5 @@
 import { getItemPage, type ItemPage } from '@planner/client/queries/item-page';
+import { useRouter } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useLocalQuery } from '../../data/use-local-query';
 import { UnsavedTextGuard } from '../../forms/unsaved-text-guard';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Sheet } from '../../ui/sheet';
 import { TintProvider } from '../../ui/theme';
@@ -27,10 +29,16 @@ export function EditingSheet({
   testID,
 }: EditingSheetProps): ReactNode {
   const { goBack } = useAppNavigation();
+  const router = useRouter();
   const { data: page } = useLocalQuery({
     queryKey: ['itemPage', itemId],
     queryFn: (database) => getItemPage(database, itemId),
   });
+
+  function openTrash(): void {
+    goBack();
+    router.navigate('/trash');
+  }
 
   function renderBody(): ReactNode {
     if (page === undefined) return null;
@@ -40,9 +48,19 @@ export function EditingSheet({
         <EmptyState
           icon={Trash}
           title={page.list.deleted ? 'This list was deleted' : 'This item was deleted'}
-          message="You can restore it from Trash."
+          message={page.list.role === 'view' ? undefined : 'You can restore it from Trash.'}
           testID={`${testID}.deleted`}
-        />
+        >
+          {page.list.role !== 'view' && (
+            <Button
+              variant="secondary"
+              isCompact
+              label="Open Trash"
+              onPress={openTrash}
+              testID={`${testID}.deleted.open-trash`}
+            />
+          )}
+        </EmptyState>
       );
     }
     return (

@@ -41,10 +41,12 @@ export function EditorRow({
   return (
     <View testID={testID}>
       <View style={styles.row}>
-        <View aria-hidden style={styles.label}>
-          <AttributeIcon def={def} color="secondaryText" />
-          <Text style={styles.labelText}>{label}</Text>
-        </View>
+        {editor.heading ?? (
+          <View aria-hidden style={styles.label}>
+            <AttributeIcon def={def} color="secondaryText" />
+            <Text style={styles.labelText}>{label}</Text>
+          </View>
+        )}
         <View style={styles.control}>
           {children}
           {canEdit && (isClearable || isMixed) && (

@@ -17,10 +17,15 @@ function parseNotes(notes: string) {
   return error === null ? { value: notes, error } : { error };
 }
 
+interface NotesFieldProps {
+  page: ItemPage;
+  autoFocus: boolean;
+}
+
 /** An input cannot hold pressable links, so notes with links are text until the user edits them. */
-export function NotesField({ page: { item, canEdit } }: { page: ItemPage }): ReactNode {
+export function NotesField({ page: { item, canEdit }, autoFocus }: NotesFieldProps): ReactNode {
   const { executeOperations } = useExecute();
-  const [isEditing, setIsEditing] = useState(false);
+  const [isEditing, setIsEditing] = useState(autoFocus);
   const field = useAutosavedField({
     value: item.notes,
     storedText: item.notes,

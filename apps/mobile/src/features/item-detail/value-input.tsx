@@ -18,6 +18,7 @@ export function ValueInput({ editor, hasError, style, ...inputProps }: ValueInpu
       label={editor.label}
       placeholder={getPlaceholder(editor)}
       editable={editor.canEdit}
+      autoFocus={editor.autoFocus}
       aria-disabled={!editor.canEdit}
       returnKeyType="done"
       submitBehavior="blurAndSubmit"

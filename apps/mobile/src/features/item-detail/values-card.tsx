@@ -2,15 +2,12 @@ import type { SharedValues } from '@planner/client/queries/attribute-values';
 import type { AttributeDef, Value } from '@planner/core/model/types';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../ui/card';
-import { BooleanEditor } from './boolean-editor';
-import { ChoiceEditor } from './choice-editor';
-import { DateEditor } from './date-editor';
-import type { EditorProps } from './editor-props';
-import { NumberEditor, StepperEditor } from './number-editors';
-import { TextEditor } from './text-editor';
+import { AttributeEditor } from './attribute-editor';
 
 interface ValuesCardProps extends SharedValues {
   defs: AttributeDef[];
+  /** The attribute whose editor starts focused or expanded. */
+  initialDefId?: string;
   canEdit: boolean;
   savesWhileTyping: (def: AttributeDef) => boolean;
   /** Resolves to a falsy value if nothing was written. */
@@ -22,7 +19,7 @@ interface ValuesCardProps extends SharedValues {
 /** One editor per attribute of the list. */
 export function ValuesCard(props: ValuesCardProps): ReactNode {
   const { defs, values, mixedDefIds, canEdit, savesWhileTyping, saveValue, testID } = props;
-  const [expandedDefId, setExpandedDefId] = useState<string | null>(null);
+  const [expandedDefId, setExpandedDefId] = useState(props.initialDefId ?? null);
   if (defs.length === 0) return null;
 
   const hasSeveralPrices = defs.filter((def) => def.semanticType === 'price').length > 1;
@@ -37,6 +34,7 @@ export function ValuesCard(props: ValuesCardProps): ReactNode {
           isMixed={mixedDefIds.includes(def.id)}
           canEdit={canEdit}
           savesWhileTyping={savesWhileTyping(def)}
+          autoFocus={canEdit && def.id === props.initialDefId}
           isExpanded={canEdit && def.id === expandedDefId}
           setIsExpanded={(isExpanded) => setExpandedDefId(isExpanded ? def.id : null)}
           saveValue={(value) => saveValue(def, value)}
@@ -58,21 +56,4 @@ function getPriceHint(defs: AttributeDef[], hasSeveralPrices: boolean): string |
     packSizeDef && `“${packSizeDef.name}” is how many the price buys, such as a box of 100.`,
   ];
   return hints.filter(Boolean).join(' ') || undefined;
-}
-
-function AttributeEditor(editor: EditorProps): ReactNode {
-  if (editor.def.semanticType === 'quantity') return <StepperEditor {...editor} />;
-  switch (editor.def.type) {
-    case 'text':
-      return <TextEditor {...editor} />;
-    case 'number':
-    case 'currency':
-      return <NumberEditor {...editor} />;
-    case 'choice':
-      return <ChoiceEditor {...editor} />;
-    case 'date':
-      return <DateEditor {...editor} />;
-    case 'boolean':
-      return <BooleanEditor {...editor} />;
-  }
 }

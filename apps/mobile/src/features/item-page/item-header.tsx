@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ItemView } from '../../navigation/use-app-navigation';
 import { Badge } from '../../ui/badge';
+import { Checkbox } from '../../ui/checkbox';
 import { IconButton } from '../../ui/icon-button';
 import { Pressable } from '../../ui/pressable';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -47,6 +48,16 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
       {!isRoot && <Breadcrumb page={page} />}
       <View style={styles.content}>
         <View style={styles.titleRow}>
+          {!isRoot && (
+            <Checkbox
+              label={item.title}
+              checked={item.checked}
+              disabled={!canEdit}
+              onChange={(checked) => void actions.setChecked([item.id], checked)}
+              style={styles.checkbox}
+              testID="item.checkbox"
+            />
+          )}
           <Pressable
             role="heading"
             label={item.title}
@@ -82,7 +93,7 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
         )}
         {view === 'outline' && (
           <>
-            <ItemSummary page={page} onOpenDetails={openDetails} />
+            <ItemSummary page={page} />
             <ItemProgress page={page} />
           </>
         )}
@@ -104,7 +115,7 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.xs },
+  header: { paddingBottom: spacing.sm },
   content: { paddingHorizontal: spacing.page },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
   titleButton: {
@@ -113,7 +124,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.xs,
   },
+  // Aligns the box and the title with those of the rows.
+  checkbox: { width: size.checkbox + 2 * spacing.md, marginLeft: -spacing.md },
   title: { flex: 1 },
   detailsButton: { marginRight: -spacing.md },
   viewOnly: { alignItems: 'flex-start', paddingVertical: spacing.xs },

@@ -25,10 +25,14 @@ import { useExecute } from '../../data/use-execute';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
 import type { MenuAction } from '../../ui/action-menu';
-import { getFillInDefs } from '../fill-in/fill-in-defs';
 import { useOutlineSettings } from '../outline/use-outline-settings';
 import { useItemActions } from './use-item-actions';
 import { usePriceEntry } from './use-price-entry';
+import { useProgress } from './use-progress';
+
+function useHasItems({ item }: ItemPage): boolean {
+  return useProgress(item)?.itemCount !== 0;
+}
 
 export function useShareAction({ list }: ItemPage): MenuAction {
   const router = useRouter();
@@ -45,6 +49,7 @@ export function useCheckedSection(page: ItemPage): MenuAction[] {
   const actions = useItemActions(page);
   const { hidesChecked, updateSettings } = useOutlineSettings(page);
   const disabled = !page.canEdit;
+  if (!useHasItems(page)) return [];
   return [
     {
       id: 'hide-checked',
@@ -77,23 +82,25 @@ export function useCheckedSection(page: ItemPage): MenuAction[] {
 }
 
 export function useAttributeSection(page: ItemPage): MenuAction[] {
-  const { item, list, defs, canEdit } = page;
+  const { list, defs, canEdit } = page;
   const router = useRouter();
   const openPriceEntry = usePriceEntry(page);
 
+  const { openFillIn } = useItemActions(page);
+  const fillInDef = useOutlineSettings(page).groupDef ?? defs[0];
+  const hasItems = useHasItems(page);
   const actions: MenuAction[] = [];
-  const fillInDefs = getFillInDefs(defs);
-  if (fillInDefs.length > 0) {
+  if (hasItems && fillInDef) {
     actions.push({
       id: 'fill-in',
       label: 'Fill in',
-      subtitle: `${fillInDefs[0]?.name}${fillInDefs.length > 1 ? ' and more' : ''}, for all items in one go`,
+      subtitle: `${fillInDef.name}${defs.length > 1 ? ' and more' : ''}, for every item`,
       icon: TextCursorInput,
       disabled: !canEdit,
-      onPress: () => router.push(`/sheets/fill-in/${item.id}`),
+      onPress: () => openFillIn(fillInDef.id),
     });
   }
-  if (!findSemanticDef(defs, 'price')) {
+  if (hasItems && !findSemanticDef(defs, 'price')) {
     actions.push({
       id: 'add-prices',
       label: 'Add prices',

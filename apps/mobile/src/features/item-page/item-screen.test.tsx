@@ -22,7 +22,7 @@ test('keeps a menu open that was pressed as soon as it appeared', async () => {
   expect(await screen.findByTestId('item-menu.rename')).toBeOnTheScreen();
 });
 
-test('returns to Home with a message when another device deletes its item', async () => {
+test('returns to the list with a message when another device deletes its item', async () => {
   const { rootId, ids, getRowTestID } = await openList(app, { items: ['Shed'] });
   await pressElement(getRowTestID('Shed', 'open'));
   await screen.findByText('Add the first item');
@@ -30,7 +30,7 @@ test('returns to Home with a message when another device deletes its item', asyn
   await executeOperation(app.device, rootId, 'deleteItems', { itemIds: [ids.Shed!] });
 
   expect(await screen.findByText('“Shed” was deleted')).toBeOnTheScreen();
-  expect(await screen.findByTestId('home')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByTestId('item.title')).toHaveTextContent('Test list'));
 });
 
 test('returns to Home when the owner revokes access', async () => {
@@ -95,7 +95,7 @@ test('keeps a list title that is too long in the field, with its limit', async (
 });
 
 test('"Add prices" creates a price attribute', async () => {
-  const { rootId } = await openList(app, { template: 'blank' });
+  const { rootId } = await openList(app, { template: 'blank', items: ['Spade'] });
   await pressElement('item.menu');
 
   await pressElement('item-menu.add-prices');
@@ -113,7 +113,9 @@ test.each(['outline', 'totals'])(
     await openList(app, { title: 'Garden', items: ['Spade'] });
     await pressElement(`item.view.${view}`);
 
-    await fireEvent.scroll(await screen.findByText('Spade'), {
+    await screen.findByText('Spade');
+
+    await fireEvent.scroll(screen.getByTestId(`${view}.list`), {
       nativeEvent: {
         contentOffset: { x: 0, y: 100 },
         contentSize: { width: 390, height: 2_000 },

@@ -1,6 +1,6 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { formatAttributeValue } from '@planner/core/numbers/format-value';
-import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services-context';
@@ -8,30 +8,25 @@ import { Chip } from '../../ui/chip';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { LinkedText } from '../item-detail/linked-text';
+import { useItemActions } from './use-item-actions';
+import { useProgress } from './use-progress';
 
 const MAX_NOTES_LINE_COUNT = 6;
+const MAX_UNSET_DEF_COUNT = 4;
 
-interface ItemSummaryProps {
-  page: ItemPage;
-  onOpenDetails: () => void;
-}
-
-/** The item's notes and values. Each opens Details. */
-export function ItemSummary({ page: { item, defs }, onOpenDetails }: ItemSummaryProps): ReactNode {
-  const { locale } = useServices();
+/** The item's notes and values, and for a leaf the missing ones. Each opens its field in Details. */
+export function ItemSummary({ page }: { page: ItemPage }): ReactNode {
+  const { item, defs, canEdit } = page;
+  const locale = useServices().locale.languageTag;
+  const { openDetails } = useItemActions(page);
+  const isLeaf = useProgress(item)?.itemCount === 0 && item.parentId !== null;
+  const showsUnsetFields = canEdit && isLeaf;
   const notes = item.notes.trim();
-  const valueChips = defs.flatMap((def) => {
-    const value = item.values[def.id];
-    if (value === undefined) return [];
-    return (
-      <Chip
-        key={def.id}
-        label={`${def.name}: ${formatAttributeValue(def, value, locale.languageTag)}`}
-        onPress={onOpenDetails}
-        testID={`item.value.${def.id}`}
-      />
-    );
-  });
+  const hasPrice = defs.some((def) => def.semanticType === 'price' && def.id in item.values);
+  const unsetDefs = defs
+    .filter((def) => !(def.id in item.values) && !(hasPrice && def.semanticType === 'price'))
+    .slice(0, MAX_UNSET_DEF_COUNT);
 
   return (
     <>
@@ -39,31 +34,57 @@ export function ItemSummary({ page: { item, defs }, onOpenDetails }: ItemSummary
         <Pressable
           label={`Notes: ${notes}`}
           hitSlop={spacing.sm}
-          onPress={onOpenDetails}
+          onPress={() => openDetails(item.id)}
           style={styles.notes}
           testID="item.notes"
         >
           <Text variant="label" color="secondaryText" numberOfLines={MAX_NOTES_LINE_COUNT}>
-            {notes}
+            <LinkedText text={notes} />
           </Text>
         </Pressable>
       )}
-      {(item.checked || valueChips.length > 0) && (
-        <View style={styles.values}>
-          {item.checked && (
+      <View style={styles.values}>
+        {defs.map((def) => {
+          const value = item.values[def.id];
+          if (value === undefined) return null;
+          return (
             <Chip
-              variant="tinted"
-              icon={Check}
-              label="Done"
-              onPress={onOpenDetails}
-              testID="item.checked"
+              key={def.id}
+              label={`${def.name}: ${formatAttributeValue(def, value, locale)}`}
+              onPress={() => openDetails(item.id, { defId: def.id })}
+              testID={`item.value.${def.id}`}
             />
-          )}
-          {valueChips}
-        </View>
-      )}
+          );
+        })}
+        {showsUnsetFields &&
+          unsetDefs.map((def) => (
+            <UnsetFieldChip
+              key={def.id}
+              name={def.name}
+              onPress={() => openDetails(item.id, { defId: def.id })}
+              testID={`item.value.${def.id}`}
+            />
+          ))}
+        {showsUnsetFields && notes === '' && (
+          <UnsetFieldChip
+            name="Notes"
+            onPress={() => openDetails(item.id, { field: 'notes' })}
+            testID="item.add-notes"
+          />
+        )}
+      </View>
     </>
   );
+}
+
+interface UnsetFieldChipProps {
+  name: string;
+  onPress: () => void;
+  testID: string;
+}
+
+function UnsetFieldChip({ name, ...props }: UnsetFieldChipProps) {
+  return <Chip {...props} variant="outlined" icon={Plus} text={name} label={`Add ${name}`} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { quoteTitle } from '@planner/core/text/quote-title';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation, useRoute, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDataChange } from '../../data/use-data-change';
 import { useIsScreenVisible } from '../../navigation/screen-visibility';
@@ -14,7 +14,10 @@ import { showToast } from '../../ui/toast';
  */
 export function useExitWhenUnavailable({ item, list }: ItemPage, isListRemoved: boolean): void {
   const { user } = useClient();
-  const { openHome, goBack } = useAppNavigation();
+  const { openHome } = useAppNavigation();
+  const router = useRouter();
+  const navigation = useNavigation();
+  const { key } = useRoute();
   const isVisible = useIsScreenVisible();
   const isFocused = useIsFocused();
   const isChangedRemotelyRef = useRef(false);
@@ -24,14 +27,22 @@ export function useExitWhenUnavailable({ item, list }: ItemPage, isListRemoved: 
     if (!item.deleted) isChangedRemotelyRef.current = remoteItemIds.includes(item.id);
   });
 
+  /** Also closes the sheets above the page. A page below that is deleted too then closes itself. */
+  function closePage(): void {
+    const routes = navigation.getState()?.routes ?? [];
+    const index = routes.findIndex((route) => route.key === key);
+    if (index > 0) router.dismiss(routes.length - index);
+    else openHome();
+  }
+
   const exitPage = useEffectEvent(() => {
     const isOwnDeletion =
       !isListRemoved && item.updatedBy === user.id && !isChangedRemotelyRef.current;
     // A deletion on this device has its Undo toast, and a sheet that made it closes itself first.
     if (hasExitedRef.current || (isOwnDeletion && !isFocused)) return;
     hasExitedRef.current = true;
-    if (isOwnDeletion && !list.deleted) return goBack();
-    openHome();
+    if (isListRemoved || list.deleted) openHome();
+    else closePage();
     // The `listRemoved` notice has its own toast.
     if (isOwnDeletion || isListRemoved) return;
     showToast({ message: `${quoteTitle(list.deleted ? list.title : item.title)} was deleted` });

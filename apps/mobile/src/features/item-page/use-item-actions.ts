@@ -13,6 +13,7 @@ import { useRouter } from 'expo-router';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
 import { showToast } from '../../ui/toast';
+import type { InitialField } from '../item-detail/initial-field';
 
 export interface ItemActions {
   setChecked(itemIds: string[], checked: boolean): Promise<void>;
@@ -21,7 +22,9 @@ export interface ItemActions {
   deleteItems(itemIds: string[]): Promise<void>;
   deleteChecked(): Promise<void>;
   duplicateItems(itemIds: string[]): Promise<void>;
-  openDetails(itemId: string): void;
+  openDetails(itemId: string, initialField?: InitialField): void;
+  /** Opens Fill in for the items below the page's item. */
+  openFillIn(defId?: string): void;
   openMovePicker(itemIds: string[], mode: 'move' | 'copy'): void;
   openAttributeEditor(itemIds: string[]): void;
 }
@@ -93,7 +96,16 @@ export function useItemActions({ item }: ItemPage): ItemActions {
       );
     },
 
-    openDetails: (itemId) => router.navigate(`/sheets/details/${itemId}`),
+    openDetails: (itemId, initialField) =>
+      router.navigate({
+        pathname: '/sheets/details/[itemId]',
+        params: { itemId, ...initialField },
+      }),
+    openFillIn: (defId) =>
+      router.navigate({
+        pathname: '/sheets/fill-in/[itemId]',
+        params: { itemId: item.id, ...(defId && { defId }) },
+      }),
 
     openAttributeEditor: (itemIds) =>
       router.navigate({

@@ -63,3 +63,13 @@ test('ends when another device deletes the attribute', async () => {
 
   expect(await screen.findByRole('button', { name: 'Group by' })).toBeOnTheScreen();
 });
+
+test('the Ungrouped header opens Fill in at the grouping attribute', async () => {
+  await openList(app, { template: 'shopping', items: ['Milk'] });
+  await pressElement('group-by.open');
+  await pressElement('group-by.attribute.category');
+
+  await pressElement('outline.group.ungrouped.fill-in');
+
+  expect(await screen.findByLabelText('Category of Milk')).toBeOnTheScreen();
+});

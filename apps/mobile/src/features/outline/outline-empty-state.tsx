@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useItemActions } from '../item-page/use-item-actions';
 import { useProgress } from '../item-page/use-progress';
 import type { OutlineSettings } from './use-outline-settings';
 
@@ -19,6 +20,7 @@ interface OutlineEmptyStateProps {
 export function OutlineEmptyState({ page, settings, onAdd }: OutlineEmptyStateProps): ReactNode {
   const { parentId, title } = page.item;
   const progress = useProgress(page.item);
+  const actions = useItemActions(page);
 
   if (!progress) return null;
   if (settings.hidesChecked && progress.itemCount > 0) {
@@ -36,6 +38,24 @@ export function OutlineEmptyState({ page, settings, onAdd }: OutlineEmptyStatePr
           onPress={() => settings.updateSettings({ hidesChecked: false })}
           testID="outline.show-checked"
         />
+        {page.canEdit && (
+          <View style={styles.resetButtons}>
+            <Button
+              variant="plain"
+              isCompact
+              label="Untick all"
+              onPress={() => void actions.setAllChecked(false)}
+              testID="outline.uncheck-all"
+            />
+            <Button
+              variant="plain"
+              isCompact
+              label="Delete ticked"
+              onPress={() => void actions.deleteChecked()}
+              testID="outline.delete-checked"
+            />
+          </View>
+        )}
       </EmptyState>
     );
   }
@@ -55,7 +75,7 @@ export function OutlineEmptyState({ page, settings, onAdd }: OutlineEmptyStatePr
         title="Add the first item"
         message={
           parentId === null
-            ? 'Type it below. Any item can hold more items.'
+            ? 'Type it below.\nAny item can hold more items.'
             : 'Steps, parts or ideas go here.'
         }
         testID="outline.empty"
@@ -79,6 +99,7 @@ function LeafHint({ title, message, testID }: { title: string; message: string; 
 }
 
 const styles = StyleSheet.create({
+  resetButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   hint: { gap: spacing.xs, paddingHorizontal: spacing.page, paddingVertical: 2 * spacing.xl },
   hintText: { textAlign: 'center' },
 });

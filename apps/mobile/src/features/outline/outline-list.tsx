@@ -45,9 +45,10 @@ interface OutlineListProps {
   restructure: Restructure;
   header: ReactElement;
   emptyState: ReactElement;
-  /** These two must keep their identity, or every row renders again. */
+  /** These three must keep their identity, or every row renders again. */
   onRowAction: (action: RowAction, row: OutlineRow) => void;
   onAddToGroup: (group: GroupEntry) => void;
+  onFillIn: () => void;
   onScroll: ScrollHandler;
 }
 
@@ -96,6 +97,7 @@ export function OutlineList(props: OutlineListProps): ReactNode {
             canEdit={page.canEdit}
             isDragged={isDragged}
             onAdd={props.onAddToGroup}
+            onFillIn={props.onFillIn}
           />
         )
       );

@@ -48,6 +48,18 @@ describe('checking', () => {
 
     expect(await screen.findByText('Everything here is ticked.')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['outline.uncheck-all', { checked: false }],
+    ['outline.delete-checked', { deleted: true }],
+  ])('%s resets a list in the all-done state', async (testID, expectedFields) => {
+    const { ids } = await openList(app, { items: [{ title: 'Milk', checked: true }] });
+    await pressElement('item.hide-checked');
+
+    await pressElement(testID);
+
+    await app.waitForItem(ids.Milk!, expectedFields);
+  });
 });
 
 test('keeps an item expanded after a relaunch', async () => {
@@ -95,4 +107,17 @@ test('a screen-reader action moves a row down', async () => {
   });
 
   await waitForChildTitles(app, rootId, ['Eggs', 'Milk']);
+});
+
+test.each([
+  [1, '€0.40'],
+  [6, '€0.40 each'],
+])('a row with quantity %d shows its price as "%s"', async (quantity, expectedText) => {
+  const items = [{ title: 'Bolt', values: { quantity, 'price-EUR': 0.4 } }];
+
+  const { getRowTestID } = await openList(app, { template: 'bom', items });
+
+  expect(await screen.findByTestId(getRowTestID('Bolt', 'open'))).toHaveAccessibleName(
+    `Bolt, ${expectedText}`,
+  );
 });

@@ -113,6 +113,8 @@ function LoadedOutline({
     adding.addToGroup(group);
   });
 
+  const handleFillIn = useStableCallback(() => actions.openFillIn(settings.groupDef?.id));
+
   const isSelecting = selection.mode !== 'none';
   return (
     <>
@@ -123,6 +125,7 @@ function LoadedOutline({
           selection={selection}
           restructure={restructure}
           adding={adding}
+          hasSeparator={isTitleCollapsed}
         />
       ) : (
         <ItemTopBar
@@ -159,6 +162,7 @@ function LoadedOutline({
         }
         onRowAction={handleRowAction}
         onAddToGroup={handleAddToGroup}
+        onFillIn={handleFillIn}
         onScroll={onScroll}
       />
       <ScrollEdgeFade />
@@ -174,6 +178,8 @@ function LoadedOutline({
           target={adding.target}
           onMerged={scrollToItem}
           inputRef={inputRef}
+          // Typing is the only thing to do in an empty list.
+          autoFocus={page.canEdit && page.item.parentId === null && !hasItems}
           onResetTarget={adding.resetTarget}
           onAdded={(itemId) => {
             adding.advanceTarget(itemId);

@@ -1,6 +1,7 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import type { ItemEntry } from '@planner/client/queries/outline-structure';
 import type { Outline } from '@planner/client/queries/outline-reader';
+import { formatNumber } from '@planner/core/numbers/format-number';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Copy from 'lucide-react-native/icons/copy';
@@ -10,6 +11,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState, type ReactNode } from 'react';
+import { useServices } from '../../services/services-context';
 import { ActionMenu, type MenuAction } from '../../ui/action-menu';
 import { BarButton } from '../../ui/bar-button';
 import { IconButton } from '../../ui/icon-button';
@@ -25,17 +27,20 @@ interface SelectionTopBarProps {
   selection: Selection;
   restructure: Restructure;
   adding: AddTargetControls;
+  hasSeparator: boolean;
 }
 
 export function SelectionTopBar(props: SelectionTopBarProps): ReactNode {
   const { page, outline, selection, restructure, adding } = props;
+  const locale = useServices().locale.languageTag;
   const actions = useItemActions(page);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const itemIds = [...selection.itemIds];
   const itemEntries = outline.entries.filter((entry) => entry.type === 'item');
   const onlyEntry =
     itemIds.length === 1 ? itemEntries.find((entry) => entry.id === itemIds[0]) : undefined;
-  const countText = itemIds.length === 0 ? 'Select items' : `${itemIds.length} selected`;
+  const countText =
+    itemIds.length === 0 ? 'Select items' : `${formatNumber(itemIds.length, locale)} selected`;
   const title = (onlyEntry && outline.rowsById.get(onlyEntry.id)?.title) ?? countText;
 
   function getRowSections(entry: ItemEntry): MenuAction[][] {
@@ -82,7 +87,9 @@ export function SelectionTopBar(props: SelectionTopBarProps): ReactNode {
     },
     {
       id: 'select-all',
-      label: outline.hasMore ? `Select the first ${itemEntries.length}` : 'Select all',
+      label: outline.hasMore
+        ? `Select the first ${formatNumber(itemEntries.length, locale)}`
+        : 'Select all',
       icon: ListChecks,
       onPress: () => selection.selectItems(itemEntries.map((entry) => entry.id)),
     },
@@ -90,7 +97,7 @@ export function SelectionTopBar(props: SelectionTopBarProps): ReactNode {
 
   return (
     <>
-      <TopBar title={countText}>
+      <TopBar title={countText} hasSeparator={props.hasSeparator}>
         <IconButton
           icon={Ellipsis}
           label="More actions"

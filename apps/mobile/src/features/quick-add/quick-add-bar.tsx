@@ -17,6 +17,7 @@ import { InlineError } from '../../ui/inline-error';
 import type { TextInputHandle } from '../../ui/text-input';
 import { useTheme } from '../../ui/theme';
 import { size, spacing } from '../../ui/tokens';
+import { findAmountRange } from './amount-range';
 import { QuickAddField } from './quick-add-field';
 import { SuggestionChips } from './suggestion-chips';
 import { useAddCommands, type AddListeners, type AddTarget } from './use-add-commands';
@@ -28,6 +29,7 @@ interface QuickAddBarProps extends AddListeners {
   page: ItemPage;
   target: AddTarget;
   inputRef: RefObject<TextInputHandle | null>;
+  autoFocus: boolean;
   onResetTarget: () => void;
 }
 
@@ -152,6 +154,8 @@ export function QuickAddBar(props: QuickAddBarProps): ReactNode {
       <QuickAddField
         ref={inputRef}
         text={draft.text}
+        amountRange={findAmountRange(singleLineText, entry.title)}
+        autoFocus={props.autoFocus}
         disabled={!page.canEdit}
         onChangeText={changeText}
         onFocus={() => setHasFocus(true)}

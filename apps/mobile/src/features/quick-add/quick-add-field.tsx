@@ -1,31 +1,40 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Pressable } from '../../ui/pressable';
 import { TextInput, type TextInputProps } from '../../ui/text-input';
 import { useTheme } from '../../ui/theme';
 import { DISABLED_OPACITY, radius, size, spacing, typography } from '../../ui/tokens';
+import type { TextRange } from './amount-range';
+import { TextHighlight } from './text-highlight';
 
 const MAX_VISIBLE_LINE_COUNT = 4;
+const TEXT_LEFT = 44;
 const VERTICAL_PADDING = (size.row - typography.body.lineHeight) / 2;
 
 interface QuickAddFieldProps extends Pick<
   TextInputProps,
-  'ref' | 'onChangeText' | 'onFocus' | 'onBlur'
+  'ref' | 'autoFocus' | 'onChangeText' | 'onFocus' | 'onBlur'
 > {
   text: string;
+  /** The part of `text` that is read as the quantity and unit. */
+  amountRange: TextRange | null;
   disabled: boolean;
   onSubmit: () => void;
 }
 
 export function QuickAddField({
   text,
+  amountRange,
   disabled,
   onSubmit,
   ...inputProps
 }: QuickAddFieldProps): ReactNode {
   const { colors } = useTheme();
+  const lineHeight = typography.body.lineHeight * useWindowDimensions().fontScale;
+  const getHeight = (lineCount: number) => lineCount * lineHeight + 2 * VERTICAL_PADDING;
+  const [isWrapped, setIsWrapped] = useState(false);
   return (
     <View
       style={[
@@ -34,6 +43,9 @@ export function QuickAddField({
         disabled && styles.disabled,
       ]}
     >
+      {amountRange && !isWrapped && (
+        <TextHighlight text={text} range={amountRange} style={styles.highlight} />
+      )}
       <TextInput
         {...inputProps}
         label="Add an item"
@@ -45,14 +57,20 @@ export function QuickAddField({
         submitBehavior="submit"
         onSubmitEditing={onSubmit}
         returnKeyType="next"
-        style={styles.input}
+        onLayout={({ nativeEvent }) => setIsWrapped(nativeEvent.layout.height > getHeight(1.5))}
+        style={[styles.input, { maxHeight: getHeight(MAX_VISIBLE_LINE_COUNT) }]}
         testID="quick-add.input"
       />
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: getHeight(1) }]}>
         <Plus size={20} color={colors.tint} />
       </View>
       {text.trim() !== '' && (
-        <Pressable label="Add" onPress={onSubmit} style={styles.submit} testID="quick-add.submit">
+        <Pressable
+          label="Add"
+          onPress={onSubmit}
+          style={[styles.submit, { height: getHeight(1) }]}
+          testID="quick-add.submit"
+        >
           <View style={[styles.submitTile, { backgroundColor: colors.tint }]}>
             <ArrowUp size={20} strokeWidth={2.5} color={colors.textOnTint} />
           </View>
@@ -70,17 +88,16 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   disabled: { opacity: DISABLED_OPACITY },
-  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  highlight: { top: VERTICAL_PADDING, left: TEXT_LEFT },
+  icon: { position: 'absolute', top: 0, left: 14, justifyContent: 'center', pointerEvents: 'none' },
   input: {
     flex: 1,
-    maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * VERTICAL_PADDING,
-    paddingLeft: 44,
+    paddingLeft: TEXT_LEFT,
     paddingTop: VERTICAL_PADDING,
     paddingBottom: VERTICAL_PADDING,
   },
   submit: {
     width: size.row,
-    height: size.row,
     alignSelf: 'flex-end',
     alignItems: 'center',
     justifyContent: 'center',

@@ -143,3 +143,18 @@ test('restores the text after a failed write', async () => {
   await screen.findByText(/Couldn't save that/);
   expect(screen.getByTestId(INPUT)).toHaveDisplayValue('2 milk');
 });
+
+test('highlights the recognized amount in the field', async () => {
+  await openList();
+  await enterText(INPUT, 'cream 1/4 l');
+  const highlight = screen.getByTestId('quick-add.highlight', { includeHiddenElements: true });
+  expect(highlight).toHaveTextContent('1/4 l');
+});
+
+test.each([
+  [[], true],
+  [['Milk'], false],
+])('in a list with the items %j, autoFocus is %s', async (items, expectedAutoFocus) => {
+  await openList({ items });
+  expect(await screen.findByTestId(INPUT)).toHaveProp('autoFocus', expectedAutoFocus);
+});

@@ -102,6 +102,7 @@ export function TotalsView({ page, renderHeader, onScroll }: ItemViewProps): Rea
         onEndReached={() => setMaxRowCount(rows.length + PAGE_ROW_COUNT)}
         onEndReachedThreshold={2}
         onScroll={onScroll}
+        testID="totals.list"
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
