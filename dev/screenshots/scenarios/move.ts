@@ -32,7 +32,7 @@ export const scenarios: Scenario[] = [
     name: 'long',
     async run({ page, openPath, captureState, backend }) {
       const title = 'Everything that the workshop needs before the winter comes';
-      let item: DemoItem = 'Draught strips for the big doors and the skylight';
+      let item: DemoItem = { title: 'Draught strips for the big doors and the skylight' };
       for (let level = 9; level > 0; level--) item = { title: `Box ${level}`, children: [item] };
       const { rootId } = await backend.addList('sam', { title, template: 'bom', items: [item] });
       const path = `/sheets/move?rootId=${rootId}&itemIds=${backend.findItem(title, 'Box 9').itemId}`;
