@@ -178,3 +178,45 @@ test('sends a link once a pull shows that its target arrived', async () => {
 
   expect(owner.notices).toEqual([]);
 });
+
+describe('isConfirmation', () => {
+  function recordConfirmationFlags(device) {
+    const flags = [];
+    device.events.on('dataChange', ({ isConfirmation = false }) => flags.push(isConfirmation));
+    return flags;
+  }
+
+  test('is set for the server result of an accepted edit, and not for the edit', async () => {
+    const { owner, rootId, ids } = await createSharedList({ items: ['A'] });
+    const flags = recordConfirmationFlags(owner);
+
+    await checkItem(owner, rootId, ids.A);
+    await owner.waitUntilSynced();
+
+    expect(flags).toEqual([false, true]);
+  });
+
+  test('is not set if the batch also has a rejected edit', async () => {
+    const { owner, rootId, ids } = await createSharedList({ items: ['A', 'B'] });
+    owner.network.interceptors.pushOperations = async (sendRequest) => {
+      const response = await sendRequest();
+      const [accepted, { operationId }] = response.results;
+      return {
+        ...response,
+        results: [accepted, { operationId, status: 'rejected', code: 'invalid' }],
+      };
+    };
+    const flags = recordConfirmationFlags(owner);
+
+    await owner.executeOperations(
+      rootId,
+      [ids.A, ids.B].map((itemId) => ({
+        name: 'setChecked',
+        args: { itemIds: [itemId], checked: true },
+      })),
+    );
+    await owner.waitUntilSynced();
+
+    expect(flags).toEqual([false, false]);
+  });
+});

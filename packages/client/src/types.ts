@@ -27,6 +27,8 @@ export interface DataChange {
   rootId: string;
   /** Items that another device changed. Empty for local changes and for large remote ones. */
   remoteItemIds: string[];
+  /** The server's rows replaced this device's own edits, which normally changes only timestamps. */
+  isConfirmation?: boolean;
 }
 
 /** Something that the user has to be told. */

@@ -21,7 +21,7 @@ export async function openAccount(services: Services, session: Session): Promise
   const connection = await databases.openDatabase(session.user.id);
   const client = await createPlannerClient({ session, connection, syncApi, realtimeSource });
 
-  const localQueryClient = createLocalQueryClient(client);
+  const { queryClient: localQueryClient, stopRefreshing } = createLocalQueryClient(client);
   const { queryClient: serverQueryClient, stopPersisting } = await createServerQueryClient(client);
   const syncStatusStore = createStore(() => client.getSyncStatus());
   client.events.on('statusChange', (status) => syncStatusStore.setState(status));
@@ -32,6 +32,7 @@ export async function openAccount(services: Services, session: Session): Promise
     serverQueryClient,
     syncStatusStore,
     async close() {
+      stopRefreshing();
       stopPersisting();
       await client.close();
     },

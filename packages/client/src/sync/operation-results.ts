@@ -43,7 +43,10 @@ export async function applyPushResponse(
     if (commit) await storeCommit(transaction, commit);
     else await deleteAcknowledgedOperations(transaction, rootId, list.cursor);
   });
-  transaction.dataChanges.push({ rootId, remoteItemIds: [] });
+  const isConfirmation =
+    commit !== null &&
+    response.results.every((result) => result.status === 'accepted' && !result.warning);
+  transaction.dataChanges.push({ rootId, remoteItemIds: [], isConfirmation });
 
   const isListRejected =
     list.syncEpoch === null && rejections.some(({ operation }) => operation.name === 'createList');
