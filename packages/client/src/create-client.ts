@@ -1,19 +1,15 @@
-import { generateId } from '@planner/core/model/ids';
 import { validateOperation, type Operation } from '@planner/core/operations/operation';
 import { cleanJson } from '@planner/core/text/clean-text';
 import mitt from 'mitt';
 import { openLocalDatabase } from './database/open-database';
-import type { LocalDatabase } from './database/schema';
 import { indexShortQueue } from './database/search-index';
-import { getPreference, setPreference } from './queries/preferences';
 import { enqueueOperations, RejectionError } from './sync/local-execution';
 import type { LocalTransaction } from './sync/local-transaction';
 import { getBackoffDelayMs } from './sync/retrying-task';
+import { loadStartupState } from './sync/startup-state';
 import { countPendingOperations, createStatusStore } from './sync/status-store';
 import { createSyncEngine } from './sync/sync-engine';
 import type { ClientEvents, ClientOptions, ExecutionResult, PlannerClient } from './types';
-
-const DEVICE_ID_KEY = 'deviceId';
 
 /**
  * Opens an account's local data. Nothing is sent until `requestSync`. Rejects with
@@ -30,11 +26,12 @@ export async function createPlannerClient(options: ClientOptions): Promise<Plann
   const { user, token } = session;
   const database = await openLocalDatabase(connection);
   const events = mitt<ClientEvents>();
-  const statusStore = await createStatusStore(database, (status) =>
+  const { deviceId, ...storedStatus } = await loadStartupState(database);
+  const statusStore = createStatusStore(database, storedStatus, (status) =>
     events.emit('statusChange', status),
   );
   const engine = createSyncEngine({
-    context: { database, runTransaction, syncApi, token, deviceId: await getDeviceId(database) },
+    context: { database, runTransaction, syncApi, token, deviceId },
     realtimeSource,
     statusStore,
     getRetryDelayMs,
@@ -102,12 +99,4 @@ export async function createPlannerClient(options: ClientOptions): Promise<Plann
     requestSync: engine.requestSync,
     close: closeClient,
   };
-}
-
-async function getDeviceId(database: LocalDatabase): Promise<string> {
-  const storedId = await getPreference<string>(database, DEVICE_ID_KEY);
-  if (storedId) return storedId;
-  const deviceId = generateId();
-  await setPreference(database, DEVICE_ID_KEY, deviceId);
-  return deviceId;
 }

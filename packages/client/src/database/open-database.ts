@@ -77,18 +77,18 @@ class RowDecodingPlugin extends CamelCasePlugin {
   override transformResult({
     result,
   }: PluginTransformResultArgs): Promise<QueryResult<UnknownRow>> {
-    const columns = Object.keys(result.rows[0] ?? {}).map((sqlName) => {
+    const sqlRows = result.rows;
+    const rows = sqlRows.map((): UnknownRow => ({}));
+    // Without a JIT, an indexed loop per column is several times faster than an iterator per row.
+    for (const sqlName of Object.keys(sqlRows[0] ?? {})) {
       const name = this.camelCase(sqlName);
-      return { sqlName, name, decodeValue: getDecoder(name) };
-    });
-    const rows = result.rows.map((sqlRow) => {
-      const row: UnknownRow = {};
-      for (const { sqlName, name, decodeValue } of columns) {
-        const value = sqlRow[sqlName];
-        row[name] = decodeValue && value !== null ? decodeValue(value as string) : value;
+      const decodeValue = getDecoder(name);
+      for (let index = 0; index < rows.length; index += 1) {
+        const value = (sqlRows[index] as UnknownRow)[sqlName];
+        (rows[index] as UnknownRow)[name] =
+          decodeValue && value !== null ? decodeValue(value as string) : value;
       }
-      return row;
-    });
+    }
     return Promise.resolve({ rows });
   }
 }

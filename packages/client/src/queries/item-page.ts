@@ -1,9 +1,9 @@
-import type { AttributeDef } from '@planner/core/model/types';
+import type { AttributeDef, Template } from '@planner/core/model/types';
 import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
 import { getAttributeDefs } from './attribute-defs';
-import { getItem, type ItemWithValues } from './items';
-import { getList, type ListOverview } from './lists';
+import { VALUES_COLUMN, type ItemWithValues } from './items';
+import type { ListOverview } from './lists';
 
 /** An item with what its page needs from its list. It has no counts, so checking a child keeps it equal. */
 export interface ItemPage {
@@ -11,6 +11,12 @@ export interface ItemPage {
   list: Pick<ListOverview, 'rootId' | 'title' | 'template' | 'role' | 'ownerName' | 'deleted'>;
   defs: AttributeDef[];
   canEdit: boolean;
+}
+
+interface ItemPageRow extends ItemWithValues, Pick<ListOverview, 'role' | 'ownerName'> {
+  listTitle: string;
+  listTemplate: Template;
+  isListDeleted: boolean;
 }
 
 export interface Progress {
@@ -23,13 +29,29 @@ export async function getItemPage(
   database: LocalDatabase,
   itemId: string,
 ): Promise<ItemPage | null> {
-  const item = await getItem(database, itemId);
-  const list = item && (await getList(database, item.rootId));
-  if (!item || !list) return null;
-  const { rootId, title, template, role, ownerName, deleted } = list;
+  const {
+    rows: [row],
+  } = await sql<ItemPageRow>`
+    select item.*, ${VALUES_COLUMN}, role, owner_name,
+      root.title as list_title, root.template as list_template, root.deleted as is_list_deleted
+    from item
+    cross join list on list.root_id = item.root_id
+    cross join item as root on root.id = item.root_id
+    where item.id = ${itemId} and is_downloaded
+  `.execute(database);
+  if (!row) return null;
+  const { role, ownerName, listTitle, listTemplate, isListDeleted, ...item } = row;
+  const { rootId } = item;
   return {
     item,
-    list: { rootId, title, template, role, ownerName, deleted },
+    list: {
+      rootId,
+      title: listTitle,
+      template: listTemplate,
+      role,
+      ownerName,
+      deleted: isListDeleted,
+    },
     defs: await getAttributeDefs(database, rootId),
     canEdit: role !== 'view',
   };
@@ -37,21 +59,12 @@ export async function getItemPage(
 
 /** Counts all items of a list, as Home does, and the children of any other item. */
 export async function getProgress(database: LocalDatabase, itemId: string): Promise<Progress> {
-  const listProgress = await database
-    .selectFrom('list')
-    .select(['itemCount', 'checkedCount'])
-    .where('rootId', '=', itemId)
-    .executeTakeFirst();
-  return (
-    listProgress ??
-    database
-      .selectFrom('item')
-      .select([
-        sql<number>`count(*)`.as('itemCount'),
-        sql<number>`count(*) filter (where checked)`.as('checkedCount'),
-      ])
-      .where('parentId', '=', itemId)
-      .where('deleted', '=', false)
-      .executeTakeFirstOrThrow()
-  );
+  // For a root, the limit ends the query before the children are counted.
+  const { rows } = await sql<Progress>`
+    select item_count, checked_count from list where root_id = ${itemId}
+    union all
+    select count(*), count(*) filter (where checked) from item where parent_id = ${itemId} and not deleted
+    limit 1
+  `.execute(database);
+  return rows[0] as Progress;
 }

@@ -1,11 +1,10 @@
+import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
 
 export async function getPreference<T>(database: LocalDatabase, key: string): Promise<T | null> {
-  const row = await database
-    .selectFrom('preference')
-    .select('json')
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const {
+    rows: [row],
+  } = await sql<{ json: string }>`select json from preference where key = ${key}`.execute(database);
   return row ? (JSON.parse(row.json) as T) : null;
 }
 

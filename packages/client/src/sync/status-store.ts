@@ -1,9 +1,9 @@
 import type { ListSummary } from '@planner/core/protocol/sync';
+import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
-import { getPreference, setPreference } from '../queries/preferences';
+import { setPreference } from '../queries/preferences';
 import type { SyncStatus } from '../types';
-
-const HAS_FETCHED_LISTS_KEY = 'hasFetchedLists';
+import { HAS_FETCHED_LISTS_KEY, type StoredStatus } from './startup-state';
 
 export interface StatusStore {
   /** Returns the same object until the status changes. */
@@ -14,23 +14,18 @@ export interface StatusStore {
 }
 
 export async function countPendingOperations(database: LocalDatabase): Promise<number> {
-  const { rowCount } = await database
-    .selectFrom('pendingOp')
-    .select((builder) => builder.fn.countAll<number>().as('rowCount'))
-    .executeTakeFirstOrThrow();
-  return rowCount;
+  const { rows } = await sql<{
+    rowCount: number;
+  }>`select count(*) as row_count from pending_op`.execute(database);
+  return rows[0]?.rowCount ?? 0;
 }
 
-export async function createStatusStore(
+export function createStatusStore(
   database: LocalDatabase,
+  storedStatus: StoredStatus,
   onChange: (status: SyncStatus) => void,
-): Promise<StatusStore> {
-  let status: SyncStatus = {
-    connection: 'online',
-    pendingOperationCount: await countPendingOperations(database),
-    hasFetchedLists: (await getPreference<boolean>(database, HAS_FETCHED_LISTS_KEY)) ?? false,
-    downloadProgress: null,
-  };
+): StatusStore {
+  let status: SyncStatus = { ...storedStatus, connection: 'online', downloadProgress: null };
   /** The lists in the current round of first downloads, finished ones included. */
   const downloadsByRootId = new Map<string, { expectedCount: number; receivedCount: number }>();
 
