@@ -33,6 +33,8 @@ export const scenarios: Scenario[] = [
       await backend.executeAs('sam', rootId, [{ name: 'deleteItems', args: { itemIds } }]);
       await page.getByTestId('home.trash').click();
       await captureState('long', ['small']);
+      await page.mouse.wheel(0, 400);
+      await captureState('scrolled');
     },
   },
 ];

@@ -56,3 +56,11 @@ test('leaves out a list that the user can only view', async () => {
 
   expect(await getCountsByTitle(client)).toEqual({});
 });
+
+test('orders the siblings of one deletion by sortKey', async () => {
+  const { client, ids, runOperation } = await createListFixture(options);
+
+  await runOperation('deleteItems', { itemIds: [ids.Shed, ids.Fence] });
+
+  expect(Object.keys(await getCountsByTitle(client))).toEqual(['Shed', 'Fence']);
+});

@@ -27,10 +27,11 @@ export async function getTrashEntries(
       where list.role != 'view' and list.is_downloaded
     ),
     top_item as (
-      select id, root_id, title, title as list_title, template, deleted_at, deletion_id
+      select id, root_id, title, title as list_title, template, deleted_at, deletion_id, sort_key
       from editable_list where deleted
       union all
-      select item.id, item.root_id, item.title, root.title, root.template, item.deleted_at, item.deletion_id
+      select item.id, item.root_id, item.title, root.title, root.template, item.deleted_at,
+        item.deletion_id, item.sort_key
       from editable_list as root
       cross join item on item.root_id = root.id and item.deleted_at is not null
       cross join item as parent on parent.id = item.parent_id
@@ -38,7 +39,7 @@ export async function getTrashEntries(
     ),
     entry as materialized (
       select *, count(*) over (partition by deletion_id) as top_item_count
-      from top_item order by deleted_at desc, title limit ${limit}
+      from top_item order by deleted_at desc, sort_key, id limit ${limit}
     )
     select id, root_id, title, list_title, template, deleted_at, deletion_id,
       case top_item_count when 1 then (
@@ -53,7 +54,7 @@ export async function getTrashEntries(
         )
         select count(*) - 1 from subtree
       ) end as descendant_count
-    from entry order by deleted_at desc, title
+    from entry order by deleted_at desc, sort_key, id
   `.execute(database);
   return rows;
 }

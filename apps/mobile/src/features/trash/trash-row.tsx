@@ -1,30 +1,28 @@
 import type { TrashEntry } from '@planner/client/queries/trash';
-import { DAY_MS } from '@planner/core/durations';
-import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import { formatCount } from '@planner/core/text/format-count';
 import { joinDetails } from '@planner/core/text/join-details';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Chip } from '../../ui/chip';
 import { TemplateIcon } from '../../ui/template-icon';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../../ui/tokens';
 
 interface TrashRowProps {
   entry: TrashEntry;
-  currentTime: Date;
+
   onRestore: () => void;
 }
 
-export function TrashRow({ entry, currentTime, onRestore }: TrashRowProps): ReactNode {
+export function TrashRow({ entry, onRestore }: TrashRowProps): ReactNode {
   const { languageTag } = useServices().locale;
+  const { fontScale } = useWindowDimensions();
   const { id, rootId, title, listTitle, descendantCount } = entry;
   const isList = id === rootId;
   const details = [
-    isList && 'List',
     descendantCount > 0 && formatCount(descendantCount, 'item', languageTag),
-    formatRemainingDays(entry.deletedAt, currentTime),
+    isList ? 'Whole list' : `From ${listTitle}`,
   ];
 
   return (
@@ -34,12 +32,11 @@ export function TrashRow({ entry, currentTime, onRestore }: TrashRowProps): Reac
         <Text weight={isList ? 'semibold' : undefined} numberOfLines={2}>
           {title}
         </Text>
-        {!isList && (
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            In {listTitle}
-          </Text>
-        )}
-        <Text variant="caption" color="secondaryText">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={fontScale > COMPACT_FONT_SCALE ? 2 : 1}
+        >
           {joinDetails(details)}
         </Text>
       </View>
@@ -52,15 +49,6 @@ export function TrashRow({ entry, currentTime, onRestore }: TrashRowProps): Reac
       />
     </View>
   );
-}
-
-function formatRemainingDays(deletedAt: string, currentTime: Date): string {
-  const elapsedDays = Math.max(
-    Math.floor((currentTime.getTime() - Date.parse(deletedAt)) / DAY_MS),
-    0,
-  );
-  const remainingDays = TRASH_RETENTION_DAYS - elapsedDays;
-  return remainingDays > 1 ? `${remainingDays}\u00A0days\u00A0left` : 'Last day';
 }
 
 const styles = StyleSheet.create({

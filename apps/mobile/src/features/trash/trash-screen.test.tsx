@@ -19,8 +19,8 @@ async function openTrashWithDeleted(title: 'Garden' | 'Shed'): Promise<string> {
 test('shows the list, size and remaining days of a deleted item', async () => {
   await openTrashWithDeleted('Shed');
 
-  expect(await screen.findByText('In Garden')).toBeOnTheScreen();
-  expect(screen.getByText('1 item · 30 days left')).toBeOnTheScreen();
+  expect(await screen.findByText('1 item · From Garden')).toBeOnTheScreen();
+  expect(screen.getByText('30 days left')).toBeOnTheScreen();
 });
 
 test.each(['Shed', 'Garden'] as const)('restores %s with its descendants', async (title) => {

@@ -1,10 +1,9 @@
 import { getTrashEntries, type TrashEntry } from '@planner/client/queries/trash';
 import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
 import { quoteTitle } from '@planner/core/text/quote-title';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
@@ -12,19 +11,22 @@ import { useCurrentTime } from '../../hooks/use-current-time';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScreenTitle, TopBar } from '../../ui/screen';
-import { Text } from '../../ui/text';
+import { SectionHeader } from '../../ui/section-header';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
+import { useCollapsingTitle } from '../../ui/use-collapsing-title';
+import { formatRemainingDays } from './remaining-days';
 import { TrashRow } from './trash-row';
 
 const INITIAL_LIMIT = 100;
-const RETENTION_TEXT = `Deleted lists and items stay here for ${TRASH_RETENTION_DAYS} days.`;
+const RETENTION_TEXT = `Deleted lists and items stay\u00A0here for ${TRASH_RETENTION_DAYS}\u00A0days.`;
 
 export function TrashScreen(): ReactNode {
   const { goBack, openItem } = useAppNavigation();
   const { executeOperations } = useExecute();
   const insets = useSafeAreaInsets();
   const currentTime = useCurrentTime();
+  const { isCollapsed, onScroll } = useCollapsingTitle();
   const [limit, setLimit] = useState(INITIAL_LIMIT);
   const { data: entries } = useLocalQuery({
     queryKey: ['trash', limit],
@@ -43,17 +45,32 @@ export function TrashScreen(): ReactNode {
     });
   }
 
+  function renderEntry({ item: entry, index }: ListRenderItemInfo<TrashEntry>) {
+    const previousEntry = entries?.[index - 1];
+    const heading = formatRemainingDays(entry.deletedAt, currentTime);
+    const startsSection =
+      !previousEntry || formatRemainingDays(previousEntry.deletedAt, currentTime) !== heading;
+    return (
+      <>
+        {startsSection && <SectionHeader title={heading} />}
+        <TrashRow entry={entry} onRestore={() => void restoreEntry(entry)} />
+      </>
+    );
+  }
+
   return (
     <Screen testID="trash">
-      <TopBar onBack={goBack} />
-      <ScreenTitle>Trash</ScreenTitle>
+      <TopBar onBack={goBack} title={isCollapsed && entries?.length ? 'Trash' : undefined} />
       {entries?.length === 0 && (
-        <EmptyState
-          icon={Trash}
-          title="Trash is empty"
-          message={RETENTION_TEXT}
-          testID="trash.empty"
-        />
+        <>
+          <ScreenTitle>Trash</ScreenTitle>
+          <EmptyState
+            icon={Trash}
+            title="Trash is empty"
+            message={RETENTION_TEXT}
+            testID="trash.empty"
+          />
+        </>
       )}
       {entries && entries.length > 0 && (
         <FlashList
@@ -61,24 +78,11 @@ export function TrashScreen(): ReactNode {
           keyExtractor={(entry) => entry.id}
           onEndReached={() => entries.length === limit && setLimit(limit * 2)}
           contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-          ListHeaderComponent={
-            <Text variant="label" color="secondaryText" style={styles.hint}>
-              {RETENTION_TEXT}
-            </Text>
-          }
-          renderItem={({ item: entry }) => (
-            <TrashRow
-              entry={entry}
-              currentTime={currentTime}
-              onRestore={() => void restoreEntry(entry)}
-            />
-          )}
+          onScroll={onScroll}
+          ListHeaderComponent={<ScreenTitle>Trash</ScreenTitle>}
+          renderItem={renderEntry}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { paddingHorizontal: spacing.page, paddingBottom: spacing.md },
-});

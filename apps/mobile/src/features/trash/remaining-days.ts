@@ -1,0 +1,11 @@
+import { DAY_MS } from '@planner/core/durations';
+import { TRASH_RETENTION_DAYS } from '@planner/core/limits';
+
+export function formatRemainingDays(deletedAt: string, currentTime: Date): string {
+  const elapsedDays = Math.max(
+    Math.floor((currentTime.getTime() - Date.parse(deletedAt)) / DAY_MS),
+    0,
+  );
+  const remainingDays = TRASH_RETENTION_DAYS - elapsedDays;
+  return remainingDays > 1 ? `${remainingDays} days left` : 'Last day';
+}
