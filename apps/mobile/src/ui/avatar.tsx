@@ -5,7 +5,7 @@ import { Text } from './text';
 import { getTintedBackground, useTheme } from './theme';
 import { radius } from './tokens';
 
-const AVATAR_TINTS = ['bom', 'shopping', 'travel', 'brain'] as const;
+const AVATAR_TINTS = ['bom', 'shopping', 'travel', 'brain', 'blank'] as const;
 
 function getAvatarTint(name: string) {
   const hash = Array.from(name).reduce(

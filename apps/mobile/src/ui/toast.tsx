@@ -14,10 +14,8 @@ import { durationMs, radius, shadow, size, spacing } from './tokens';
 
 const DEFAULT_TIMEOUT_MS = 5_000;
 
-/** Clears the add bar, the action bar and Home's round button. */
-const BOTTOM_BAR_CLEARANCE = 88;
-/** Clears the add bar with its row of suggestions. */
-const KEYBOARD_BAR_CLEARANCE = 120;
+/** Clears Home's round button. */
+const DEFAULT_BOTTOM_BAR_HEIGHT = 76;
 
 interface ToastContent {
   message: string;
@@ -28,9 +26,14 @@ interface ToastState {
   content: ToastContent | null;
   /** The mounted instances of `ModalToastHost`, topmost last. */
   modalHostIds: string[];
+  bottomBarHeight: number;
 }
 
-const useToastState = create<ToastState>(() => ({ content: null, modalHostIds: [] }));
+const useToastState = create<ToastState>(() => ({
+  content: null,
+  modalHostIds: [],
+  bottomBarHeight: DEFAULT_BOTTOM_BAR_HEIGHT,
+}));
 
 function clearToast(): void {
   useToastState.setState({ content: null });
@@ -43,6 +46,12 @@ export function showToast(content: ToastContent): void {
 
 export function showUndoToast(message: string, onUndo: () => void): void {
   showToast({ message, action: { label: 'Undo', onPress: onUndo } });
+}
+
+/** Keeps toasts above a bar of `height` at the bottom of the screen. Returns the reset function. */
+export function setBottomBarHeight(height: number): () => void {
+  useToastState.setState({ bottomBarHeight: height });
+  return () => useToastState.setState({ bottomBarHeight: DEFAULT_BOTTOM_BAR_HEIGHT });
 }
 
 function ToastMessage({ message, action }: ToastContent) {
@@ -135,7 +144,7 @@ function ToastLayer({ hasBottomBar }: { hasBottomBar: boolean }) {
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const barClearance = keyboardHeight > 0 ? KEYBOARD_BAR_CLEARANCE : BOTTOM_BAR_CLEARANCE;
+  const barClearance = useToastState((state) => state.bottomBarHeight) + spacing.md;
   const bottom =
     Math.max(keyboardHeight, insets.bottom) + (hasBottomBar ? barClearance : spacing.lg);
 
@@ -150,7 +159,7 @@ function ToastLayer({ hasBottomBar }: { hasBottomBar: boolean }) {
 
   return (
     // The library's own keyboard avoidance is for iOS only.
-    <View style={[styles.host, { bottom }]}>
+    <View style={[styles.host, { bottom }]} testID="toast.host">
       {!content && <BusyIndicator />}
       <Toast
         config={TOAST_CONFIG}

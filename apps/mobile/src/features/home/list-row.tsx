@@ -1,4 +1,5 @@
 import type { ListOverview } from '@planner/client/queries/lists';
+import { formatNumber } from '@planner/core/numbers/format-number';
 import { formatCount } from '@planner/core/text/format-count';
 import { joinDetails } from '@planner/core/text/join-details';
 import { formatRelativeTime } from '@planner/core/text/relative-time';
@@ -28,7 +29,8 @@ interface ListRowProps {
 export function ListRow({ list, currentTime, onOpen, onShowActions }: ListRowProps): ReactNode {
   const { languageTag } = useServices().locale;
   const details = getListDetails(list, currentTime, languageTag);
-  const progressLabel = list.checkedCount > 0 ? `${list.checkedCount} ticked` : null;
+  const progressLabel =
+    list.checkedCount > 0 ? `${formatNumber(list.checkedCount, languageTag)} ticked` : null;
 
   return (
     <Pressable

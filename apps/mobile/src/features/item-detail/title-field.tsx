@@ -1,14 +1,14 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { itemTitleSchema, listTitleSchema } from '@planner/core/model/field-schemas';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useExecute } from '../../data/use-execute';
 import { parseTrimmedText, useAutosavedField } from '../../forms/use-autosaved-field';
 import { Checkbox } from '../../ui/checkbox';
 import { InlineError } from '../../ui/inline-error';
 import { TemplateIcon } from '../../ui/template-icon';
 import { TextInput } from '../../ui/text-input';
-import { COMPACT_FONT_SCALE, spacing } from '../../ui/tokens';
+import { COMPACT_FONT_SCALE, spacing, typography } from '../../ui/tokens';
 import { useItemActions } from '../item-page/use-item-actions';
 
 export function TitleField({ page }: { page: ItemPage }): ReactNode {
@@ -16,6 +16,8 @@ export function TitleField({ page }: { page: ItemPage }): ReactNode {
   const { executeOperations } = useExecute();
   const actions = useItemActions(page);
   const isRoot = item.parentId === null;
+  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const firstLineStyle = { height: typography.heading.lineHeight * fontScale + 2 * spacing.lg };
   const field = useAutosavedField({
     value: item.title,
     storedText: item.title,
@@ -28,7 +30,7 @@ export function TitleField({ page }: { page: ItemPage }): ReactNode {
     <View>
       <View style={styles.row}>
         {isRoot ? (
-          <View style={styles.templateIcon}>
+          <View style={[styles.templateIcon, firstLineStyle]}>
             <TemplateIcon template={list.template} size={32} />
           </View>
         ) : (
@@ -37,7 +39,7 @@ export function TitleField({ page }: { page: ItemPage }): ReactNode {
             checked={item.checked}
             disabled={!canEdit}
             onChange={(checked) => void actions.setChecked([item.id], checked)}
-            style={styles.checkbox}
+            style={[styles.checkbox, firstLineStyle]}
             testID="details.checkbox"
           />
         )}
@@ -64,8 +66,8 @@ export function TitleField({ page }: { page: ItemPage }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: spacing.lg },
-  checkbox: { marginLeft: spacing.xs, marginTop: 7 },
-  templateIcon: { marginLeft: spacing.lg, marginRight: spacing.md, marginTop: 13 },
+  checkbox: { marginLeft: spacing.xs },
+  templateIcon: { marginLeft: spacing.lg, marginRight: spacing.md, justifyContent: 'center' },
   input: { flex: 1, paddingVertical: spacing.lg },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,10 +1,12 @@
 import { getAncestors } from '@planner/client/queries/items';
 import type { Item } from '@planner/core/model/types';
+import { formatNumber } from '@planner/core/numbers/format-number';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { CardRow, CardSeparator } from '../../ui/card';
 import { useTheme } from '../../ui/theme';
@@ -21,6 +23,7 @@ interface AncestorPanelProps {
 /** Lists every ancestor of an item that is too deep for the breadcrumb. */
 export function AncestorPanel({ item, isOpen, onClose }: AncestorPanelProps): ReactNode {
   const { colors } = useTheme();
+  const locale = useServices().locale.languageTag;
   const { openItem } = useAppNavigation();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const { data: ancestors } = useLocalQuery({
@@ -42,7 +45,7 @@ export function AncestorPanel({ item, isOpen, onClose }: AncestorPanelProps): Re
           renderItem={({ item: ancestor, index }) => (
             <CardRow
               title={ancestor.title}
-              value={index === 0 ? 'List' : `Level ${index}`}
+              value={index === 0 ? 'List' : `Level ${formatNumber(index, locale)}`}
               onPress={() => {
                 onClose();
                 openItem(ancestor.id);

@@ -126,3 +126,15 @@ test.each(['outline', 'totals'])(
     expect(screen.getAllByRole('heading', { name: 'Garden' })).toHaveLength(2);
   },
 );
+
+test.each([
+  ['check-all', 'Eggs', { checked: true }],
+  ['delete-checked', 'Milk', { deleted: true }],
+])('the menu action %s changes %s', async (actionId, title, expectedFields) => {
+  const { ids } = await openList(app, { items: [{ title: 'Milk', checked: true }, 'Eggs'] });
+  await pressElement('item.menu');
+
+  await pressElement(`item-menu.${actionId}`);
+
+  await app.waitForItem(ids[title]!, expectedFields);
+});

@@ -1,4 +1,5 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
+import type { AttributeDef } from '@planner/core/model/types';
 import { formatAttributeValue } from '@planner/core/numbers/format-value';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -15,6 +16,16 @@ import { useProgress } from './use-progress';
 const MAX_NOTES_LINE_COUNT = 6;
 const MAX_UNSET_DEF_COUNT = 4;
 
+/** Omits the attributes that only qualify another value, and a second price. */
+function getUnsetDefs({ item, defs }: ItemPage): AttributeDef[] {
+  const hasPrice = defs.some((def) => def.semanticType === 'price' && def.id in item.values);
+  const omittedTypes: AttributeDef['semanticType'][] = ['unit', 'packSize'];
+  if (hasPrice) omittedTypes.push('price');
+  return defs
+    .filter((def) => !(def.id in item.values) && !omittedTypes.includes(def.semanticType))
+    .slice(0, MAX_UNSET_DEF_COUNT);
+}
+
 /** The item's notes and values, and for a leaf the missing ones. Each opens its field in Details. */
 export function ItemSummary({ page }: { page: ItemPage }): ReactNode {
   const { item, defs, canEdit } = page;
@@ -23,10 +34,6 @@ export function ItemSummary({ page }: { page: ItemPage }): ReactNode {
   const isLeaf = useProgress(item)?.itemCount === 0 && item.parentId !== null;
   const showsUnsetFields = canEdit && isLeaf;
   const notes = item.notes.trim();
-  const hasPrice = defs.some((def) => def.semanticType === 'price' && def.id in item.values);
-  const unsetDefs = defs
-    .filter((def) => !(def.id in item.values) && !(hasPrice && def.semanticType === 'price'))
-    .slice(0, MAX_UNSET_DEF_COUNT);
 
   return (
     <>
@@ -57,7 +64,7 @@ export function ItemSummary({ page }: { page: ItemPage }): ReactNode {
           );
         })}
         {showsUnsetFields &&
-          unsetDefs.map((def) => (
+          getUnsetDefs(page).map((def) => (
             <UnsetFieldChip
               key={def.id}
               name={def.name}

@@ -19,7 +19,6 @@ export function getGroupTitle(def: AttributeDef, { value }: GroupEntry, locale: 
 interface GroupHeaderProps {
   group: GroupEntry;
   title: string;
-  /** Undefined while it is being read. */
   uncheckedCount: number;
   canEdit: boolean;
   isDragged: boolean;

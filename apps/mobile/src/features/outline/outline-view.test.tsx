@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { executeOperation } from '../../../../../test/support/list-builder';
+import { StyleSheet } from 'react-native';
+import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
 import { openList, waitForChildTitles } from '../../../../../test/support/outline-actions';
 import { pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
@@ -120,4 +121,26 @@ test.each([
   expect(await screen.findByTestId(getRowTestID('Bolt', 'open'))).toHaveAccessibleName(
     `Bolt, ${expectedText}`,
   );
+});
+
+test('raises toasts when the bottom bar grows', async () => {
+  await openList(app, { items: ['Milk'] });
+  const layout = { x: 0, y: 0, width: 390, height: 150 };
+
+  await fireEvent(screen.getByTestId('outline.bottom-bar'), 'layout', { nativeEvent: { layout } });
+
+  const { bottom } = StyleSheet.flatten(screen.getByTestId('toast.host').props.style);
+  expect(bottom).toBeGreaterThan(layout.height);
+});
+
+test('disables the checkboxes and the add bar for a viewer', async () => {
+  const owner = await app.startDevice(await app.server.createTestUser());
+  const { rootId } = await createTestList(owner, { items: ['Milk'] });
+  await owner.waitUntilSynced();
+  await app.server.grantShare(rootId, app.session.user.id, 'view');
+
+  await app.renderSignedIn(`/items/${rootId}`);
+
+  expect(await screen.findByRole('checkbox', { name: 'Milk' })).toBeDisabled();
+  expect(screen.getByTestId('quick-add.input')).toBeDisabled();
 });

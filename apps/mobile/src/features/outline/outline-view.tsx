@@ -16,8 +16,8 @@ import { useProgress } from '../item-page/use-progress';
 import { QuantityPanel } from '../quantity/quantity-panel';
 import { QuickAddBar } from '../quick-add/quick-add-bar';
 import { SyncBanner } from '../sync-status/sync-banner';
+import { BottomBar } from './bottom-bar';
 import { GroupByControl } from './group-by-control';
-import { KeyboardSpacer } from './keyboard-spacer';
 import type { OutlineListHandle } from './list-layout';
 import { OutlineEmptyState } from './outline-empty-state';
 import { OutlineList } from './outline-list';
@@ -166,28 +166,29 @@ function LoadedOutline({
         onScroll={onScroll}
       />
       <ScrollEdgeFade />
-      {/* Below the list, so that losing the connection moves no row. */}
-      <SyncBanner style={styles.banner} />
-      {isSelecting && (
-        <SelectionActionBar page={page} selection={selection} restructure={restructure} />
-      )}
-      {/* Hidden and not unmounted, so that typed text survives a selection. */}
-      <View style={isSelecting && styles.hidden}>
-        <QuickAddBar
-          page={page}
-          target={adding.target}
-          onMerged={scrollToItem}
-          inputRef={inputRef}
-          // Typing is the only thing to do in an empty list.
-          autoFocus={page.canEdit && page.item.parentId === null && !hasItems}
-          onResetTarget={adding.resetTarget}
-          onAdded={(itemId) => {
-            adding.advanceTarget(itemId);
-            scrollToItem(itemId);
-          }}
-        />
-      </View>
-      <KeyboardSpacer />
+      <BottomBar>
+        {/* Below the list, so that losing the connection moves no row. */}
+        <SyncBanner style={styles.banner} />
+        {isSelecting && (
+          <SelectionActionBar page={page} selection={selection} restructure={restructure} />
+        )}
+        {/* Hidden and not unmounted, so that typed text survives a selection. */}
+        <View style={isSelecting && styles.hidden}>
+          <QuickAddBar
+            page={page}
+            target={adding.target}
+            onMerged={scrollToItem}
+            inputRef={inputRef}
+            // Typing is the only thing to do in an empty list.
+            autoFocus={page.canEdit && page.item.parentId === null && !hasItems}
+            onResetTarget={adding.resetTarget}
+            onAdded={(itemId) => {
+              adding.advanceTarget(itemId);
+              scrollToItem(itemId);
+            }}
+          />
+        </View>
+      </BottomBar>
       <QuantityPanel page={page} itemId={quantityItemId} onClose={() => setQuantityItemId(null)} />
     </>
   );

@@ -42,10 +42,10 @@ function getPriceSuffix(row: OutlineRow, { defs, locale }: RowFormat): string {
   return unit === null && quantity !== null && quantity > 1 ? ' each' : '';
 }
 
-function getDependencyText(row: OutlineRow): string | null {
+function getDependencyText(row: OutlineRow, locale: string): string | null {
   if (row.unmetDependencyTitle === null) return null;
   const otherCount = row.unmetDependencyCount - 1;
-  return `Waiting on ${row.unmetDependencyTitle}${otherCount > 0 ? ` and ${otherCount} more` : ''}`;
+  return `Waiting on ${row.unmetDependencyTitle}${otherCount > 0 ? ` and ${formatNumber(otherCount, locale)} more` : ''}`;
 }
 
 /** Apart from `quantityText`, nothing depends on `row.checked`, so checking keeps the row's height. */
@@ -71,7 +71,7 @@ export function getRowSummary(
   const details = joinDetails([showsParent ? row.parentTitle : null, ...valueTexts, notes]);
   return {
     subtitle: details || null,
-    dependencyText: getDependencyText(row),
+    dependencyText: getDependencyText(row, locale),
     quantityText,
   };
 }

@@ -2,7 +2,6 @@ import { dropItem } from '@planner/client/commands/drop-item';
 import type { ItemPage } from '@planner/client/queries/item-page';
 import type { Outline } from '@planner/client/queries/outline-reader';
 import { mergeGroupOrder } from '@planner/core/grouping/group-by-value';
-import { AccessibilityInfo } from 'react-native';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
 import { showToast } from '../../ui/toast';
@@ -41,7 +40,7 @@ export function useRestructure(
 ): Restructure {
   const { rootId } = pageItem;
   const { executeOperations, executeCommand } = useExecute();
-  const { haptics } = useServices();
+  const { accessibility, haptics } = useServices();
   const canNest = !(groupDef && includesAllLeaves);
 
   function findDestination(itemId: string, direction: MoveDirection): Destination | null {
@@ -55,14 +54,14 @@ export function useRestructure(
 
   async function stepItem(itemId: string, direction: MoveDirection): Promise<void> {
     const destination = findDestination(itemId, direction);
-    if (!destination) return AccessibilityInfo.announceForAccessibility("Can't move further");
+    if (!destination) return accessibility.announceMessage("Can't move further");
     haptics.playEffect('selection');
     prepareForMove();
     expandParent(destination);
     const args = { itemId, ...destination };
     if (!(await executeOperations(rootId, [{ name: 'moveItem', args }]))) return;
     if (destination.parentId === pageItem.parentId) showToast({ message: 'Moved up one level' });
-    else AccessibilityInfo.announceForAccessibility(STEP_ANNOUNCEMENTS[direction]);
+    else accessibility.announceMessage(STEP_ANNOUNCEMENTS[direction]);
   }
 
   async function reorderGroups(groupKeys: string[]): Promise<void> {

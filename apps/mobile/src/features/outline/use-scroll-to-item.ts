@@ -1,9 +1,12 @@
 import type { Outline } from '@planner/client/queries/outline-reader';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
-import { spacing } from '../../ui/tokens';
+import { size, spacing } from '../../ui/tokens';
 import { getRowTop, type OutlineListHandle } from './list-layout';
 import type { OutlineData } from './use-outline';
+
+/** A toast about the item must not cover its row. */
+const TOAST_CLEARANCE = size.row + spacing.xl;
 
 /** Returns a function that scrolls an item into view as soon as the outline contains it. */
 export function useScrollToItem(
@@ -24,7 +27,7 @@ export function useScrollToItem(
     if (outline.rowsById.has(itemId)) scrolledItemIdRef.current = itemId;
     const viewportHeight = list.getWindowSize().height;
     const currentOffset = scrollOffset.get();
-    const minOffset = getRowTop(list, index + 1) + spacing.sm - viewportHeight;
+    const minOffset = getRowTop(list, index + 1) + TOAST_CLEARANCE - viewportHeight;
     const offset = Math.min(Math.max(currentOffset, minOffset), getRowTop(list, index));
     if (offset === currentOffset) return;
     // FlashList's scrollToIndex renders synchronously in steps, and can exceed React's update depth.

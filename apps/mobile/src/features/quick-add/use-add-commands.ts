@@ -11,6 +11,7 @@ import { ImportError } from '@planner/core/import/import-error';
 import { parsePastedItems } from '@planner/core/import/parse-pasted-items';
 import { generateId } from '@planner/core/model/ids';
 import type { ValuesByDefId } from '@planner/core/model/types';
+import { formatNumber } from '@planner/core/numbers/format-number';
 import type { ItemPosition } from '@planner/core/operations/item-position';
 import type { QuickAddEntry } from '@planner/core/quick-add/parse-quick-add-text';
 import { formatCount } from '@planner/core/text/format-count';
@@ -114,7 +115,9 @@ export function useAddCommands(
     haptics.playEffect('success');
     onAdded(lastItemId);
     const summary = `Added ${formatCount(content.items.length, 'item', languageTag)}`;
-    const warningTexts = warnings.map(({ title, count }) => `${title}: ${count}`);
+    const warningTexts = warnings.map(
+      ({ title, count }) => `${title}: ${formatNumber(count, languageTag)}`,
+    );
     offerUndo(
       [summary, ...warningTexts].join('. '),
       rootId,
