@@ -41,7 +41,7 @@ export function commitWithLock(database: ServerDatabase, batch: Batch): Promise<
 }
 
 /**
- * Commits one group of item edits with one read and one write, and no transaction around them.
+ * Commits one group of edits with one read and one write, and no transaction around them.
  * Throws `StaleListError`, with nothing stored, if the list changed between the two.
  */
 export async function commitOptimistically(
@@ -57,14 +57,14 @@ async function commitBatch(
   database: ServerDatabase,
   batchStore: BatchStore,
   batch: Batch,
-  { syncEpoch, hasSession, list, role, storedResults, items }: BatchContext,
+  { syncEpoch, hasSession, list, role, storedResults, scopeRows }: BatchContext,
 ): Promise<BatchOutcome> {
   if (!hasSession) throw createUnauthorizedError();
   const { rootId, author } = batch;
   const effects = await runBatch(database, removeRepeatedOperations(batch, storedResults), {
     list: list ?? MISSING_LIST,
     role: list ? role : null,
-    items,
+    scopeRows,
   });
   const results = orderResults(batch, [...storedResults, ...effects.results]);
   const { changeSequence, deleted } = effects.list;

@@ -4,7 +4,7 @@ import type { ActiveSession } from '../access/sessions';
 import type { ServerDependencies } from '../dependencies';
 import type { MessageSocket } from '../realtime/message-socket';
 import { commitOptimistically, commitWithLock, type BatchOutcome } from './commit-batch';
-import { getBufferedItemIds } from './item-buffer';
+import { getBatchEditScope } from './edit-groups';
 import { validateCandidate, type OperationCandidate } from './push-request';
 import type { Batch } from './run-batch';
 
@@ -55,7 +55,7 @@ async function commitWithRetry(
   batch: Batch,
 ): Promise<BatchOutcome> {
   for (let attemptCount = 1; ; attemptCount += 1) {
-    const isOptimistic = attemptCount === 1 && getBufferedItemIds(batch.operations) !== null;
+    const isOptimistic = attemptCount === 1 && getBatchEditScope(batch.operations) !== null;
     try {
       return await (isOptimistic
         ? commitOptimistically(database, batchStore, batch)

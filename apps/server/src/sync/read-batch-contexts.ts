@@ -1,11 +1,11 @@
-import type { Item, Role } from '@planner/core/model/types';
+import type { Role } from '@planner/core/model/types';
 import type { OperationResult } from '@planner/core/protocol/sync';
 import { sql } from 'kysely';
 import { selectAccess } from '../access/roles';
 import { PREPARED } from '../database/prepared-statements';
 import type { ServerDatabase } from '../database/schema';
-import { getBufferedItemIds } from './item-buffer';
-import { selectItemsJson } from './item-statements';
+import { getBatchEditScope } from './edit-groups';
+import { SCOPE_ROWS_JSON, type ScopeRows } from './edit-statements';
 import type { ListState } from './list-lock';
 import { decodeResult, type StoredResult } from './operation-results';
 import type { Batch } from './run-batch';
@@ -19,8 +19,8 @@ export interface BatchContext {
   role: Role | null;
   /** The results of the batch's operations that have run before. */
   storedResults: OperationResult[];
-  /** Set if the batch is one group of item edits. */
-  items: Item[] | null;
+  /** Set if the batch is one group of edits. */
+  scopeRows: ScopeRows | null;
 }
 
 type ContextRow = Omit<BatchContext, 'storedResults'> & { resultRows: StoredResult[] | null };
@@ -36,7 +36,7 @@ export async function readBatchContexts(
     userId: author.userId,
     sessionId,
     operationIds: operations.map(({ id }) => id),
-    itemIds: getBufferedItemIds(operations),
+    ...getBatchEditScope(operations),
   }));
   const { rows } = await sql<ContextRow>`
     ${PREPARED}
@@ -62,9 +62,10 @@ export async function readBatchContexts(
           limit 1
         ) as result
       ) as result_rows,
-      case when batch."itemIds" is not null then ${selectItemsJson(sql`batch."itemIds"`)} end as items
+      case when batch."itemIds" is not null then ${SCOPE_ROWS_JSON} end as scope_rows
     from json_to_recordset(${JSON.stringify(keys)}) as batch(index integer, "rootId" text,
-      "userId" uuid, "sessionId" uuid, "operationIds" text[], "itemIds" text[])
+      "userId" uuid, "sessionId" uuid, "operationIds" text[], "itemIds" text[],
+      "readsAttributes" boolean)
     order by batch.index
   `.execute(database);
 

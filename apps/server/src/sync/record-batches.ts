@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { PREPARED } from '../database/prepared-statements';
 import type { ServerDatabase } from '../database/schema';
 import type { AddressedConflict, Device } from './commit';
-import { buildItemUpdate } from './item-statements';
+import { EDIT_WRITES } from './edit-statements';
 import { StaleListError, type ListState } from './list-lock';
 import { encodeResult } from './operation-results';
 import type { Batch, BatchEffects } from './run-batch';
@@ -55,7 +55,7 @@ function encodeRecord({ batch, previousList, effects }: BatchRecord): object {
     change_sequence: effects.list.changeSequence,
     item_count: effects.list.itemCount,
     deleted: effects.list.deleted,
-    edits: effects.unstoredEdits,
+    edited_rows: effects.unstoredRows,
     results: effects.results.map(encodeResult),
     writes: [...effects.fieldWrites.values()],
   };
@@ -84,7 +84,7 @@ async function storeRecords(
       from jsonb_to_recordset(${JSON.stringify(records.map(encodeRecord))}) as batch(
         root_id text, user_id uuid, device_id text, previous_sequence bigint, share_sequence bigint,
         change_sequence bigint, item_count integer, deleted boolean,
-        edits jsonb, results jsonb, writes jsonb)
+        edited_rows jsonb, results jsonb, writes jsonb)
       where list.root_id = batch.root_id
         and list.change_sequence = batch.previous_sequence
         and list.share_sequence = batch.share_sequence
@@ -92,9 +92,7 @@ async function storeRecords(
           select root_id from list where root_id = any(${rootIds}) for no key update skip locked))
       returning batch.*
     ),
-    updated_item as (
-      ${buildItemUpdate(sql`stored_batch, jsonb_array_elements(edits) as edit`)}
-    ),
+    ${EDIT_WRITES},
     inserted_result as (
       insert into operation_result
         (root_id, user_id, device_id, operation_id, change_sequence, rejection_code, warning_code)

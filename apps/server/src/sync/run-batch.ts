@@ -1,6 +1,6 @@
 import { getItemCountDelta, type RowChange } from '@planner/core/model/row-change';
 import type { SyncedDatabase } from '@planner/core/model/tables';
-import type { Item, Role } from '@planner/core/model/types';
+import type { Role } from '@planner/core/model/types';
 import { getFieldWrites, type FieldWrite } from '@planner/core/operations/conflicts';
 import { runOperation } from '@planner/core/operations/operation';
 import { rejectOperation, type OperationOutcome } from '@planner/core/operations/outcome';
@@ -8,8 +8,9 @@ import type { OperationResult, QueuedOperation } from '@planner/core/protocol/sy
 import { getRole } from '../access/roles';
 import type { ServerDatabase } from '../database/schema';
 import type { Device } from './commit';
-import { createItemBuffer, groupOperations, type ItemBuffer } from './item-buffer';
-import { loadItems, storeItemEdits, type VersionedItemEdit } from './item-statements';
+import { createEditBuffer, type EditBuffer } from './edit-buffer';
+import { groupOperations } from './edit-groups';
+import { loadScopeRows, storeEditedRows, type EditedRows, type ScopeRows } from './edit-statements';
 import type { ListState } from './list-lock';
 import type { ValidatedOperation } from './push-request';
 import { storeChanges } from './store-changes';
@@ -29,22 +30,22 @@ export interface BatchEffects {
   /** The first write to each field. A later one replaces the author's own value. */
   fieldWrites: Map<string, FieldWrite & { baseVersion: number }>;
   /** The edits at the end of the batch, which `recordBatches` stores. */
-  unstoredEdits: VersionedItemEdit[];
+  unstoredRows: EditedRows | null;
 }
 
 /** What was read before the batch runs. */
 export interface BatchStart {
   list: ListState;
   role: Role | null;
-  /** Set if the batch is one group of item edits. Running it then takes no query. */
-  items: Item[] | null;
+  /** Set if the batch is one group of edits. Running it then takes no query. */
+  scopeRows: ScopeRows | null;
 }
 
-/** Runs the operations in order and stores their rows. Without `items`, it needs the list lock. */
+/** Runs the operations in order and stores their rows. Without `scopeRows`, it needs the list lock. */
 export async function runBatch(
   transaction: ServerDatabase,
   { rootId, author, operations }: Batch,
-  { list, role, items }: BatchStart,
+  { list, role, scopeRows }: BatchStart,
 ): Promise<BatchEffects> {
   const version = list.changeSequence + 1;
   const timestamp = new Date().toISOString();
@@ -53,12 +54,12 @@ export async function runBatch(
     results: [],
     changeSets: [],
     fieldWrites: new Map(),
-    unstoredEdits: [],
+    unstoredRows: null,
   };
 
   async function getOutcome(
     operation: QueuedOperation,
-    buffer: ItemBuffer | null,
+    buffer: EditBuffer | null,
   ): Promise<OperationOutcome> {
     const hasRootItem = effects.list.changeSequence > 0;
     if (role === null || (!hasRootItem && operation.name !== 'createList')) {
@@ -74,7 +75,7 @@ export async function runBatch(
         role,
         timestamp,
         itemCount: effects.list.itemCount,
-        preloadedItems: buffer?.items,
+        preloadedRows: buffer?.rows,
         canViewList: async (otherRootId) =>
           (await getRole(transaction, author.userId, otherRootId)) !== null,
       },
@@ -99,7 +100,7 @@ export async function runBatch(
 
   async function applyOperation(
     operation: QueuedOperation,
-    buffer: ItemBuffer | null,
+    buffer: EditBuffer | null,
   ): Promise<OperationResult> {
     const outcome = await getOutcome(operation, buffer);
     if (outcome.status === 'rejected') return { operationId: operation.id, ...outcome };
@@ -115,16 +116,19 @@ export async function runBatch(
   }
 
   for (const group of groupOperations(operations)) {
-    if (effects.unstoredEdits.length > 0) await storeItemEdits(transaction, effects.unstoredEdits);
+    if (effects.unstoredRows) await storeEditedRows(transaction, effects.unstoredRows);
     const buffer =
-      group.itemIds &&
-      createItemBuffer(items ?? (await loadItems(transaction, group.itemIds)), version);
+      group.scope &&
+      createEditBuffer(
+        scopeRows ?? (await loadScopeRows(transaction, rootId, group.scope)),
+        version,
+      );
     for (const { id, operation, rejection } of group.operations) {
       effects.results.push(
         operation ? await applyOperation(operation, buffer) : { operationId: id, ...rejection },
       );
     }
-    effects.unstoredEdits = buffer?.getEdits() ?? [];
+    effects.unstoredRows = buffer?.getEditedRows() ?? null;
   }
   return effects;
 }

@@ -1,5 +1,6 @@
 import { generateId } from '@planner/core/model/ids';
 import type { Item } from '@planner/core/model/types';
+import type { Operation } from '@planner/core/operations/operation';
 import {
   buildCreateItem,
   buildRename,
@@ -12,6 +13,10 @@ const fixture = setUpProtocolFixture();
 async function getStoredItem(itemId: string): Promise<Item | undefined> {
   const { pages } = await fixture.owner.pull(fixture.rootId);
   return getPulledRows(pages, 'item').find((item) => item.id === itemId);
+}
+
+function buildSetQuantity(itemId: string, value: number | null): Operation {
+  return { name: 'setAttributeValue', args: { itemIds: [itemId], defId: 'quantity', value } };
 }
 
 describe('stored rows', () => {
@@ -28,6 +33,31 @@ describe('stored rows', () => {
     expect(await getStoredItem(itemId)).toMatchObject({ title: 'A', checked: true, notes: 'B' });
   });
 
+  test.each([
+    [[1, 2], 2],
+    [[1, null], null],
+    [[1, null, 1], 1],
+  ])('hold the last of the consecutive values %j', async (values, expectedValue) => {
+    const { owner, rootId, itemId } = fixture;
+    const { changeSequence } = await owner.push(rootId, buildSetQuantity(itemId, 9));
+
+    await owner.push(rootId, ...values.map((value) => buildSetQuantity(itemId, value)));
+
+    const { pages } = await owner.pull(rootId, { cursor: changeSequence });
+    expect(getPulledRows(pages, 'attributeValue')).toMatchObject([{ value: expectedValue }]);
+  });
+
+  test('hold edits that precede an operation of another kind', async () => {
+    const { owner, rootId, itemId } = fixture;
+
+    await owner.push(rootId, buildSetQuantity(itemId, 5), buildCreateItem(generateId(), rootId), {
+      name: 'changeCheckedQuantity',
+      args: { itemId, delta: 9 },
+    });
+
+    expect(await getStoredItem(itemId)).toMatchObject({ checkedQuantity: 5 });
+  });
+
   test('are visible to the next operation of the batch, whatever its kind', async () => {
     const { owner, rootId } = fixture;
     const itemId = generateId();
@@ -35,7 +65,7 @@ describe('stored rows', () => {
     await owner.push(
       rootId,
       buildCreateItem(itemId, rootId),
-      { name: 'setAttributeValue', args: { itemIds: [itemId], defId: 'quantity', value: 5 } },
+      buildSetQuantity(itemId, 5),
       { name: 'changeCheckedQuantity', args: { itemId, delta: 2 } },
       { name: 'setChecked', args: { itemIds: [itemId], checked: false } },
       { name: 'changeCheckedQuantity', args: { itemId, delta: 1 } },

@@ -81,14 +81,14 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       syncersByRootId.get(rootId) ??
       createListSyncer(context, rootId, retryPolicy, {
         requestListRefresh: refreshTask.requestRun,
-        onQueueChange: () => wakeDependentLists(rootId),
+        onQueueChange: () => requestDependentListSyncs(rootId),
         onDownloadProgress: (itemCount) => statusStore.recordDownloadProgress(rootId, itemCount),
       });
     syncersByRootId.set(rootId, syncer);
     return syncer;
   }
 
-  async function wakeDependentLists(changedRootId: string): Promise<void> {
+  async function requestDependentListSyncs(changedRootId: string): Promise<void> {
     for (const rootId of await getDependentRootIds(database)) {
       if (rootId !== changedRootId) getSyncer(rootId)?.requestRun();
     }

@@ -5,7 +5,8 @@ import type { OperationContext } from './definition';
 import { getSelectedIds, mapItemPages } from './item-pages';
 
 /** Returns the list's definitions in display order, deleted ones included. */
-export function getAllAttributeDefs(context: OperationContext): Promise<AttributeDef[]> {
+export async function getAllAttributeDefs(context: OperationContext): Promise<AttributeDef[]> {
+  if (context.preloadedRows) return context.preloadedRows.attributeDefs;
   return context.database
     .selectFrom('attributeDef')
     .select(SYNCED_COLUMNS.attributeDef)
@@ -27,11 +28,13 @@ export async function getActiveAttributeDef(
 }
 
 /** Returns the value rows of `itemIds`, tombstones included. */
-export function getItemValues(
-  context: OperationContext,
+export async function getItemValues(
+  { database, preloadedRows }: OperationContext,
   itemIds: readonly string[],
 ): Promise<AttributeValue[]> {
-  return context.database
+  if (preloadedRows)
+    return [...new Set(itemIds)].flatMap((id) => preloadedRows.valuesByItemId.get(id) ?? []);
+  return database
     .selectFrom('attributeValue')
     .select(SYNCED_COLUMNS.attributeValue)
     .where('itemId', 'in', itemIds)

@@ -2,8 +2,18 @@ import * as yup from 'yup';
 import { MAX_ITEMS_PER_OPERATION } from '../limits';
 import { idSchema } from '../model/field-schemas';
 import type { SyncedDatabase } from '../model/tables';
-import type { Item, Role } from '../model/types';
+import type { AttributeDef, AttributeValue, Item, Role } from '../model/types';
 import type { OperationOutcome } from './outcome';
+
+/**
+ * Replaces the database for `getItems`, `getItemValues` and `getAllAttributeDefs`. It holds every
+ * existing row that the operation reads through them.
+ */
+export interface PreloadedRows {
+  items: ReadonlyMap<string, Item>;
+  valuesByItemId: ReadonlyMap<string, AttributeValue[]>;
+  attributeDefs: AttributeDef[];
+}
 
 /** Everything that an operation may use besides its arguments. */
 export interface OperationContext {
@@ -16,8 +26,7 @@ export interface OperationContext {
   timestamp: string;
   /** The number of items in the list that are neither deleted nor the root. */
   itemCount: number;
-  /** If set, `getItems` reads from it. It then holds every existing item that the operation names. */
-  preloadedItems?: ReadonlyMap<string, Item>;
+  preloadedRows?: PreloadedRows;
   canViewList(rootId: string): Promise<boolean>;
 }
 

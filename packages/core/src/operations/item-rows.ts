@@ -9,9 +9,9 @@ export async function getItems(
   context: OperationContext,
   itemIds: readonly string[],
 ): Promise<Item[]> {
-  const { database, preloadedItems } = context;
-  const items = preloadedItems
-    ? [...new Set(itemIds)].flatMap((id) => preloadedItems.get(id) ?? [])
+  const { database, preloadedRows } = context;
+  const items = preloadedRows
+    ? [...new Set(itemIds)].flatMap((id) => preloadedRows.items.get(id) ?? [])
     : await database
         .selectFrom('item')
         .select(SYNCED_COLUMNS.item)
