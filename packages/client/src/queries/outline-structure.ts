@@ -110,38 +110,27 @@ async function getGroupedTopLevel(
   { itemId, hidesChecked, limit }: StructureOptions,
   grouping: Grouping,
 ): Promise<OutlineStructure> {
-  const { ids, parentIds, values } = await getGroupMembers(
-    database,
-    itemId,
-    grouping,
-    hidesChecked,
-  );
+  const members = await getGroupMembers(database, itemId, grouping, hidesChecked);
+  const valueGroups = await groupByValue(members.values, grouping.def, grouping.locale);
+  const getId = (index: number) => members.ids[index] as string;
   const entries: OutlineEntry[] = [];
   const groups: GroupEntry[] = [];
   const memberIdsByGroupKey = new Map<string, string[]>();
   let remainingCount = limit;
-  for (const { key: groupKey, value, indexes } of await groupByValue(
-    values,
-    grouping.def,
-    grouping.locale,
-  )) {
+  for (const { key: groupKey, value, indexes } of valueGroups) {
     const groupEntry: GroupEntry = { type: 'group', id: `group:${groupKey}`, groupKey, value };
     groups.push(groupEntry);
-    memberIdsByGroupKey.set(
-      groupKey,
-      indexes.map((index) => ids[index] as string),
-    );
+    memberIdsByGroupKey.set(groupKey, indexes.map(getId));
     if (remainingCount <= 0) continue;
     entries.push(groupEntry);
     for (const index of indexes.slice(0, remainingCount)) {
-      entries.push(
-        createItemEntry({ id: ids[index] as string, parentId: parentIds[index] as string }, 0),
-      );
+      const parentId = members.parentIds[index] as string;
+      entries.push(createItemEntry({ id: getId(index), parentId }, 0));
     }
     remainingCount -= indexes.length;
   }
-  const membership = { memberIdsByGroupKey, parentIds: [...new Set(parentIds)] };
-  return { entries, groups, membership, hasMore: ids.length > limit };
+  const membership = { memberIdsByGroupKey, parentIds: [...new Set(members.parentIds)] };
+  return { entries, groups, membership, hasMore: members.ids.length > limit };
 }
 
 /** Reads one level per query, so the children of an expanded item that is not visible stay unread. */

@@ -77,6 +77,7 @@ export async function computeWorkPlan(
   const blockedStepsById = new Map<string, WorkStep>();
 
   await forEachInSlices(items, (item) => {
+    // In preorder, the parent is the previous item or one of its ancestors.
     let parent = previous;
     while (parent && parent.item.id !== item.parentId) parent = parent.parent;
     const isChecked = item.checked === true && !retainedItemIds.includes(item.id);
