@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import { MAX_NUMERIC_VALUE, MAX_TEXT_VALUE_LENGTH } from '../limits';
 import type { AttributeDefDraft } from '../model/drafts';
-import { createRequiredTextSchema } from '../model/field-schemas';
+import { createCachingValidator, createRequiredTextSchema } from '../model/field-schemas';
 
 // The messages in this file are shown beside form fields.
 
@@ -64,4 +64,16 @@ export function getValueSchema(def: AttributeDefDraft): yup.Schema {
     case 'boolean':
       return booleanValueSchema;
   }
+}
+
+export type ValueValidator = (def: AttributeDefDraft, value: unknown) => string | null;
+
+/** Returns a validator for many values of one list. */
+export function createValueValidator(): ValueValidator {
+  const validatorsByDefId = new Map<string, (value: unknown) => string | null>();
+  return (def, value) => {
+    const getError = validatorsByDefId.get(def.id) ?? createCachingValidator(getValueSchema(def));
+    validatorsByDefId.set(def.id, getError);
+    return getError(value);
+  };
 }

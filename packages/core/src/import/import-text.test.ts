@@ -145,3 +145,11 @@ test('parsePastedItems nests lines by indentation', async () => {
     'Bread',
   ]);
 });
+
+test('reads CRLF and removes control characters throughout a long text', async () => {
+  const titles = Array.from({ length: 1_000 }, (_, index) => `${index} ${'a'.repeat(600)}`);
+
+  const { lists } = await importText('a.txt', titles.join('\u0007\r\n'));
+
+  expect(lists[0]?.content.items.map((item) => item.title)).toEqual(titles);
+});

@@ -1,3 +1,4 @@
+import { createYieldPoint } from '../scheduling';
 import { assertFileSizeWithinLimit } from './decode-file';
 import { ImportError } from './import-error';
 import { removeControlCharacters } from './normalize-text';
@@ -13,6 +14,20 @@ const EXTENSION_PATTERN = /\.(\w{1,8})$/;
 const XML_START_PATTERN = /^\s*<(?:\?xml|opml)/i;
 const JSON_START_PATTERN = /^\s*\{\s*"/;
 const OPENING_FENCE_PATTERN = /^\s*```\w* *\n/;
+const REPLACE_CHUNK_LENGTH = 256 * 1024;
+
+/** Applies `transform` to runs of whole lines, because one pass over a large file blocks the UI. */
+async function transformLines(text: string, transform: (lines: string) => string): Promise<string> {
+  const yieldIfDue = createYieldPoint();
+  const chunks: string[] = [];
+  for (let start = 0; start < text.length;) {
+    const end = text.indexOf('\n', start + REPLACE_CHUNK_LENGTH) + 1 || text.length;
+    chunks.push(transform(text.slice(start, end)));
+    start = end;
+    await yieldIfDue();
+  }
+  return chunks.join('');
+}
 
 /** Text copied from a chat or a README can be wrapped in a code fence. */
 function removeEnclosingFence(text: string): string {
@@ -43,13 +58,15 @@ function isBulletList(text: string, delimiter: string): boolean {
 export async function readDocument(rawText: string, fileName = ''): Promise<SourceDocument> {
   assertFileSizeWithinLimit(rawText.length, fileName);
   const extension = EXTENSION_PATTERN.exec(fileName)?.[1]?.toLowerCase() ?? '';
-  const text = removeEnclosingFence(rawText.replace(/^\ufeff/, '').replace(/\r\n?/g, '\n'));
+  const text = removeEnclosingFence(
+    await transformLines(rawText.replace(/^\ufeff/, ''), (lines) => lines.replace(/\r\n?/g, '\n')),
+  );
   if (!/\S/.test(text)) {
     throw new ImportError(fileName ? 'This file is empty.' : 'There is no text to import.');
   }
   if (extension === 'json' || JSON_START_PATTERN.test(text)) return readBackup(text);
 
-  const printableText = removeControlCharacters(text);
+  const printableText = await transformLines(text, removeControlCharacters);
   const table = await readTable(printableText, extension);
   if (printableText !== text) {
     addWarning(table.warnings, 'removedCharacters', 'The text had control characters.');

@@ -85,3 +85,17 @@ export function getValidationError(schema: yup.Schema, value: unknown): string |
     throw error;
   }
 }
+
+/**
+ * Returns `getValidationError` for one schema, with a cache of the valid primitive values. Most values
+ * of an import repeat, and yup is slow without a JIT.
+ */
+export function createCachingValidator(schema: yup.Schema): (value: unknown) => string | null {
+  const validValues = new Set<unknown>();
+  return (value) => {
+    if (validValues.has(value)) return null;
+    const error = getValidationError(schema, value);
+    if (error === null && typeof value !== 'object') validValues.add(value);
+    return error;
+  };
+}

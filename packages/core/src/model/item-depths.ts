@@ -4,7 +4,7 @@ import type { ItemDraft } from './drafts';
 export function getItemDepths(items: readonly ItemDraft[]): number[] {
   const ancestorIds: string[] = [];
   return items.map((item) => {
-    while (ancestorIds.length > 0 && ancestorIds.at(-1) !== item.parentId) ancestorIds.pop();
+    ancestorIds.length = ancestorIds.lastIndexOf(item.parentId) + 1;
     return ancestorIds.push(item.id);
   });
 }

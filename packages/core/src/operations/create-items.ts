@@ -1,14 +1,12 @@
 import { generateNKeysBetween } from 'fractional-indexing';
-import * as yup from 'yup';
-import { getValueSchema, numberValueSchema } from '../attributes/value-schema';
+import { createValueValidator } from '../attributes/value-schema';
 import { groupByKey, hasDuplicates } from '../collections';
-import { MAX_ITEMS_PER_OPERATION } from '../limits';
 import type { ItemDraft } from '../model/drafts';
-import { getValidationError, idSchema, itemTitleSchema, notesSchema } from '../model/field-schemas';
 import type { RowChange } from '../model/row-change';
 import type { AttributeDef, Item } from '../model/types';
 import { createValueInsert, getAllAttributeDefs } from './attribute-rows';
 import { createArgsSchema, type OperationContext, type OperationDefinition } from './definition';
+import { itemDraftsSchema } from './item-draft';
 import { allocateSortKeys, itemPositionSchema, type ItemPosition } from './item-position';
 import { getItems, getTrashWarning } from './item-rows';
 import { acceptChanges, rejectOperation, type OperationOutcome } from './outcome';
@@ -20,19 +18,9 @@ export interface CreateItemsArgs {
   position?: ItemPosition;
 }
 
-export const itemDraftSchema = createArgsSchema({
-  id: idSchema,
-  parentId: idSchema,
-  title: itemTitleSchema,
-  notes: notesSchema.optional(),
-  checked: yup.boolean(),
-  checkedQuantity: numberValueSchema.optional(),
-  values: yup.object(),
-});
-
 export const createItems: OperationDefinition<CreateItemsArgs> = {
   argsSchema: createArgsSchema({
-    items: yup.array(itemDraftSchema).defined().min(1).max(MAX_ITEMS_PER_OPERATION),
+    items: itemDraftsSchema,
     position: itemPositionSchema,
   }),
 
@@ -147,18 +135,6 @@ async function insertValues(
     }
   }
   return acceptChanges(changes);
-}
-
-/** Most values of an import repeat, and yup is slow without a JIT, so each is validated once. */
-function createValueValidator(): (def: AttributeDef, value: unknown) => string | null {
-  const validKeys = new Set<string>();
-  return (def, value) => {
-    const key = JSON.stringify([def.id, value]);
-    if (validKeys.has(key)) return null;
-    const error = getValidationError(getValueSchema(def), value);
-    if (error === null) validKeys.add(key);
-    return error;
-  };
 }
 
 /** Another user can remove a definition or option first. The item is then created without the value. */

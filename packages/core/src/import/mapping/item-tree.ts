@@ -1,4 +1,5 @@
 import type { ItemDraft } from '../../model/drafts';
+import { forEachInSlices, mapInSlices } from '../../scheduling';
 import { getParentItemNumber } from './hierarchy-cells';
 
 export interface TreeNode {
@@ -8,9 +9,9 @@ export interface TreeNode {
 }
 
 /** Sets each `parentId` to the nearest earlier item with a lower level. A null level is top-level. */
-export function nestByLevel(nodes: readonly TreeNode[]): ItemDraft[] {
+export function nestByLevel(nodes: readonly TreeNode[]): Promise<ItemDraft[]> {
   const ancestors: { id: string; level: number }[] = [];
-  return nodes.map(({ item, level }) => {
+  return mapInSlices(nodes, ({ item, level }) => {
     if (level === null) {
       ancestors.length = 0;
       return item;
@@ -26,16 +27,17 @@ export function nestByLevel(nodes: readonly TreeNode[]): ItemDraft[] {
  * Sets each `parentId` from dotted item numbers and returns the items in preorder. Rows can be in
  * any order. An item whose parent is missing goes to its nearest ancestor.
  */
-export function nestByItemNumber<Node extends TreeNode>(
+export async function nestByItemNumber<Node extends TreeNode>(
   nodes: readonly Node[],
   reportMissingParent: (node: Node, parentNumber: string) => void,
-): ItemDraft[] {
-  // Reversed, so that a repeated number starts at its first row. Later rows replace it as they pass.
-  const itemsByNumber = new Map(
-    nodes.map((node) => [node.itemNumber, node.item] as const).reverse(),
-  );
+): Promise<ItemDraft[]> {
+  // A repeated number starts at its first row. Later rows replace it as they pass.
+  const itemsByNumber = new Map<string | null, ItemDraft>();
+  await forEachInSlices(nodes, ({ itemNumber, item }) => {
+    if (!itemsByNumber.has(itemNumber)) itemsByNumber.set(itemNumber, item);
+  });
   const childrenByParent = new Map<ItemDraft | undefined, ItemDraft[]>();
-  for (const node of nodes) {
+  await forEachInSlices(nodes, (node) => {
     itemsByNumber.set(node.itemNumber, node.item);
     let parentNumber = getParentItemNumber(node.itemNumber ?? '');
     if (parentNumber && !itemsByNumber.has(parentNumber)) reportMissingParent(node, parentNumber);
@@ -47,7 +49,7 @@ export function nestByItemNumber<Node extends TreeNode>(
     const siblings = childrenByParent.get(parent);
     if (siblings) siblings.push(node.item);
     else childrenByParent.set(parent, [node.item]);
-  }
+  });
 
   const items: ItemDraft[] = [];
   const stack = childrenByParent.get(undefined)?.reverse() ?? [];

@@ -7,9 +7,9 @@ import type { SourceRow } from '../types';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 32 * 1024;
-const CHUNK_LENGTH = 128 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
 /** papaparse parses an incomplete row again with each chunk, which is quadratic in its length. */
-const MAX_CHUNKS_PER_ROW = 8;
+const MAX_CHUNKS_PER_ROW = 16;
 export const MAX_HEADER_SEARCH_ROW_COUNT = 30;
 
 export interface DelimiterGuess {

@@ -1,14 +1,14 @@
 import * as yup from 'yup';
-import { getValueSchema } from '../../attributes/value-schema';
+import { createValueValidator } from '../../attributes/value-schema';
 import { hasDuplicates } from '../../collections';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../../export/write-backup';
 import type { AttributeDefDraft, ItemDraft } from '../../model/drafts';
 import { getValidationError, idSchema, notesSchema } from '../../model/field-schemas';
 import type { ValuesByDefId } from '../../model/types';
 import { getAttributeDefError } from '../../operations/attribute-def-draft';
-import { itemDraftSchema } from '../../operations/create-items';
 import { createLink } from '../../operations/create-link';
 import { createList } from '../../operations/create-list';
+import { createItemDraftValidator } from '../../operations/item-draft';
 import { forEachInSlices } from '../../scheduling';
 import { assertItemCountWithinLimit, ImportError } from '../import-error';
 import type { BackupDocument, ImportedList } from '../types';
@@ -48,14 +48,18 @@ function parseLists(text: string): ImportedList[] {
   return backup.lists as ImportedList[];
 }
 
-function validateValues(values: ValuesByDefId, defsById: Map<string, AttributeDefDraft>): void {
-  let priceCount = 0;
-  for (const [defId, value] of Object.entries(values)) {
-    const def = defsById.get(defId);
-    if (def?.semanticType === 'price') priceCount += 1;
-    assertNoError(def ? getValidationError(getValueSchema(def), value) : `no attribute ${defId}`);
-  }
-  assertNoError(priceCount > 1 ? 'an item has several prices' : null);
+function createValuesCheck(defs: readonly AttributeDefDraft[]): (values: ValuesByDefId) => void {
+  const defsById = new Map(defs.map((def) => [def.id, def]));
+  const getValueError = createValueValidator();
+  return (values) => {
+    let priceCount = 0;
+    for (const [defId, value] of Object.entries(values)) {
+      const def = defsById.get(defId);
+      if (def?.semanticType === 'price') priceCount += 1;
+      assertNoError(def ? getValueError(def, value) : `no attribute ${defId}`);
+    }
+    assertNoError(priceCount > 1 ? 'an item has several prices' : null);
+  };
 }
 
 /** Checks `list` with the schemas of the operations that will write it. Adds its ids to `titlesById`. */
@@ -67,8 +71,8 @@ async function validateList(list: ImportedList, titlesById: Map<string, string>)
   assertNoError(getValidationError(createList.argsSchema, { title, template, attributeDefs }));
   assertNoError(hasDuplicates(attributeDefs.map((def) => def.id)) ? 'repeated attribute' : null);
   for (const def of attributeDefs) assertNoError(getAttributeDefError(def));
-  const defsById = new Map(attributeDefs.map((def) => [def.id, def]));
-  validateValues(list.values, defsById);
+  const checkValues = createValuesCheck(attributeDefs);
+  checkValues(list.values);
 
   const ancestorIds = [list.id];
   function registerItem(item: Pick<ItemDraft, 'id' | 'title'>): void {
@@ -76,13 +80,14 @@ async function validateList(list: ImportedList, titlesById: Map<string, string>)
     titlesById.set(item.id, item.title);
   }
   registerItem(list);
+  const getDraftError = createItemDraftValidator();
   await forEachInSlices(items, (item) => {
-    assertNoError(getValidationError(itemDraftSchema, item));
+    assertNoError(getDraftError(item));
     while (ancestorIds.length > 0 && ancestorIds.at(-1) !== item.parentId) ancestorIds.pop();
     assertNoError(ancestorIds.length === 0 ? `${quoteText(item.title)} has no parent` : null);
     ancestorIds.push(item.id);
     registerItem(item);
-    validateValues(item.values ?? {}, defsById);
+    checkValues(item.values ?? {});
   });
   await forEachInSlices(links, (link) =>
     assertNoError(getValidationError(createLink.argsSchema, link)),
