@@ -65,14 +65,9 @@ export async function createPlannerClient(options: ClientOptions): Promise<Plann
     rootId: string,
     operations: Operation[],
   ): Promise<ExecutionResult> {
-    const cleanOperations = cleanJson(operations);
-    for (const operation of cleanOperations) {
-      const rejection = validateOperation(operation);
-      if (rejection) return rejection;
-    }
     try {
       const result = await runTransaction((transaction) =>
-        enqueueOperations(transaction, rootId, cleanOperations),
+        enqueueOperations(transaction, rootId, operations, cleanAndValidate),
       );
       engine.requestPush(rootId);
       return result;
@@ -99,4 +94,11 @@ export async function createPlannerClient(options: ClientOptions): Promise<Plann
     requestSync: engine.requestSync,
     close: closeClient,
   };
+}
+
+function cleanAndValidate(operation: Operation): Operation {
+  const cleanOperation = cleanJson(operation);
+  const rejection = validateOperation(cleanOperation);
+  if (rejection) throw new RejectionError(rejection);
+  return cleanOperation;
 }

@@ -1,21 +1,25 @@
 import { selectSubtreeIds } from '@planner/core/model/tree-queries';
 import type { Item } from '@planner/core/model/types';
+import { getSelectedIds, mapItemPages } from '@planner/core/operations/item-pages';
 import type { LocalDatabase } from '../database/schema';
 import { selectJsonElements } from './json-elements';
 
 export type CheckedState = Pick<Item, 'id' | 'checked' | 'checkedQuantity'>;
 
 /** Returns the state of every item below `itemId` that is not deleted. */
-export function getDescendantStates(
+export async function getDescendantStates(
   database: LocalDatabase,
   itemId: string,
 ): Promise<CheckedState[]> {
-  return database
-    .selectFrom('item')
-    .select(['id', 'checked', 'checkedQuantity'])
-    .where('id', 'in', selectSubtreeIds([itemId]))
-    .where('id', '!=', itemId)
-    .execute();
+  const subtreeIds = await getSelectedIds({ database }, selectSubtreeIds([itemId]));
+  return mapItemPages(subtreeIds, (pageIds) =>
+    database
+      .selectFrom('item')
+      .select(['id', 'checked', 'checkedQuantity'])
+      .where('id', 'in', selectJsonElements(pageIds))
+      .where('id', '!=', itemId)
+      .execute(),
+  );
 }
 
 /** False for no ids. */

@@ -83,11 +83,15 @@ function* parseWrites(undoTexts: readonly string[]): Generator<RowWrite> {
   }
 }
 
-/** Applies and queues validated operations. Throws `RejectionError` at the first rejected one. */
+/**
+ * Applies and queues operations. Throws `RejectionError` at the first rejected one. Each passes
+ * `prepareOperation` just before it runs, so that a bulk action is not validated in one long task.
+ */
 export async function enqueueOperations(
   transaction: LocalTransaction,
   rootId: string,
   operations: readonly Operation[],
+  prepareOperation = (operation: Operation) => operation,
 ): Promise<ExecutionResult> {
   const { database } = transaction;
   if (operations[0]?.name === 'createList') await insertUnconfirmedList(transaction, rootId);
@@ -99,7 +103,11 @@ export async function enqueueOperations(
   const operationIds: string[] = [];
   let warning: WarningCode | undefined;
   for (const operation of operations) {
-    const queuedOperation = { ...operation, id: generateId(), baseVersion: list.cursor };
+    const queuedOperation = {
+      ...prepareOperation(operation),
+      id: generateId(),
+      baseVersion: list.cursor,
+    };
     const { outcome, undoWrites } = await applyOperation(
       transaction,
       list,

@@ -46,15 +46,16 @@ export function groupChanges(changes: readonly RowChange[]): ChangeGroup[] {
   const groups = new Map<string, ChangeGroup>();
   for (const change of changes) {
     const row = (change.new ?? change.old) as Record<string, unknown>;
-    const columns = Object.keys(row);
-    const signature = `${change.table} ${change.eventType} ${columns.join()}`;
+    // Only an UPDATE has a choice of columns.
+    const columnNames = change.eventType === 'UPDATE' ? Object.keys(row).join() : '';
+    const signature = `${change.table} ${change.eventType} ${columnNames}`;
     const group = groups.get(signature);
     if (group) group.rows.push(row);
     else
       groups.set(signature, {
         table: change.table,
         eventType: change.eventType,
-        columns,
+        columns: Object.keys(row),
         rows: [row],
       });
   }

@@ -6,7 +6,7 @@ const ITEMS_PER_PAGE = 1_000;
 
 /** Reads the ids as one value, because a row for each id of a whole list would block the UI. */
 export async function getSelectedIds(
-  { database }: OperationContext,
+  { database }: Pick<OperationContext, 'database'>,
   itemIdQuery: Expression<unknown>,
 ): Promise<string[]> {
   const { joinedIds } = await database

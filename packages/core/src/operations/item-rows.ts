@@ -37,11 +37,11 @@ export function createItemUpdate<Row extends StampedItem & Partial<Item>>(
   item: Row,
   fields: Partial<Row> = {},
 ): RowChange {
-  const newRow = { id: item.id, updatedAt: context.timestamp, updatedBy: context.userId };
-  const oldRow = { id: item.id, updatedAt: item.updatedAt, updatedBy: item.updatedBy };
+  const newRow = { id: item.id, updatedAt: context.timestamp, updatedBy: context.userId } as Row;
+  const oldRow = { id: item.id, updatedAt: item.updatedAt, updatedBy: item.updatedBy } as Row;
   for (const field of getChangedFields(item, fields)) {
-    Object.assign(newRow, { [field]: fields[field] });
-    Object.assign(oldRow, { [field]: item[field] });
+    newRow[field] = (fields as Row)[field];
+    oldRow[field] = item[field];
   }
   return { table: 'item', eventType: 'UPDATE', new: newRow, old: oldRow };
 }
