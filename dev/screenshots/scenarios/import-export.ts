@@ -2,8 +2,6 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
 import { ALL_DEVICES, type Scenario } from '../scenario';
 
-const IMPORT_TIMEOUT_MS = 180_000;
-
 const PARTS_CSV = `Raised bed
 Pos,Item,Qty,Unit,Price,Total,Store
 1,Frame,2,,,,
@@ -86,19 +84,6 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('import.confirm').click();
       await page.getByTestId('import.progress').waitFor();
       await captureState('progress');
-    },
-  },
-  {
-    name: 'long-work',
-    async run({ page, openPath, captureState }) {
-      await openPath('/sheets/import');
-      await pickFile(page, 'Archive.txt', 'Box\n  Letter\n'.repeat(15_000));
-      await page.getByTestId('import.confirm').click();
-      await page.getByTestId('toast.action').waitFor({ timeout: IMPORT_TIMEOUT_MS });
-      await page.getByTestId('item.menu').click();
-      await page.getByTestId('item-menu.duplicate').click();
-      await page.getByTestId('busy').getByText('%').waitFor();
-      await captureState('duplicating', ['large-text']);
     },
   },
   {
