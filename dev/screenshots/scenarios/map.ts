@@ -1,4 +1,8 @@
-import type { Scenario, ScenarioContext } from '../scenario';
+import { camperVan } from '../../demo-data/lists/camper-van';
+import { ALL_DEVICES, type Scenario, type ScenarioContext } from '../scenario';
+
+/** The preview ignores the `allowFontScaling={false}` of the nodes, which a phone follows. */
+const UNSCALED_NODES_STYLE = '[data-testid="map.canvas"] { text-size-adjust: 100% }';
 
 function openMap({ openPath, backend }: ScenarioContext, listTitle: string): Promise<void> {
   return openPath(`/items/${backend.findItem(listTitle).itemId}?view=map`);
@@ -10,8 +14,8 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, backend, captureState } = context;
       await openMap(context, 'Garage workbench');
-      // No large-text image: the preview ignores allowFontScaling, and the map zooms instead.
-      await captureState('workbench', ['small', 'large', 'tablet']);
+      await page.addStyleTag({ content: UNSCALED_NODES_STYLE });
+      await captureState('workbench', ALL_DEVICES);
       await page.getByTestId('map.fit').click();
       await captureState('fitted');
       const { itemId } = backend.findItem('Garage workbench', 'Top');
@@ -20,9 +24,30 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'long',
+    async run(context) {
+      const { page, backend, captureState } = context;
+      const { rootId } = await backend.addList('sam', camperVan);
+      await openMap(context, camperVan.title);
+      await captureState('long', ['small', 'tablet']);
+      await page.getByTestId('map.fit').click();
+      await captureState('long-fitted');
+
+      const { itemId } = backend.findItem(camperVan.title, 'Kitchen');
+      await page.getByTestId(`map.node.${itemId}`).click();
+      await captureState('assembly');
+      await backend.executeAs('sam', rootId, [
+        { name: 'deleteItems', args: { itemIds: [itemId] } },
+      ]);
+      await page.getByText('“Kitchen” was deleted').waitFor();
+      await captureState('deleted-while-open');
+    },
+  },
+  {
     name: 'edge-cases',
     async run(context) {
-      const { backend, captureState } = context;
+      const { page, backend, captureState } = context;
+      await page.addStyleTag({ content: UNSCALED_NODES_STYLE });
       const guests = Array.from({ length: 300 }, (_, index) => `Guest ${index + 1}`);
       await backend.addList('sam', { title: 'Someday', template: 'brain', items: [] });
       await backend.addList('sam', {
@@ -40,7 +65,7 @@ export const scenarios: Scenario[] = [
       await openMap(context, 'Wedding');
       await captureState('many-children');
       await openMap(context, 'Someday');
-      await captureState('empty');
+      await captureState('empty', ['small', 'large-text']);
       await openMap(context, 'Moving day');
       await context.setOffline(true);
       await captureState('view-only-offline');

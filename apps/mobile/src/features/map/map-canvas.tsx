@@ -1,4 +1,5 @@
 import Maximize from 'lucide-react-native/icons/maximize';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -25,7 +26,10 @@ export function MapCanvas({ layout, viewport, onPressNode }: MapCanvasProps): Re
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const safeViewport = { width: viewport.width, height: viewport.height - insets.bottom };
-  const { x, y, scale, gesture, fitToScreen, isPanRelease } = useCamera(layout, safeViewport);
+  const { x, y, scale, gesture, isOverview, toggleOverview, isPanRelease } = useCamera(
+    layout,
+    safeViewport,
+  );
   const cameraStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
   }));
@@ -37,18 +41,20 @@ export function MapCanvas({ layout, viewport, onPressNode }: MapCanvasProps): Re
   return (
     <>
       {/* First in reading order: TalkBack skips the nodes that are outside the viewport. */}
-      <IconButton
-        icon={Maximize}
-        iconSize={20}
-        color="primaryText"
-        label="Fit to screen"
-        onPress={fitToScreen}
-        style={[
-          styles.fitButton,
-          { bottom: insets.bottom + spacing.lg, backgroundColor: colors.raisedSurface },
-        ]}
-        testID="map.fit"
-      />
+      {layout.nodes.length > 1 && (
+        <IconButton
+          icon={isOverview ? ZoomIn : Maximize}
+          iconSize={20}
+          color="primaryText"
+          label={isOverview ? 'Zoom in' : 'Fit to screen'}
+          onPress={toggleOverview}
+          style={[
+            styles.fitButton,
+            { bottom: insets.bottom + spacing.lg, backgroundColor: colors.raisedSurface },
+          ]}
+          testID="map.fit"
+        />
+      )}
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.viewport}>
           <DotGrid viewport={viewport} x={x} y={y} />
@@ -59,8 +65,8 @@ export function MapCanvas({ layout, viewport, onPressNode }: MapCanvasProps): Re
             {layout.edges.map((edge) => (
               <MapEdgeView key={edge.key} edge={edge} />
             ))}
-            {layout.labels.map(({ key, text, frame }) => (
-              <MapLabelView key={key} text={text} frame={frame} />
+            {layout.labels.map((label) => (
+              <MapLabelView key={label.key} label={label} />
             ))}
             {layout.nodes.map(({ node, frame }) => (
               <MapNodeView key={node.key} node={node} frame={frame} onPress={pressNode} />

@@ -1,23 +1,16 @@
-import {
-  type Frame,
-  getBoundingFrame,
-  getCenter,
-  getSidePoint,
-  isOverlapping,
-  type Point,
-} from './geometry';
-
-export const MIN_COLUMN_GAP = 32;
+import type { LinkDirection } from '@planner/client/queries/links';
+import { type Frame, getBoundingFrame, getCenter, getSidePoint, type Point } from './geometry';
 
 const ARROW_LENGTH = 7;
 const ARROW_HALF_WIDTH = 4;
-const CORNER_RADIUS = 8;
 const EDGE_MARGIN = 6;
-/** Keeps a link apart from the nesting edges, which meet the middle of a side. */
-const LINK_ANCHOR_OFFSET = 10;
-/** The distances from a column at which links run vertically. Each is less than MIN_COLUMN_GAP. */
-const EXTERNAL_LANE_OFFSET = 20;
-const INTERNAL_LANE_OFFSETS = [14, 19, 24];
+const LANE_CORNER_RADIUS = 6;
+const TRUNK_CORNER_RADIUS = 10;
+const STEM_LENGTH = 4;
+
+/** The width beside a parent that its trunk takes up, with both corners. */
+export const TRUNK_WIDTH = STEM_LENGTH + 2 * TRUNK_CORNER_RADIUS;
+export const MIN_COLUMN_GAP = TRUNK_WIDTH + ARROW_LENGTH + 1;
 
 export interface MapEdge {
   key: string;
@@ -28,130 +21,138 @@ export interface MapEdge {
   frame: Frame;
 }
 
+interface PathCommand {
+  type: 'M' | 'L' | 'Q' | 'C';
+  points: Point[];
+}
+
 /** A vertical line, or with `laneX` a route that leaves and arrives horizontally. */
-interface Route {
+export interface Route {
   start: Point;
   end: Point;
   laneX?: number;
 }
 
-function formatPoints(...points: Point[]): string {
+function createCommand(type: PathCommand['type'], ...points: Point[]): PathCommand {
+  return { type, points };
+}
+
+function formatPoints(points: Point[]): string {
   return points.map(({ x, y }) => `${x},${y}`).join(' ');
 }
 
-function createRoutePath({ start, end, laneX }: Route): string {
-  if (laneX === undefined) return `M${formatPoints(start)}L${formatPoints(end)}`;
-  const cornerRadius = Math.min(CORNER_RADIUS, Math.abs(end.y - start.y) / 2);
-  const dy = Math.sign(end.y - start.y) * cornerRadius;
-  const getCornerEnd = ({ x, y }: Point) => ({ x: laneX + Math.sign(x - laneX) * cornerRadius, y });
-  return [
-    `M${formatPoints(start)}L${formatPoints(getCornerEnd(start))}`,
-    `Q${formatPoints({ x: laneX, y: start.y }, { x: laneX, y: start.y + dy })}`,
-    `V${end.y - dy}Q${formatPoints({ x: laneX, y: end.y }, getCornerEnd(end))}`,
-    `L${formatPoints(end)}`,
-  ].join('');
-}
-
-/** Draws the arrowhead at the end of `route`. It points back along the route if `isReversed`. */
-function createArrowPath({ start, end, laneX }: Route, isReversed: boolean): string {
-  const dx = laneX === undefined ? 0 : Math.sign(end.x - laneX);
-  const dy = laneX === undefined ? Math.sign(end.y - start.y) : 0;
+/** `heading` is the unit vector in which the line arrives at `end`. */
+function createArrowPath(end: Point, heading: Point, direction: LinkDirection): string {
   const getPoint = (distance: number, offset: number): Point => ({
-    x: end.x - dx * distance + dy * offset,
-    y: end.y - dy * distance + dx * offset,
+    x: end.x - heading.x * distance + heading.y * offset,
+    y: end.y - heading.y * distance + heading.x * offset,
   });
-  const baseDistance = isReversed ? ARROW_LENGTH / 2 : ARROW_LENGTH;
-  const tip = getPoint(isReversed ? baseDistance + ARROW_LENGTH : 0, 0);
+  const [tipDistance, baseDistance] =
+    direction === 'outgoing' ? [0, ARROW_LENGTH] : [ARROW_LENGTH + 2, 2];
   const corners = [ARROW_HALF_WIDTH, -ARROW_HALF_WIDTH].map((offset) =>
     getPoint(baseDistance, offset),
   );
-  return `M${formatPoints(tip, ...corners)}Z`;
+  return `M${formatPoints([getPoint(tipDistance, 0), ...corners])}Z`;
 }
 
-function createLinkEdge(key: string, routes: Route[], arrowPath: string): MapEdge {
-  const points = routes.flatMap(({ start, end, laneX = end.x }) => [
-    start,
-    end,
-    { x: laneX, y: end.y },
-  ]);
-  const path = routes.map(createRoutePath).join('');
-  return { key, kind: 'link', path, arrowPath, frame: getBoundingFrame(points, EDGE_MARGIN) };
+/** An edge with an arrowhead is a link. */
+function createEdge(key: string, commands: PathCommand[], arrowPath?: string): MapEdge {
+  const points = commands.flatMap((command) => command.points);
+  return {
+    key,
+    kind: arrowPath === undefined ? 'nesting' : 'link',
+    path: commands.map((command) => command.type + formatPoints(command.points)).join(''),
+    arrowPath,
+    frame: getBoundingFrame(points, EDGE_MARGIN),
+  };
 }
 
-export function createNestingEdge(key: string, parent: Frame, child: Frame): MapEdge {
-  const start = getSidePoint(parent, 'right');
-  const end = getSidePoint(child, 'left');
-  const x = (start.x + end.x) / 2;
-  const path = `M${formatPoints(start)}C${formatPoints({ x, y: start.y }, { x, y: end.y }, end)}`;
-  return { key, kind: 'nesting', path, frame: getBoundingFrame([start, end], EDGE_MARGIN) };
+function getRouteCommands({ start, end, laneX }: Route): PathCommand[] {
+  if (laneX === undefined) return [createCommand('M', start), createCommand('L', end)];
+  const radius = Math.min(LANE_CORNER_RADIUS, Math.abs(end.y - start.y) / 2);
+  const dy = Math.sign(end.y - start.y) * radius;
+  const getCornerEnd = ({ x, y }: Point) => ({ x: laneX + Math.sign(x - laneX) * radius, y });
+  return [
+    createCommand('M', start),
+    createCommand('L', getCornerEnd(start)),
+    createCommand('Q', { x: laneX, y: start.y }, { x: laneX, y: start.y + dy }),
+    createCommand('L', { x: laneX, y: end.y - dy }),
+    createCommand('Q', { x: laneX, y: end.y }, getCornerEnd(end)),
+    createCommand('L', end),
+  ];
 }
 
-function getLinkAnchor(frame: Frame, side: 'left' | 'right', towards: Point): Point {
-  const { x, y } = getSidePoint(frame, side);
-  return { x, y: y + Math.sign(towards.y - y) * LINK_ANCHOR_OFFSET };
+/** Draws `leadingRoutes`, then `route` with the arrowhead at its end. */
+export function createLinkEdge(
+  key: string,
+  { leadingRoutes, route }: { leadingRoutes: Route[]; route: Route },
+  direction: LinkDirection,
+): MapEdge {
+  const { start, end, laneX } = route;
+  const heading =
+    laneX === undefined
+      ? { x: 0, y: Math.sign(end.y - start.y) }
+      : { x: Math.sign(end.x - laneX), y: 0 };
+  const commands = [...leadingRoutes, route].flatMap(getRouteCommands);
+  return createEdge(key, commands, createArrowPath(end, heading, direction));
 }
 
-function getColumnDirection(from: Frame, to: Frame): number {
-  return Math.sign(Math.round(getCenter(to).x - getCenter(from).x));
-}
-
-function createVerticalRoute(from: Frame, to: Frame): Route {
-  const { x } = getCenter(from);
-  return to.y < from.y
-    ? { start: { x, y: from.y }, end: { x, y: to.y + to.height } }
-    : { start: { x, y: from.y + from.height }, end: { x, y: to.y } };
-}
-
-/** Returns the straight route between two frames of one column, unless an obstacle is between them. */
-function findVerticalRoute(from: Frame, to: Frame, obstacles: readonly Frame[]): Route | null {
-  if (getColumnDirection(from, to) !== 0) return null;
-  const route = createVerticalRoute(from, to);
-  const routeFrame = getBoundingFrame([route.start, route.end]);
-  const isBlocked = obstacles.some(
-    (obstacle) => obstacle !== from && obstacle !== to && isOverlapping(obstacle, routeFrame),
-  );
-  return isBlocked ? null : route;
+export interface TrunkChild {
+  key: string;
+  frame: Frame;
+  /** Set if the child is a linked item. */
+  linkDirection?: LinkDirection;
 }
 
 /**
- * Joins an item with the node of an item outside the tree. The links of one item share a lane, so
- * each has its arrowhead beside its own node.
+ * Joins a parent with its children along one vertical trunk. Each edge draws only what no earlier
+ * edge has drawn, and nesting edges come first, so a dashed link never lies on a solid line.
  */
-export function createExternalLinkEdge(
-  key: string,
-  { item, linkNode, isIncoming }: { item: Frame; linkNode: Frame; isIncoming: boolean },
-  obstacles: readonly Frame[],
-): MapEdge {
-  const isSameColumn = getColumnDirection(item, linkNode) === 0;
-  const end = getSidePoint(linkNode, isSameColumn ? 'right' : 'left');
-  const route = findVerticalRoute(item, linkNode, obstacles) ?? {
-    start: getLinkAnchor(item, 'right', end),
-    end,
-    laneX: end.x + (isSameColumn ? EXTERNAL_LANE_OFFSET : -EXTERNAL_LANE_OFFSET),
-  };
-  return createLinkEdge(key, [route], createArrowPath(route, isIncoming));
-}
+export function createTrunkEdges(parent: Frame, children: readonly TrunkChild[]): MapEdge[] {
+  const start = getSidePoint(parent, 'right');
+  const stemEnd = { x: start.x + STEM_LENGTH, y: start.y };
+  const trunkX = stemEnd.x + TRUNK_CORNER_RADIUS;
+  const branchX = trunkX + TRUNK_CORNER_RADIUS;
+  // The length of the trunk so far, above (-1) and below (1) the parent.
+  const lengthsBySign = new Map<number, number>();
 
-function createLaneRoute(label: Frame, target: Frame, laneIndex: number): Route {
-  const direction = getColumnDirection(label, target);
-  const laneOffset = INTERNAL_LANE_OFFSETS[laneIndex % INTERNAL_LANE_OFFSETS.length] ?? 0;
-  const start = getSidePoint(label, direction > 0 ? 'right' : 'left');
-  const end = getLinkAnchor(target, direction < 0 ? 'right' : 'left', start);
-  return { start, end, laneX: end.x + (direction < 0 ? laneOffset : -laneOffset) };
-}
+  function getTrunkCommands(y: number): PathCommand[] {
+    const sign = Math.sign(y - start.y);
+    const length = Math.abs(y - start.y) - TRUNK_CORNER_RADIUS;
+    const getTrunkPoint = (distance: number) => ({ x: trunkX, y: start.y + sign * distance });
+    const branchStart = { x: branchX, y };
+    if (length < TRUNK_CORNER_RADIUS) {
+      const curve = createCommand('C', getTrunkPoint(0), { x: trunkX, y }, branchStart);
+      return [createCommand('M', stemEnd), curve];
+    }
+    const drawnLength = lengthsBySign.get(sign);
+    lengthsBySign.set(sign, Math.max(length, drawnLength ?? 0));
+    const leadingCommands =
+      drawnLength === undefined
+        ? [
+            createCommand('M', stemEnd),
+            createCommand('Q', getTrunkPoint(0), getTrunkPoint(TRUNK_CORNER_RADIUS)),
+          ]
+        : [createCommand('M', getTrunkPoint(Math.min(drawnLength, length)))];
+    return [
+      ...leadingCommands,
+      createCommand('L', getTrunkPoint(length)),
+      createCommand('Q', { x: trunkX, y }, branchStart),
+    ];
+  }
 
-/** Joins two items of the tree by way of the link's label, which is above or below `source`. */
-export function createInternalLinkEdge(
-  key: string,
-  ends: { source: Frame; label: Frame; target: Frame; laneIndex: number },
-  obstacles: readonly Frame[],
-): MapEdge {
-  const { source, label, target, laneIndex } = ends;
-  const route =
-    findVerticalRoute(label, target, obstacles) ?? createLaneRoute(label, target, laneIndex);
-  return createLinkEdge(
-    key,
-    [createVerticalRoute(source, label), route],
-    createArrowPath(route, false),
-  );
+  const getDistance = ({ frame }: TrunkChild) => Math.abs(getCenter(frame).y - start.y);
+  const getRank = ({ linkDirection }: TrunkChild) => (linkDirection ? 1 : 0);
+  return [...children]
+    .sort(
+      (first, second) =>
+        getRank(first) - getRank(second) || getDistance(first) - getDistance(second),
+    )
+    .map(({ key, frame, linkDirection }, index) => {
+      const end = getSidePoint(frame, 'left');
+      const stem = index === 0 ? [createCommand('M', start), createCommand('L', stemEnd)] : [];
+      const commands = [...stem, ...getTrunkCommands(end.y), createCommand('L', end)];
+      const arrowPath = linkDirection && createArrowPath(end, { x: 1, y: 0 }, linkDirection);
+      return createEdge(key, commands, arrowPath);
+    });
 }

@@ -2,7 +2,8 @@ import type { ItemLink } from '@planner/client/queries/links';
 import type { MapGraph, MapItem } from '@planner/client/queries/map';
 import { LINK_KINDS, type LinkKind } from '@planner/core/model/types';
 import * as fc from 'fast-check';
-import { isOverlapping } from './geometry';
+import { type Frame, getBoundingFrame, isOverlapping, type Point } from './geometry';
+import type { MapEdge } from './map-edges';
 import { computeMapLayout, type MapLayout } from './map-layout';
 import { createMapTree } from './map-nodes';
 
@@ -81,6 +82,31 @@ test("includes a node's parent and links in its accessibility label", () => {
   expect(nodes[2]?.node.accessibilityLabel).toBe('Shelf, in Top, depends on Frame');
 });
 
+test('names the target of a link in its label when the target is far away', () => {
+  const items = Array.from({ length: 20 }, (_, index) => createItem(`Step ${index}`));
+  const links = createLinks('Step 19', 'dependsOn', 'Step 0');
+  expect(getLayout(createItem('Top', items), links).labels).toMatchObject([
+    { text: 'depends on', targetText: 'Step 0' },
+  ]);
+});
+
+test('draws a link between the first and the last column as a node at each end', () => {
+  const topItem = createItem('Top', [createItem('Frame', [createItem('Leg')])]);
+  expect(getNodeTexts(getLayout(topItem, createLinks('Top', 'needs', 'Leg')))).toEqual([
+    'Top',
+    'Frame',
+    'Leg',
+    'needed by: Top',
+    'needs: Leg',
+  ]);
+});
+
+test("groups the digits of a leaf's hidden child count", () => {
+  const leaf = createItem('Box', [], { childCount: 1200 });
+  const { nodes } = getLayout(createItem('Top', [createItem('Attic', [leaf])]));
+  expect(nodes[2]?.node.hiddenCountText).toBe('+1,200');
+});
+
 const layoutArbitrary = fc
   .record({
     branches: fc.array(fc.array(fc.string({ maxLength: 40 }), { maxLength: 5 }), { maxLength: 8 }),
@@ -130,6 +156,58 @@ test('every node and label is within the bounds of the map in random graphs', as
         frame.y + frame.height > height,
     );
     expect(outlyingElements).toEqual([]);
+  });
+  await fc.assert(property, RUN_PARAMETERS);
+});
+
+/** Returns the bounding frame of each straight segment of the edges of one kind. */
+function getSegmentFrames(edges: MapEdge[], kind: MapEdge['kind']): Frame[] {
+  const parseEndPoint = (command: string): Point => {
+    const [x, y] = command.slice(1).split(' ').at(-1)!.split(',').map(Number);
+    return { x: x!, y: y! };
+  };
+  return edges
+    .filter((edge) => edge.kind === kind)
+    .flatMap(({ path }) => {
+      const commands = path.split(/(?=[MLQC])/);
+      const points = commands.map(parseEndPoint);
+      return commands.flatMap((command, index) =>
+        command.startsWith('L') ? getBoundingFrame(points.slice(index - 1, index + 1)) : [],
+      );
+    });
+}
+
+function isRunningAlong(first: Frame, second: Frame): boolean {
+  const overlapWidth =
+    Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
+  const overlapHeight =
+    Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
+  return Math.max(overlapWidth, overlapHeight) > 1 && Math.min(overlapWidth, overlapHeight) > -3;
+}
+
+test('no link runs along a nesting edge in random graphs', async () => {
+  const property = fc.asyncProperty(layoutArbitrary, ({ edges }) => {
+    const nestingSegments = getSegmentFrames(edges, 'nesting');
+    const overlappingSegments = getSegmentFrames(edges, 'link').filter((segment) =>
+      nestingSegments.some((other) => isRunningAlong(segment, other)),
+    );
+    expect(overlappingSegments).toEqual([]);
+  });
+  await fc.assert(property, RUN_PARAMETERS);
+});
+
+test('no link passes through a node in random graphs', async () => {
+  const property = fc.asyncProperty(layoutArbitrary, ({ nodes, edges }) => {
+    const interiors = nodes.map(({ frame: { x, y, width, height } }) => ({
+      x: x + 1,
+      y: y + 1,
+      width: width - 2,
+      height: height - 2,
+    }));
+    const crossingSegments = getSegmentFrames(edges, 'link').filter((segment) =>
+      interiors.some((interior) => isOverlapping(segment, interior)),
+    );
+    expect(crossingSegments).toEqual([]);
   });
   await fc.assert(property, RUN_PARAMETERS);
 });

@@ -1,24 +1,26 @@
-import type { ItemLink } from '@planner/client/queries/links';
+import type { LinkDirection } from '@planner/client/queries/links';
 import { groupByKey } from '@planner/core/collections';
 import { hierarchy, type HierarchyPointNode, tree } from 'd3-hierarchy';
-import { getRelationText } from '../links/link-wording';
 import { createCenteredFrame, type Frame, getCenter, type Point, type Size } from './geometry';
-import {
-  createExternalLinkEdge,
-  createInternalLinkEdge,
-  createNestingEdge,
-  type MapEdge,
-  MIN_COLUMN_GAP,
-} from './map-edges';
-import { getColumnWidth, getLabelSize, getNodeHeight, LABEL_HEIGHT } from './map-metrics';
+import { createLinkEdge, createTrunkEdges, type MapEdge } from './map-edges';
+import { getLinkLabels, type LinkLabel } from './map-labels';
+import { getColumnWidth, getLabelHeight, getLabelWidth, getNodeHeight } from './map-metrics';
 import type { MapNode } from './map-nodes';
+import {
+  assignLanes,
+  type Connection,
+  createRoute,
+  createVerticalRoute,
+  getGapWidth,
+  type Lane,
+  type MapElement,
+} from './map-routes';
 
 const SIBLING_GAP = 10;
 const COUSIN_GAP = 20;
 /** The column gap of a map with two columns, which has width to spare. */
-const WIDE_COLUMN_GAP = 64;
+const WIDE_COLUMN_GAP = 56;
 const LABEL_GAP = 12;
-const LABEL_PITCH = LABEL_HEIGHT + LABEL_GAP;
 const MAP_MARGIN = 16;
 
 export interface PositionedNode {
@@ -26,9 +28,7 @@ export interface PositionedNode {
   frame: Frame;
 }
 
-export interface PositionedLabel {
-  key: string;
-  text: string;
+export interface PositionedLabel extends LinkLabel {
   frame: Frame;
 }
 
@@ -40,36 +40,17 @@ export interface MapLayout extends Size {
   topCenter: Point;
 }
 
-/** The links of one kind that leave a node on one side. They share a label. */
-interface LinkBundle {
-  text: string;
-  links: ItemLink[];
-}
-
-type LinkBundles = Record<'above' | 'below', LinkBundle[]>;
-
-function getLinkBundles(node: MapNode, preorderKeys: readonly string[]): LinkBundles {
-  const isAbove = (link: ItemLink) =>
-    preorderKeys.indexOf(link.otherId) < preorderKeys.indexOf(node.key);
-  const createBundles = (links: ItemLink[]) =>
-    Array.from(
-      groupByKey(links, (link) => getRelationText(link).toLowerCase()),
-      ([text, bundledLinks]) => ({ text, links: bundledLinks }),
-    );
-  return {
-    above: createBundles(node.internalLinks.filter(isAbove)),
-    below: createBundles(node.internalLinks.filter((link) => !isAbove(link))),
-  };
-}
-
 interface LayoutNode {
   node: MapNode;
-  bundles: LinkBundles;
+  labels: LinkLabel[];
   /** The distance from the node's centre that it and its labels take up, on its taller side. */
   extent: number;
 }
 
-function getGap(first: HierarchyPointNode<LayoutNode>, second: HierarchyPointNode<LayoutNode>) {
+type LayoutPoint = HierarchyPointNode<LayoutNode>;
+type ElementsByKey = ReadonlyMap<string, MapElement>;
+
+function getGap(first: LayoutPoint, second: LayoutPoint): number {
   const hasArrowBetween = [first, second].some(
     ({ data: { node } }) =>
       node.anchor?.itemId === first.data.node.key || node.anchor?.itemId === second.data.node.key,
@@ -77,88 +58,149 @@ function getGap(first: HierarchyPointNode<LayoutNode>, second: HierarchyPointNod
   return first.parent === second.parent && !hasArrowBetween ? SIBLING_GAP : COUSIN_GAP;
 }
 
-function createLayoutTree(topNode: MapNode): HierarchyPointNode<LayoutNode> {
+/** Returns the height of the labels on one side of a node, each with the gap before it. */
+function getStackHeight(labels: readonly LinkLabel[], side: LinkLabel['side']): number {
+  return labels
+    .filter((label) => label.side === side)
+    .reduce((height, label) => height + LABEL_GAP + getLabelHeight(label), 0);
+}
+
+/** Returns the nodes in preorder, with their vertical positions in `x`. */
+function createLayoutPoints(topNode: MapNode): LayoutPoint[] {
   const preorderKeys: string[] = [];
   hierarchy(topNode).eachBefore(({ data }) => preorderKeys.push(data.key));
 
   const createLayoutNode = (node: MapNode): LayoutNode => {
-    const bundles = getLinkBundles(node, preorderKeys);
-    const labelCount = Math.max(bundles.above.length, bundles.below.length);
-    const labelExtent = labelCount === 0 ? 0 : labelCount * LABEL_PITCH + LABEL_GAP / 2;
-    return { node, bundles, extent: getNodeHeight(node) / 2 + labelExtent };
+    const labels = getLinkLabels(node, preorderKeys);
+    const stackHeight = Math.max(getStackHeight(labels, 'above'), getStackHeight(labels, 'below'));
+    const labelExtent = labels.length === 0 ? 0 : stackHeight + LABEL_GAP / 2;
+    return { node, labels, extent: getNodeHeight(node) / 2 + labelExtent };
   };
   const root = hierarchy(createLayoutNode(topNode), ({ node }) =>
     node.children.map(createLayoutNode),
   );
+  const points: LayoutPoint[] = [];
   // With a node size of 1, the separation is the distance in points between two centres.
-  return tree<LayoutNode>()
+  tree<LayoutNode>()
     .nodeSize([1, 1])
     .separation((first, second) => first.data.extent + second.data.extent + getGap(first, second))(
-    root,
-  );
+      root,
+    )
+    .eachBefore((point) => points.push(point));
+  return points;
 }
 
-function positionNodes(points: HierarchyPointNode<LayoutNode>[]): Map<string, Frame> {
+function getLabelFrame(labels: readonly LinkLabel[], label: LinkLabel, source: Frame): Frame {
+  const { x, y } = getCenter(source);
+  const size = { width: getLabelWidth(label, source.width), height: getLabelHeight(label) };
+  const stackHeight = getStackHeight(labels.slice(0, labels.indexOf(label) + 1), label.side);
+  const distance = source.height / 2 + stackHeight - size.height / 2;
+  return createCenteredFrame({ x, y: label.side === 'above' ? y - distance : y + distance }, size);
+}
+
+function positionElements(points: LayoutPoint[], lanes: readonly (Lane | null)[]): ElementsByKey {
   const top = Math.min(...points.map((point) => point.x - point.data.extent));
-  const framesByKey = new Map<string, Frame>();
+  const elementsByKey = new Map<string, MapElement>();
   let columnX = MAP_MARGIN;
   // In preorder, the depths first appear in increasing order.
-  const columns = [...groupByKey(points, (point) => point.depth).values()];
-  for (const columnPoints of columns) {
+  const columns = groupByKey(points, (point) => point.depth);
+  for (const [columnIndex, columnPoints] of columns) {
     const width = getColumnWidth(columnPoints.map((point) => point.data.node));
     for (const { x, data } of columnPoints) {
       const center = { x: columnX + width / 2, y: x - top + MAP_MARGIN };
-      const size = { width, height: getNodeHeight(data.node) };
-      framesByKey.set(data.node.key, createCenteredFrame(center, size));
+      const frame = createCenteredFrame(center, { width, height: getNodeHeight(data.node) });
+      elementsByKey.set(data.node.key, { frame, columnIndex, isLabel: false });
+      for (const label of data.labels) {
+        const labelFrame = getLabelFrame(data.labels, label, frame);
+        elementsByKey.set(label.key, { frame: labelFrame, columnIndex, isLabel: true });
+      }
     }
-    columnX += width + (columns.length > 2 ? MIN_COLUMN_GAP : WIDE_COLUMN_GAP);
+    const minGapWidth = columns.size > 2 ? 0 : WIDE_COLUMN_GAP;
+    columnX += width + Math.max(getGapWidth(columnIndex, lanes), minGapWidth);
   }
-  return framesByKey;
+  return elementsByKey;
 }
 
-function positionLabels({ node, bundles }: LayoutNode, source: Frame) {
-  const center = getCenter(source);
-  return (['above', 'below'] as const).flatMap((side) =>
-    bundles[side].map(({ text, links }, index) => {
-      const distance = source.height / 2 + (index + 1) * LABEL_PITCH - LABEL_HEIGHT / 2;
-      const y = center.y + (side === 'above' ? -distance : distance);
-      const frame = createCenteredFrame({ x: center.x, y }, getLabelSize(text));
-      return { key: `${node.key}.${side}.${text}`, text, frame, source, links };
-    }),
+function getElement(elementsByKey: ElementsByKey, key: string): MapElement {
+  const element = elementsByKey.get(key);
+  if (!element) throw new Error(`No map node or label has key "${key}"`);
+  return element;
+}
+
+/** True for a linked item that follows the item that it is linked with, in the same column. */
+function isAnchoredToSibling({ data: { node }, parent }: LayoutPoint): boolean {
+  return node.anchor !== undefined && node.anchor.itemId !== parent?.data.node.key;
+}
+
+/** A link that is not part of a trunk. */
+interface RoutedLink extends Connection {
+  key: string;
+  direction: LinkDirection;
+  /** The node whose label is `from`, or null if `from` is a node. */
+  source: Frame | null;
+}
+
+function getRoutedLinks(points: LayoutPoint[], elementsByKey: ElementsByKey): RoutedLink[] {
+  return points.flatMap<RoutedLink>((point) => {
+    const { node, labels } = point.data;
+    const element = getElement(elementsByKey, node.key);
+    if (node.anchor && isAnchoredToSibling(point)) {
+      const from = getElement(elementsByKey, node.anchor.itemId);
+      return { key: node.key, from, to: element, direction: node.anchor.direction, source: null };
+    }
+    return labels.flatMap((label) =>
+      label.links.map(({ id, otherId, direction }) => {
+        const from = getElement(elementsByKey, label.key);
+        const to = getElement(elementsByKey, otherId);
+        return { key: id, from, to, direction, source: element.frame };
+      }),
+    );
+  });
+}
+
+function createEdges(
+  points: LayoutPoint[],
+  elementsByKey: ElementsByKey,
+  lanes: readonly (Lane | null)[],
+): MapEdge[] {
+  const elements = [...elementsByKey.values()];
+  const trunkEdges = points.flatMap(({ data, children = [] }) =>
+    createTrunkEdges(
+      getElement(elementsByKey, data.node.key).frame,
+      children
+        .filter((child) => !isAnchoredToSibling(child))
+        .map(({ data: { node } }) => ({
+          key: node.key,
+          frame: getElement(elementsByKey, node.key).frame,
+          linkDirection: node.anchor?.direction,
+        })),
+    ),
   );
+  const linkEdges = getRoutedLinks(points, elementsByKey).map((link, index) => {
+    const leadingRoutes = link.source ? [createVerticalRoute(link.source, link.from.frame)] : [];
+    const route = createRoute(link, lanes[index] ?? null, elements);
+    return createLinkEdge(link.key, { leadingRoutes, route }, link.direction);
+  });
+  return [...trunkEdges, ...linkEdges];
 }
 
 /** Lays the tree out from left to right. Each node reserves the space that its labels need. */
 export function computeMapLayout(topNode: MapNode): MapLayout {
-  const points: HierarchyPointNode<LayoutNode>[] = [];
-  createLayoutTree(topNode).eachBefore((point) => points.push(point));
-  const framesByKey = positionNodes(points);
-  const getFrame = (key: string): Frame => {
-    const frame = framesByKey.get(key);
-    if (!frame) throw new Error(`No map node has key "${key}"`);
-    return frame;
-  };
+  const points = createLayoutPoints(topNode);
+  // Lanes depend on vertical positions only. The second pass widens the gaps to hold them.
+  const draftElements = positionElements(points, []);
+  const lanes = assignLanes(getRoutedLinks(points, draftElements), [...draftElements.values()]);
+  const elementsByKey = positionElements(points, lanes);
 
-  const nodes = points.map(({ data: { node } }) => ({ node, frame: getFrame(node.key) }));
-  const labels = points.flatMap(({ data }) => positionLabels(data, getFrame(data.node.key)));
-  const frames = [...nodes, ...labels].map(({ frame }) => frame);
-  const parentEdges = points.flatMap(({ data: { node }, parent }) => {
-    if (!parent) return [];
-    const { key, anchor } = node;
-    if (!anchor) return createNestingEdge(key, getFrame(parent.data.node.key), getFrame(key));
-    const ends = { item: getFrame(anchor.itemId), linkNode: getFrame(key) };
-    return createExternalLinkEdge(key, { ...ends, isIncoming: anchor.isIncoming }, frames);
-  });
-  const linkEdges = labels.flatMap(({ source, frame: label, links }, laneIndex) =>
-    links.map(({ id, otherId }) =>
-      createInternalLinkEdge(id, { source, label, target: getFrame(otherId), laneIndex }, frames),
-    ),
-  );
-  const edges = [...parentEdges, ...linkEdges];
+  const getFrame = (key: string) => getElement(elementsByKey, key).frame;
   const getRight = (frame: Frame) => frame.x + frame.width;
+  const frames = Array.from(elementsByKey.values(), (element) => element.frame);
+  const edges = createEdges(points, elementsByKey, lanes);
   return {
-    nodes,
-    labels,
+    nodes: points.map(({ data: { node } }) => ({ node, frame: getFrame(node.key) })),
+    labels: points.flatMap(({ data }) =>
+      data.labels.map((label) => ({ ...label, frame: getFrame(label.key) })),
+    ),
     edges,
     topCenter: getCenter(getFrame(topNode.key)),
     width: Math.max(

@@ -1,4 +1,4 @@
-import type { Size } from './geometry';
+import type { LinkLabel } from './map-labels';
 import type { MapNode } from './map-nodes';
 
 // Node text has a fixed size: the map applies the user's font scale as zoom.
@@ -15,15 +15,19 @@ const TOP_NODE_VERTICAL_PADDING = 13;
 const LINK_NODE_VERTICAL_PADDING = 5;
 const MIN_NODE_WIDTH = 80;
 const MAX_NODE_WIDTH = 124;
-const MAX_LINE_COUNT = 2;
+const MAX_LINE_COUNT = 3;
+/** Lines break between words, so a wrapped line holds about this share of its width. */
+const WRAPPED_LINE_FILL = 0.9;
+const LABEL_HORIZONTAL_PADDING = 2;
 
-const WIDE_CHARACTER_PATTERN = /[mwMW@%\u2e80-\u{10ffff}]/u;
+const WIDE_CHARACTER_PATTERN = /[MW@%\u2e80-\u{10ffff}]/u;
 const NARROW_CHARACTER_PATTERN = /[ fijlrtI.,:;'!·]/;
 
 function estimateCharacterEms(character: string): number {
   if (WIDE_CHARACTER_PATTERN.test(character)) return 1;
+  if (character === 'm' || character === 'w') return 0.88;
   if (NARROW_CHARACTER_PATTERN.test(character)) return 0.33;
-  return character === character.toLowerCase() ? 0.59 : 0.74;
+  return character === character.toLowerCase() ? 0.58 : 0.74;
 }
 
 /** An upper estimate. Text that turns out wider is truncated, so it never leaves its node. */
@@ -32,20 +36,21 @@ function estimateTextWidth(text: string, fontSize: number): number {
   return Math.ceil(ems * fontSize);
 }
 
-function estimateSingleLineWidth(node: MapNode): number {
-  const checkWidth = node.checked ? CHECK_ICON_SIZE + NODE_ADORNMENT_GAP : 0;
-  const countWidth = node.hiddenChildCount
-    ? estimateTextWidth(`+${node.hiddenChildCount}`, LABEL_FONT_SIZE) + NODE_ADORNMENT_GAP
+/** Returns the width of a node without its text: the padding, the check mark and the count. */
+function estimateInsetWidth({ checked, hiddenCountText }: MapNode): number {
+  const checkWidth = checked ? CHECK_ICON_SIZE + NODE_ADORNMENT_GAP : 0;
+  const countWidth = hiddenCountText
+    ? estimateTextWidth(hiddenCountText, LABEL_FONT_SIZE) + NODE_ADORNMENT_GAP
     : 0;
-  const textWidth = estimateTextWidth(node.text, NODE_FONT_SIZE) + checkWidth + countWidth;
-  return textWidth + 2 * NODE_HORIZONTAL_PADDING;
+  return checkWidth + countWidth + 2 * NODE_HORIZONTAL_PADDING;
 }
 
 function estimateNodeWidth(node: MapNode): number {
   const smallLineWidths = [node.caption, node.footnote].map(
     (text = '') => estimateTextWidth(text, LABEL_FONT_SIZE) + 2 * NODE_HORIZONTAL_PADDING,
   );
-  return Math.max(estimateSingleLineWidth(node), ...smallLineWidths);
+  const lineWidth = estimateTextWidth(node.text, NODE_FONT_SIZE) + estimateInsetWidth(node);
+  return Math.max(lineWidth, ...smallLineWidths);
 }
 
 /** The nodes of one column share a width, so the gap between two columns is free for edges. */
@@ -54,7 +59,10 @@ export function getColumnWidth(nodes: readonly MapNode[]): number {
 }
 
 export function getLineCount(node: MapNode): number {
-  return estimateSingleLineWidth(node) > MAX_NODE_WIDTH ? MAX_LINE_COUNT : 1;
+  const textWidth = estimateTextWidth(node.text, NODE_FONT_SIZE);
+  const lineWidth = MAX_NODE_WIDTH - estimateInsetWidth(node);
+  if (textWidth <= lineWidth) return 1;
+  return Math.min(Math.ceil(textWidth / (lineWidth * WRAPPED_LINE_FILL)), MAX_LINE_COUNT);
 }
 
 export function getNodeHeight(node: MapNode): number {
@@ -68,6 +76,11 @@ export function getNodeHeight(node: MapNode): number {
   return getLineCount(node) * NODE_LINE_HEIGHT + smallLineCount * LABEL_HEIGHT + 2 * padding;
 }
 
-export function getLabelSize(text: string): Size {
-  return { width: estimateTextWidth(text, LABEL_FONT_SIZE) + 4, height: LABEL_HEIGHT };
+export function getLabelWidth({ text, targetText = '' }: LinkLabel, columnWidth: number): number {
+  const lineWidths = [text, targetText].map((line) => estimateTextWidth(line, LABEL_FONT_SIZE));
+  return Math.min(Math.max(...lineWidths) + 2 * LABEL_HORIZONTAL_PADDING, columnWidth);
+}
+
+export function getLabelHeight({ targetText }: LinkLabel): number {
+  return targetText === undefined ? LABEL_HEIGHT : 2 * LABEL_HEIGHT;
 }

@@ -84,13 +84,13 @@ export function MapNodeView({ node, frame, onPress }: MapNodeViewProps): ReactNo
             weight={isEmphasized ? 'semibold' : 'regular'}
             numberOfLines={getLineCount(node)}
             allowFontScaling={false}
-            style={styles.text}
+            style={[styles.text, node.checked && styles.checkedText]}
           >
             {node.text}
           </Text>
-          {Boolean(node.hiddenChildCount) && (
+          {node.hiddenCountText !== undefined && (
             <Text color="tint" weight="semibold" allowFontScaling={false} style={styles.smallText}>
-              {`+${node.hiddenChildCount}`}
+              {node.hiddenCountText}
             </Text>
           )}
         </View>
@@ -110,7 +110,8 @@ export function MapNodeView({ node, frame, onPress }: MapNodeViewProps): ReactNo
 }
 
 /** Screen readers get the link from the label of its source node. */
-export function MapLabelView({ text, frame }: Omit<PositionedLabel, 'key'>): ReactNode {
+export function MapLabelView({ label }: { label: PositionedLabel }): ReactNode {
+  const { text, targetText, frame } = label;
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[getFrameStyle(frame), { backgroundColor: colors.background }]}>
@@ -123,6 +124,17 @@ export function MapLabelView({ text, frame }: Omit<PositionedLabel, 'key'>): Rea
       >
         {text}
       </Text>
+      {targetText !== undefined && (
+        <Text
+          color="accent"
+          weight="semibold"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.smallText}
+        >
+          {targetText}
+        </Text>
+      )}
     </View>
   );
 }
@@ -142,5 +154,7 @@ const styles = StyleSheet.create({
     lineHeight: NODE_LINE_HEIGHT,
     textAlign: 'center',
   },
+  // Wrapped text fills its line, so centring it would leave the check mark on its own.
+  checkedText: { textAlign: 'left' },
   smallText: { fontSize: LABEL_FONT_SIZE, lineHeight: LABEL_HEIGHT, textAlign: 'center' },
 });

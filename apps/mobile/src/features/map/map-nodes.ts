@@ -1,4 +1,4 @@
-import type { ItemLink } from '@planner/client/queries/links';
+import type { ItemLink, LinkDirection } from '@planner/client/queries/links';
 import type { MapGraph, MapItem } from '@planner/client/queries/map';
 import { groupByKey } from '@planner/core/collections';
 import { formatNumber, formatQuantity } from '@planner/core/numbers/format-number';
@@ -21,10 +21,10 @@ export interface MapNode {
   footnote?: string;
   accessibilityLabel: string;
   checked?: boolean;
-  /** The number of children of a leaf, which are beyond the depth of the map. */
-  hiddenChildCount?: number;
+  /** Such as "+3", for the children of a leaf, which are beyond the depth of the map. */
+  hiddenCountText?: string;
   /** Joins a `link` or `moreLinks` node with an item of the tree, in place of a nesting edge. */
-  anchor?: { itemId: string; isIncoming: boolean };
+  anchor?: { itemId: string; direction: LinkDirection };
   /** Outgoing links to other items in the tree. */
   internalLinks: ItemLink[];
   children: MapNode[];
@@ -33,7 +33,7 @@ export interface MapNode {
 interface NodeContext {
   rootId: string;
   locale: string;
-  itemIds: ReadonlySet<string>;
+  depthsByItemId: ReadonlyMap<string, number>;
   linksByItemId: ReadonlyMap<string, ItemLink[]>;
 }
 
@@ -58,7 +58,7 @@ function createLinkNode(link: ItemLink, item: MapItem, rootId: string): MapNode 
     footnote: isCrossList ? link.otherListTitle : undefined,
     caption: getRelationText(link).toLowerCase(),
     accessibilityLabel: `${item.title} ${describeLink(link)}, in ${link.otherListTitle}`,
-    anchor: { itemId: item.id, isIncoming: link.direction === 'incoming' },
+    anchor: { itemId: item.id, direction: link.direction },
     internalLinks: [],
     children: [],
   };
@@ -80,7 +80,7 @@ function createMoreNodes(
       itemId: item.id,
       text: isLinks ? `+${countText} links` : `+${countText} more`,
       accessibilityLabel: `${countText} more ${isLinks ? 'links of' : 'items in'} ${item.title}`,
-      anchor: isLinks ? { itemId: item.id, isIncoming: false } : undefined,
+      anchor: isLinks ? { itemId: item.id, direction: 'outgoing' } : undefined,
       internalLinks: [],
       children: [],
     },
@@ -96,10 +96,11 @@ function createItemNode(
 ): MapNode {
   const { locale } = context;
   const links = context.linksByItemId.get(item.id) ?? [];
-  const externalLinks = links.filter((link) => !context.itemIds.has(link.otherId));
-  const internalLinks = links.filter(
-    (link) => link.direction === 'outgoing' && context.itemIds.has(link.otherId),
-  );
+  // An arrow between the first and the last column would have to pass through the middle one.
+  const isInternal = (link: ItemLink) =>
+    Math.abs((context.depthsByItemId.get(link.otherId) ?? Infinity) - depth) <= 1;
+  const externalLinks = links.filter((link) => !isInternal(link));
+  const internalLinks = links.filter((link) => link.direction === 'outgoing' && isInternal(link));
   const maxLinkCount = MAX_LINK_NODE_COUNT_BY_DEPTH[depth] ?? 0;
   const shownLinks =
     externalLinks.length > maxLinkCount ? externalLinks.slice(0, maxLinkCount - 1) : externalLinks;
@@ -120,7 +121,10 @@ function createItemNode(
     text,
     accessibilityLabel: descriptions.filter(Boolean).join(', '),
     checked: item.checked,
-    hiddenChildCount: isExpanded ? 0 : hiddenChildCount,
+    hiddenCountText:
+      !isExpanded && hiddenChildCount > 0
+        ? `+${formatNumber(hiddenChildCount, locale)}`
+        : undefined,
     internalLinks,
     children: [
       ...childNodes,
@@ -136,11 +140,13 @@ function createItemNode(
  * with. On the last level it follows that item instead, so the map has three columns at most.
  */
 export function createMapTree({ rootId, topItem, links }: MapGraph, locale: string): MapNode {
-  const items = [topItem, ...topItem.children.flatMap((child) => [child, ...child.children])];
+  const levels = [[topItem], topItem.children, topItem.children.flatMap((child) => child.children)];
   const context: NodeContext = {
     rootId,
     locale,
-    itemIds: new Set(items.map((item) => item.id)),
+    depthsByItemId: new Map(
+      levels.flatMap((items, depth) => items.map(({ id }) => [id, depth] as const)),
+    ),
     linksByItemId: groupByKey(links, (link) => link.itemId),
   };
   const childNodes = topItem.children.map((child) => {

@@ -61,3 +61,19 @@ test('pressing the node for hidden children opens the outline', async () => {
 
   expect(await screen.findByText('0 of 300 done')).toBeOnTheScreen();
 });
+
+test('an empty map leads to the outline', async () => {
+  await renderMap([]);
+
+  await pressNode('Add items');
+
+  expect(await screen.findByText('Add the first item')).toBeOnTheScreen();
+});
+
+test('a map that is too small to read when fitted offers to zoom in again', async () => {
+  await renderMap(Array.from({ length: 24 }, (_, index) => `Idea ${index}`));
+
+  await pressNode('Fit to screen');
+
+  expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+});

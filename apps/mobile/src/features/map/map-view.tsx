@@ -1,10 +1,18 @@
 import { getMapGraph } from '@planner/client/queries/map';
 import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
+import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { readableColumn, spacing } from '../../ui/tokens';
@@ -14,10 +22,14 @@ import { MapCanvas } from './map-canvas';
 import { computeMapLayout } from './map-layout';
 import { createMapTree, type MapNode } from './map-nodes';
 
+/** From the centre of the map to below its only node, which grows with the font scale. */
+const HINT_OFFSET = 40;
+
 export function MapView({ page, renderHeader }: ItemViewProps): ReactNode {
   const { id: itemId, rootId } = page.item;
   const { colors } = useTheme();
   const locale = useServices().locale.languageTag;
+  const { fontScale } = useWindowDimensions();
   const router = useRouter();
   const { openItem } = useAppNavigation();
   const [viewport, setViewport] = useState<Size | null>(null);
@@ -65,9 +77,21 @@ export function MapView({ page, renderHeader }: ItemViewProps): ReactNode {
           />
         )}
         {layout?.nodes.length === 1 && (
-          <Text variant="label" color="secondaryText" style={styles.hint} testID="map.hint">
-            Nested items and links appear here.
-          </Text>
+          <View style={[styles.hint, { marginTop: HINT_OFFSET * fontScale }]}>
+            <Text variant="label" color="secondaryText" style={styles.hintText} testID="map.hint">
+              Nested items and links appear here.
+            </Text>
+            {page.canEdit && (
+              <Button
+                label="Add items"
+                icon={Plus}
+                variant="secondary"
+                isCompact
+                onPress={() => openItem(itemId, { view: 'outline' })}
+                testID="map.addItems"
+              />
+            )}
+          </View>
         )}
       </View>
     </View>
@@ -84,8 +108,9 @@ const styles = StyleSheet.create({
     top: '50%',
     left: spacing.xxl,
     right: spacing.xxl,
-    marginTop: spacing.xxl,
-    textAlign: 'center',
-    pointerEvents: 'none',
+    alignItems: 'center',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
   },
+  hintText: { textAlign: 'center', pointerEvents: 'none' },
 });

@@ -14,6 +14,7 @@ import {
   withDecay,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { durationMs } from '../../ui/tokens';
 import {
   getFitCamera,
@@ -34,7 +35,10 @@ interface CameraControl {
   y: SharedValue<number>;
   scale: SharedValue<number>;
   gesture: ReturnType<typeof useSimultaneousGestures>;
-  fitToScreen: () => void;
+  /** True while the whole map is shown at a scale that is too small to read. */
+  isOverview: boolean;
+  /** Fits the map to the screen, or returns from the overview to the initial camera. */
+  toggleOverview: () => void;
   /** A node moves along with the pointer, so the release that ends a pan can arrive as its press. */
   isPanRelease: () => boolean;
 }
@@ -43,6 +47,7 @@ interface CameraControl {
 export function useCamera(layout: MapLayout, viewport: Size): CameraControl {
   const { fontScale } = useWindowDimensions();
   const [initialCamera] = useState(() => getInitialCamera(layout, viewport, fontScale));
+  const [isOverview, setIsOverview] = useState(false);
   const x = useSharedValue(initialCamera.x);
   const y = useSharedValue(initialCamera.y);
   const scale = useSharedValue(initialCamera.scale);
@@ -82,6 +87,10 @@ export function useCamera(layout: MapLayout, viewport: Size): CameraControl {
   });
 
   const pinchGesture = usePinchGesture({
+    onDeactivate: () => {
+      'worklet';
+      scheduleOnRN(setIsOverview, false);
+    },
     onUpdate: ({ focalX, focalY, scaleChange }) => {
       'worklet';
       const minScale = Math.min(getFitScale(map, viewport), MIN_SCALE);
@@ -97,8 +106,11 @@ export function useCamera(layout: MapLayout, viewport: Size): CameraControl {
     testID: 'map.pinch',
   });
 
-  function fitToScreen(): void {
-    const camera = getFitCamera(map, viewport, fontScale);
+  function toggleOverview(): void {
+    const fitCamera = getFitCamera(map, viewport, fontScale);
+    const readableCamera = getInitialCamera(layout, viewport, fontScale);
+    const camera = isOverview ? readableCamera : fitCamera;
+    setIsOverview(camera.scale < readableCamera.scale);
     const timing = { duration: durationMs.medium, easing: Easing.out(Easing.cubic) };
     x.set(withTiming(camera.x, timing));
     y.set(withTiming(camera.y, timing));
@@ -107,5 +119,5 @@ export function useCamera(layout: MapLayout, viewport: Size): CameraControl {
 
   const gesture = useSimultaneousGestures(panGesture, pinchGesture);
   const isPanRelease = () => Date.now() - panEndTimeMs.get() < PAN_RELEASE_WINDOW_MS;
-  return { x, y, scale, gesture, fitToScreen, isPanRelease };
+  return { x, y, scale, gesture, isOverview, toggleOverview, isPanRelease };
 }
