@@ -45,4 +45,30 @@ export const scenarios: Scenario[] = [
       await captureState('attributes-empty');
     },
   },
+  {
+    name: 'edge-cases',
+    async run({ page, backend, captureState, openPath }) {
+      const { rootId } = await backend.addList('sam', {
+        title: 'Seed catalogue',
+        template: 'brain',
+        items: [],
+        extraAttributeDefs: Array.from({ length: 98 }, (_, index) => ({
+          id: `bed-${index}`,
+          name: `Days from sowing to harvest in bed ${index + 1}`,
+          type: 'number',
+        })),
+      });
+      await openPath(`/sheets/attributes/${rootId}`);
+      await page.getByTestId('attributes.add').scrollIntoViewIfNeeded();
+      await captureState('attributes-full');
+
+      await page.getByTestId('attributes.row.bed-97').click();
+      await captureState('attribute-long-name', ['small']);
+      await backend.executeAs('sam', rootId, [
+        { name: 'deleteAttributeDef', args: { defId: 'bed-97' } },
+      ]);
+      await page.getByTestId('attribute.deleted').waitFor();
+      await captureState('attribute-deleted');
+    },
+  },
 ];

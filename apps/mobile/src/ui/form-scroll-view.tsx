@@ -1,11 +1,20 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useAnimatedRef, type AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { readableColumn, spacing } from './tokens';
 
 /** Leaves room under the focused input for its inline error. */
 const KEYBOARD_CLEARANCE = 72;
+
+/** The enclosing form's scroll view, for a drag that scrolls it. */
+export const FormScrollRefContext = createContext<AnimatedRef<KeyboardAwareScrollViewRef> | null>(
+  null,
+);
 
 interface FormScrollViewProps {
   children: ReactNode;
@@ -22,8 +31,10 @@ export function FormScrollView({
   testID,
 }: FormScrollViewProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
@@ -36,7 +47,7 @@ export function FormScrollView({
       ]}
       testID={testID}
     >
-      {children}
+      <FormScrollRefContext value={scrollRef}>{children}</FormScrollRefContext>
     </KeyboardAwareScrollView>
   );
 }

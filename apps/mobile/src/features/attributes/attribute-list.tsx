@@ -2,11 +2,10 @@ import type { ItemPage } from '@planner/client/queries/item-page';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
 import { AttributeRow } from './attribute-row';
-import type { RowDrag } from './reorder-geometry';
+import { useAttributeDrag } from './use-attribute-drag';
 
 export function AttributeList({ page }: { page: ItemPage }): ReactNode {
   const { haptics } = useServices();
@@ -53,9 +52,7 @@ interface DraggableRowsProps {
 
 function DraggableRows({ page: { defs, canEdit }, onDrop, onMove }: DraggableRowsProps) {
   const router = useRouter();
-  const drag = useSharedValue<RowDrag | null>(null);
-  const heightsByDefId = useSharedValue<Record<string, number>>({});
-  const defIds = defs.map((def) => def.id);
+  const attributeDrag = useAttributeDrag(defs.map((def) => def.id));
   return (
     <View testID="attributes.list">
       {defs.map((def, index) => (
@@ -63,10 +60,9 @@ function DraggableRows({ page: { defs, canEdit }, onDrop, onMove }: DraggableRow
           key={def.id}
           def={def}
           index={index}
-          defIds={defIds}
+          rowCount={defs.length}
           canEdit={canEdit}
-          drag={drag}
-          heightsByDefId={heightsByDefId}
+          attributeDrag={attributeDrag}
           onOpen={() =>
             router.navigate({
               pathname: '/sheets/attribute',

@@ -3,17 +3,17 @@ import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useServices } from '../../services/services-context';
 import { CardSeparator } from '../../ui/card';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { durationMs, shadow, size, spacing } from '../../ui/tokens';
+import { durationMs, shadow, spacing } from '../../ui/tokens';
 import { AttributeIcon } from './attribute-icon';
 import { describeAttribute } from './attribute-wording';
-import { getRowDrag, getShiftDirection, getSlotOffset, type RowDrag } from './reorder-geometry';
+import { getShiftDirection } from './reorder-geometry';
+import type { AttributeDrag } from './use-attribute-drag';
 
 /** Below the distance at which the scroll view or the sheet would take the touch. */
 const DRAG_THRESHOLD = 2;
@@ -21,10 +21,9 @@ const DRAG_THRESHOLD = 2;
 interface AttributeRowProps {
   def: AttributeDef;
   index: number;
-  defIds: string[];
+  rowCount: number;
   canEdit: boolean;
-  drag: SharedValue<RowDrag | null>;
-  heightsByDefId: SharedValue<Record<string, number>>;
+  attributeDrag: AttributeDrag;
   onOpen: () => void;
   onDrop: (toIndex: number) => void;
   /** The screen reader's alternative to a drag. */
@@ -32,33 +31,25 @@ interface AttributeRowProps {
 }
 
 export function AttributeRow(props: AttributeRowProps): ReactNode {
-  const { def, index, defIds, canEdit, drag, heightsByDefId, onOpen, onDrop, onMove } = props;
+  const { def, index, rowCount, canEdit, attributeDrag, onOpen, onDrop, onMove } = props;
+  const { drag, storeHeight, getHeights, startDrag, moveDrag, endDrag } = attributeDrag;
   const { colors } = useTheme();
-  const { haptics } = useServices();
   const defId = def.id;
-  const playImpact = () => haptics.playEffect('impact');
-
-  function getHeights(): number[] {
-    'worklet';
-    return defIds.map((id) => heightsByDefId.get()[id] ?? size.row);
-  }
 
   const gesture = usePanGesture({
     activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onActivate() {
       'worklet';
-      scheduleOnRN(playImpact);
+      startDrag(index);
     },
     onUpdate({ translationY }) {
       'worklet';
-      drag.set(getRowDrag(getHeights(), index, translationY));
+      moveDrag(translationY);
     },
     onDeactivate({ canceled }) {
       'worklet';
-      const toIndex = drag.get()?.toIndex ?? index;
-      if (canceled || toIndex === index) return drag.set(null);
-      drag.set({ fromIndex: index, toIndex, offset: getSlotOffset(getHeights(), index, toIndex) });
-      scheduleOnRN(onDrop, toIndex);
+      const toIndex = endDrag(canceled);
+      if (toIndex !== null) scheduleOnRN(onDrop, toIndex);
     },
     testID: `attributes.row.${defId}.drag`,
   });
@@ -78,15 +69,8 @@ export function AttributeRow(props: AttributeRowProps): ReactNode {
   });
   const liftStyle = useAnimatedStyle(() => ({ opacity: drag.get()?.fromIndex === index ? 1 : 0 }));
 
-  function storeHeight(height: number): void {
-    heightsByDefId.modify((heights) => {
-      'worklet';
-      return { ...heights, [defId]: height };
-    });
-  }
-
   const description = describeAttribute(def);
-  const isLast = index === defIds.length - 1;
+  const isLast = index === rowCount - 1;
   const moveActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),
     ...(isLast ? [] : [{ name: 'moveDown', label: 'Move down' }]),
@@ -95,7 +79,7 @@ export function AttributeRow(props: AttributeRowProps): ReactNode {
   return (
     <Animated.View
       style={rowStyle}
-      onLayout={(event) => storeHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => storeHeight(defId, event.nativeEvent.layout.height)}
     >
       {!isLast && (
         <View style={styles.separator}>
@@ -124,7 +108,7 @@ export function AttributeRow(props: AttributeRowProps): ReactNode {
           </Text>
         </View>
       </Pressable>
-      {canEdit && defIds.length > 1 && (
+      {canEdit && rowCount > 1 && (
         <GestureDetector gesture={gesture}>
           <View
             aria-hidden

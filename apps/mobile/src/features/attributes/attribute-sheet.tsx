@@ -1,6 +1,7 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { createNameSchema } from '@planner/core/attributes/def-form-schemas';
 import type { AttributeDef } from '@planner/core/model/types';
+import { toSingleLine } from '@planner/core/import/normalize-text';
 import { useLocalSearchParams } from 'expo-router';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
@@ -27,7 +28,12 @@ export function AttributeSheet(): ReactNode {
     const def = defs.find(({ id }) => id === defId);
     if (!def) {
       return (
-        <EmptyState icon={Trash} title="This attribute was deleted" testID="attribute.deleted" />
+        <EmptyState
+          icon={Trash}
+          title="This attribute was deleted"
+          message="Its values went with it. The items are still there."
+          testID="attribute.deleted"
+        />
       );
     }
     if (canEdit)
@@ -55,7 +61,8 @@ function AttributeForm({ def, otherDefs }: { def: AttributeDef; otherDefs: Attri
   const nameField = useAutosavedField({
     value: def.name,
     storedText: def.name,
-    parseText: (text) => parseTrimmedText(createNameSchema(def.type, otherDefs), text),
+    parseText: (text) =>
+      parseTrimmedText(createNameSchema(def.type, otherDefs), toSingleLine(text)),
     saveValue: (name) => actions.updateDef({ name }),
   });
 
@@ -74,6 +81,10 @@ function AttributeForm({ def, otherDefs }: { def: AttributeDef; otherDefs: Attri
           label="Name"
           placeholder="Name"
           variant="heading"
+          multiline
+          scrollEnabled={false}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
           leading={<AttributeIcon def={def} color="tint" />}
           error={nameField.error}
           testID="attribute.name"

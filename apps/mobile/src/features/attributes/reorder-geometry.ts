@@ -38,3 +38,9 @@ export function getShiftDirection({ fromIndex, toIndex }: RowDrag, index: number
   if (index > fromIndex && index <= toIndex) return -1;
   return index < fromIndex && index >= toIndex ? 1 : 0;
 }
+
+/** Returns the distance from the top of the list to the centre of the dragged row. */
+export function getRowCenter(heights: readonly number[], { fromIndex, offset }: RowDrag): number {
+  'worklet';
+  return (heights[fromIndex] ?? 0) / 2 + offset - getSlotOffset(heights, fromIndex, 0);
+}
