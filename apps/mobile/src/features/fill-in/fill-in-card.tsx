@@ -1,7 +1,6 @@
 import { setValue } from '@planner/client/commands/set-value';
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { getItemsByIds, type ItemWithValues } from '@planner/client/queries/items';
-import { getPreorderIds } from '@planner/client/queries/list-content';
 import type { AttributeDef, AttributeType } from '@planner/core/model/types';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -19,30 +18,41 @@ const ROWS_PER_PAGE = 60;
 const PRELOAD_ROW_COUNT = 5;
 const TYPED_ATTRIBUTE_TYPES: AttributeType[] = ['text', 'number', 'currency'];
 
-export function FillInCard({ page, def }: { page: ItemPage; def: AttributeDef }): ReactNode {
+interface FillInCardProps {
+  page: ItemPage;
+  def: AttributeDef;
+  /** Undefined while loading. */
+  rowIds: string[] | undefined;
+}
+
+export function FillInCard({ page, def, rowIds }: FillInCardProps): ReactNode {
   const { id: itemId, rootId } = page.item;
   const { executeCommand } = useExecute();
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const [latestText, setLatestText] = useState('');
   const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
   const inputsRef = useRef(new Map<string, TextInputHandle | null>());
-  // Read once, so that a remote change moves no row while the user types.
-  const { data: descendantIds } = useLocalQuery({
-    queryKey: ['descendantIds', itemId],
-    queryFn: async (database) => (await getPreorderIds(database, [itemId])).slice(1),
-    ignoresDataChanges: true,
-    structuralSharing: false,
-  });
-  const shownIds = descendantIds?.slice(0, rowLimit) ?? [];
+  const shownIds = rowIds?.slice(0, rowLimit) ?? [];
   const { data: items } = useLocalQuery({
     queryKey: ['itemsByIds', shownIds],
     rootId,
     queryFn: (database) => getItemsByIds(database, shownIds),
-    enabled: descendantIds !== undefined,
+    enabled: rowIds !== undefined,
+    keepPreviousData: true,
+  });
+  // A parent need not be among the rows.
+  const parentIds = [...new Set(items?.map((item) => item.parentId ?? itemId))].filter(
+    (id) => id !== itemId,
+  );
+  const { data: parents } = useLocalQuery({
+    queryKey: ['itemsByIds', parentIds],
+    rootId,
+    queryFn: (database) => getItemsByIds(database, parentIds),
+    enabled: items !== undefined,
     keepPreviousData: true,
   });
 
-  if (!descendantIds || !items) return null;
+  if (!rowIds || !items || !parents) return null;
   if (items.length === 0) {
     return (
       <EmptyState
@@ -61,7 +71,7 @@ export function FillInCard({ page, def }: { page: ItemPage; def: AttributeDef })
     else Keyboard.dismiss();
   }
 
-  const titlesById = new Map(items.map((item) => [item.id, item.title]));
+  const titlesById = new Map(parents.map((parent) => [parent.id, parent.title]));
 
   function renderInputRow(item: ItemWithValues, index: number, rows: ItemWithValues[]) {
     return (
@@ -111,7 +121,7 @@ export function FillInCard({ page, def }: { page: ItemPage; def: AttributeDef })
       testID="fill-in.rows"
     >
       {items.map(TYPED_ATTRIBUTE_TYPES.includes(def.type) ? renderInputRow : renderPickerRow)}
-      {descendantIds.length > rowLimit && (
+      {rowIds.length > rowLimit && (
         <CardRow
           title="Show more"
           titleColor="tint"

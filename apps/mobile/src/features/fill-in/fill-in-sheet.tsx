@@ -9,24 +9,28 @@ import { EmptyState } from '../../ui/empty-state';
 import { spacing } from '../../ui/tokens';
 import { EditingSheet } from '../item-detail/editing-sheet';
 import { FillInCard } from './fill-in-card';
+import { useFillInRowIds } from './use-fill-in-row-ids';
 
 /** Edits one attribute of every item below `itemId`, like a column of a spreadsheet. */
 export function FillInSheet(): ReactNode {
-  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const { itemId, only } = useLocalSearchParams<{ itemId: string; only?: 'unpriced' }>();
+  const isUnpricedOnly = only === 'unpriced';
   return (
     <EditingSheet
-      title="Fill in"
+      title={isUnpricedOnly ? 'Parts with no price' : 'Fill in'}
       itemId={itemId}
-      renderContent={(page) => <FillInForm page={page} />}
+      renderContent={(page) => <FillInForm page={page} isUnpricedOnly={isUnpricedOnly} />}
       testID="fill-in"
     />
   );
 }
 
-function FillInForm({ page }: { page: ItemPage }) {
+function FillInForm({ page, isUnpricedOnly }: { page: ItemPage; isUnpricedOnly: boolean }) {
   const { defs } = page;
   const params = useLocalSearchParams<{ defId?: string; attribute?: 'price' }>();
   const [defId, setDefId] = useState(params.defId);
+  // Read here, so that the rows stay the same after another attribute is selected.
+  const rowIds = useFillInRowIds(page.item.id, isUnpricedOnly);
   // Not the initial state: a price attribute that was just created can arrive after the first render.
   const defaultDef =
     (params.attribute === 'price' ? findSemanticDef(defs, 'price') : undefined) ?? defs[0];
@@ -56,7 +60,7 @@ function FillInForm({ page }: { page: ItemPage }) {
           />
         ))}
       </View>
-      <FillInCard key={selectedDef.id} page={page} def={selectedDef} />
+      <FillInCard key={selectedDef.id} page={page} def={selectedDef} rowIds={rowIds} />
     </>
   );
 }

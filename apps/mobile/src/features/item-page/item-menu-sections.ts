@@ -106,7 +106,7 @@ export function useAttributeSection(page: ItemPage): MenuAction[] {
       label: 'Add prices',
       icon: Banknote,
       disabled: !canEdit,
-      onPress: openPriceEntry,
+      onPress: () => void openPriceEntry(),
     });
   }
   actions.push({

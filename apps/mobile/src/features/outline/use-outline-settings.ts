@@ -1,4 +1,6 @@
+import type { LocalDatabase } from '@planner/client/database/schema';
 import type { ItemPage } from '@planner/client/queries/item-page';
+import { setPreference } from '@planner/client/queries/preferences';
 import type { AttributeDef } from '@planner/core/model/types';
 import { usePreference } from '../../data/use-preference';
 
@@ -26,11 +28,25 @@ export interface OutlineSettings extends PageSettings {
   setExpanded(itemId: string, isExpanded: boolean): void;
 }
 
+function getSettingsKey(itemId: string): string {
+  return `outlineSettings:${itemId}`;
+}
+
+/** Groups the top level of a new list, before its page is first opened. */
+export function storeListGrouping(
+  database: LocalDatabase,
+  rootId: string,
+  groupDefId: string,
+): Promise<void> {
+  const settings: PageSettings = { ...DEFAULT_PAGE_SETTINGS, groupDefId };
+  return setPreference(database, getSettingsKey(rootId), settings, rootId);
+}
+
 /** How this device shows an outline. Expanded items are kept per list, the rest per item. */
 export function useOutlineSettings({ item, defs }: ItemPage): OutlineSettings {
   const { id, rootId } = item;
   const [settings, setSettings, areSettingsLoaded] = usePreference(
-    `outlineSettings:${id}`,
+    getSettingsKey(id),
     DEFAULT_PAGE_SETTINGS,
     rootId,
   );

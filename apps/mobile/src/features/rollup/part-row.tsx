@@ -10,6 +10,9 @@ import { Text } from '../../ui/text';
 import { COMPACT_FONT_SCALE, size, spacing } from '../../ui/tokens';
 import { describePart, formatCosts, isPartDone } from './rollup-wording';
 
+/** On a narrower screen the details run below the figures too, so that they keep to one line. */
+const MIN_REGULAR_WIDTH = 360;
+
 interface PartRowProps {
   part: Part;
   showsStore: boolean;
@@ -25,7 +28,9 @@ export function PartRow({
   onPress,
 }: PartRowProps): ReactNode {
   const locale = useServices().locale.languageTag;
-  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = fontScale > COMPACT_FONT_SCALE;
+  const hasFullWidthDetails = !isStacked && width < MIN_REGULAR_WIDTH;
   const isDone = isPartDone(part);
   const details = describePart(part, showsStore, locale);
   const quantityText = formatQuantity(part.quantity, part.unit, locale);
@@ -36,6 +41,20 @@ export function PartRow({
     : 'no price';
   const hasUnpriced = part.unpricedCount > 0;
   const testID = `totals.part.${part.title}`;
+  const captions = (
+    <>
+      {details !== '' && (
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {details}
+        </Text>
+      )}
+      {isPriced && hasUnpriced && (
+        <Text variant="caption" color="warning">
+          {unpricedText}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Pressable
       label={[
@@ -51,43 +70,37 @@ export function PartRow({
       accessibilityHint="Shows where it is used"
       feedback="highlight"
       onPress={() => onPress(part)}
-      style={[styles.row, isStacked && styles.stackedRow]}
+      style={styles.row}
       testID={testID}
     >
-      <View style={!isStacked && styles.texts}>
-        <Text color={isDone ? 'secondaryText' : 'primaryText'} numberOfLines={2}>
-          {part.title}
-        </Text>
-        {details !== '' && (
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {details}
+      <View style={isStacked ? styles.stackedColumns : styles.columns}>
+        <View style={!isStacked && styles.texts}>
+          <Text color={isDone ? 'secondaryText' : 'primaryText'} numberOfLines={2}>
+            {part.title}
           </Text>
-        )}
-        {isPriced && hasUnpriced && (
-          <Text variant="caption" color="warning">
-            {unpricedText}
-          </Text>
-        )}
-      </View>
-      <View style={[styles.figures, isStacked && styles.stackedFigures]}>
-        <View style={styles.quantity}>
-          <Badge
-            text={quantityText}
-            color={isDone ? 'secondaryText' : 'tint'}
-            icon={isDone ? Check : undefined}
-            testID={`${testID}.quantity`}
-          />
+          {!hasFullWidthDetails && captions}
         </View>
-        <Text
-          variant="label"
-          color={isPriced ? 'primaryText' : warnsOfMissingPrice ? 'warning' : 'secondaryText'}
-          isTabular
-          style={styles.cost}
-          testID={`${testID}.cost`}
-        >
-          {isPriced ? costTexts.join('\n') : unpricedText}
-        </Text>
+        <View style={[styles.figures, isStacked && styles.stackedFigures]}>
+          <View style={styles.quantity}>
+            <Badge
+              text={quantityText}
+              color={isDone ? 'secondaryText' : 'tint'}
+              icon={isDone ? Check : undefined}
+              testID={`${testID}.quantity`}
+            />
+          </View>
+          <Text
+            variant="label"
+            color={isPriced ? 'primaryText' : warnsOfMissingPrice ? 'warning' : 'secondaryText'}
+            isTabular
+            style={styles.cost}
+            testID={`${testID}.cost`}
+          >
+            {isPriced ? costTexts.join('\n') : unpricedText}
+          </Text>
+        </View>
       </View>
+      {hasFullWidthDetails && captions}
     </Pressable>
   );
 }
@@ -95,13 +108,12 @@ export function PartRow({
 const styles = StyleSheet.create({
   row: {
     minHeight: size.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     paddingHorizontal: spacing.page,
     paddingVertical: 6,
   },
-  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedColumns: { gap: spacing.xs, paddingVertical: spacing.xs },
   texts: { flex: 1 },
   figures: { maxWidth: '62%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedFigures: { maxWidth: '100%', justifyContent: 'space-between' },

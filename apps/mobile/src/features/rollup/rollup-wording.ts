@@ -11,10 +11,10 @@ const MAX_FORMULA_FACTOR_COUNT = 12;
 const MAX_LISTED_NAME_COUNT = 2;
 
 /** Returns "A", "A and B" or "A, B and 3 more". */
-function joinNames(names: readonly string[]): string {
+function joinNames(names: readonly string[], locale: string): string {
   if (names.length <= MAX_LISTED_NAME_COUNT) return names.join(' and ');
   const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  return `${listedNames} and ${names.length - MAX_LISTED_NAME_COUNT} more`;
+  return `${listedNames} and ${formatNumber(names.length - MAX_LISTED_NAME_COUNT, locale)} more`;
 }
 
 export function formatCosts(costs: readonly Cost[], locale: string): string[] {
@@ -62,19 +62,26 @@ export function describePart(part: Part, showsStore: boolean, locale: string): s
   return joinDetails([
     unitPrice && describeUnitPrice(unitPrice, unit, locale),
     occurrences.length > 1 && `in ${formatNumber(occurrences.length, locale)} places`,
-    showsStore && joinNames(stores),
+    showsStore && joinNames(stores, locale),
     isPartlyDone && `${formatQuantity(remainingQuantity, unit, locale)} to go`,
   ]);
 }
 
-/** Returns "2 Shelf × 4 Screw = 8". The top item is a factor only if it changes the product. */
+/** Returns the two nearest ancestors below the top item, such as "Kitchen › Drawer". */
+export function describeLocation(occurrence: Occurrence): string {
+  const { parent } = occurrence;
+  if (!parent) return occurrence.title;
+  return parent.parent?.parent ? `${parent.parent.title} › ${parent.title}` : parent.title;
+}
+
+/** Returns "2 Shelf × 4 Screw", or null if nothing multiplies the occurrence's own quantity. */
 export function describeMultiplication(
   occurrence: Occurrence,
   buildCount: number,
   locale: string,
-): string {
+): string | null {
   const path = getOccurrencePath(occurrence).filter(
-    (step) => step.parent !== null || step.quantity !== 1 || step === occurrence,
+    (step) => step.quantity !== 1 || step === occurrence,
   );
   const describeFactor = (step: Occurrence) =>
     `${formatQuantity(step.quantity, step.unit, locale)} ${step.title}`;
@@ -88,19 +95,29 @@ export function describeMultiplication(
           ...path.slice(-endLength).map(describeFactor),
         ];
   if (buildCount !== 1) factors.unshift(`${formatNumber(buildCount, locale)} builds`);
-  if (factors.length === 1) return describeFactor(occurrence);
-  const product = formatQuantity(occurrence.totalQuantity, occurrence.unit, locale);
-  return `${factors.join(' × ')} = ${product}`;
+  return factors.length === 1 ? null : factors.join(' × ');
 }
 
-export function describeExcludedAssemblies(assemblies: readonly Occurrence[]): string {
-  const names = joinNames(assemblies.map((assembly) => assembly.title));
+export function describeExcludedAssemblies(
+  assemblies: readonly Occurrence[],
+  locale: string,
+): string {
+  const names = joinNames(
+    assemblies.map((assembly) => assembly.title),
+    locale,
+  );
   return assemblies.length === 1
     ? `The price of ${names} is left out, because its parts have their own.`
     : `The prices of ${names} are left out, because their parts have their own.`;
 }
 
-export function describeUnmetDependencies({ item, unmetDependencies }: WorkStep): string {
-  const names = joinNames(unmetDependencies.map((dependency) => dependency.toTitle));
+export function describeUnmetDependencies(
+  { item, unmetDependencies }: WorkStep,
+  locale: string,
+): string {
+  const names = joinNames(
+    unmetDependencies.map((dependency) => dependency.toTitle),
+    locale,
+  );
   return item.checked ? `Ticked, but depends on ${names}` : `Depends on ${names}`;
 }

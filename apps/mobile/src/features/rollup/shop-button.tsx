@@ -1,50 +1,63 @@
-import { createShoppingList } from '@planner/client/commands/create-shopping-list';
 import { isZero } from '@planner/core/numbers/decimal';
 import type { Rollup } from '@planner/core/rollup/types';
-import { formatCount } from '@planner/core/text/format-count';
+import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactNode, useState } from 'react';
-import { useExecute } from '../../data/use-execute';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { useServices } from '../../services/services-context';
+import { ActionMenu } from '../../ui/action-menu';
 import { Button } from '../../ui/button';
-import { showToast } from '../../ui/toast';
+import { type ShoppingSource, useShoppingList } from './use-shopping-list';
 
 interface ShopButtonProps {
-  itemTitle: string;
+  item: ShoppingSource;
   rollup: Rollup;
 }
 
-export function ShopButton({ itemTitle, rollup }: ShopButtonProps): ReactNode {
-  const { locale, haptics } = useServices();
-  const { executeCommand } = useExecute();
+/** Creates a shopping list. If it has made one before, it asks whether to open that one instead. */
+export function ShopButton({ item, rollup }: ShopButtonProps): ReactNode {
   const { openItem } = useAppNavigation();
-  const [isCreating, setIsCreating] = useState(false);
-
-  async function createList(): Promise<void> {
-    setIsCreating(true);
-    const title = `Shopping for ${itemTitle}`;
-    const result = await executeCommand((client) =>
-      createShoppingList(client, { title, rollup, currencyCode: locale.currencyCode }),
-    );
-    setIsCreating(false);
-    if (!result) return;
-    haptics.playEffect('success');
-    openItem(result.rootId);
-    const partCountText = formatCount(result.topItemIds.length, 'part', locale.languageTag);
-    showToast({ message: `New list with ${partCountText} to buy` });
-  }
+  const { lastList, isCreating, createList } = useShoppingList(item);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isComplete = rollup.parts.every((part) => isZero(part.remainingQuantity));
 
   return (
-    <Button
-      label="Shop"
-      accessibilityHint="Creates a shopping list of the parts still needed"
-      icon={ShoppingBasket}
-      isCompact
-      isLoading={isCreating}
-      disabled={rollup.parts.every((part) => isZero(part.remainingQuantity))}
-      onPress={() => void createList()}
-      testID="totals.shop"
-    />
+    <>
+      <Button
+        label="Shop"
+        accessibilityHint="Creates a shopping list of the parts still needed"
+        icon={ShoppingBasket}
+        isCompact
+        isLoading={isCreating}
+        disabled={isComplete}
+        onPress={() => (lastList ? setIsMenuOpen(true) : void createList(rollup))}
+        testID="totals.shop"
+      />
+      {lastList && (
+        <ActionMenu
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+          title="Shop"
+          sections={[
+            [
+              {
+                id: 'open',
+                icon: ShoppingBasket,
+                label: 'Open the list that you made',
+                subtitle: lastList.title,
+                onPress: () => openItem(lastList.rootId),
+              },
+              {
+                id: 'create',
+                icon: Plus,
+                label: 'Make a new list',
+                subtitle: 'With the parts that are needed now',
+                onPress: () => void createList(rollup),
+              },
+            ],
+          ]}
+          testID="totals.shopMenu"
+        />
+      )}
+    </>
   );
 }

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/services-context';
 import { Checkbox } from '../../ui/checkbox';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
@@ -19,9 +20,10 @@ interface StepRowProps {
 
 export function StepRow({ step, canEdit, onOpen, onChangeChecked }: StepRowProps): ReactNode {
   const { colors } = useTheme();
+  const locale = useServices().locale.languageTag;
   const { id, title, checked = false } = step.item;
   const isBlocked = step.unmetDependencies.length > 0;
-  const subtitle = isBlocked ? describeUnmetDependencies(step) : step.parentTitle;
+  const subtitle = isBlocked ? describeUnmetDependencies(step, locale) : step.parentTitle;
   const testID = `totals.${isBlocked ? 'blocked' : 'ready'}.${title}`;
   return (
     <View style={styles.container}>

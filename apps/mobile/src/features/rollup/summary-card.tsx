@@ -1,14 +1,13 @@
 import type { Cost, Rollup } from '@planner/core/rollup/types';
 import { formatCount } from '@planner/core/text/format-count';
-import { joinDetails } from '@planner/core/text/join-details';
-import Banknote from 'lucide-react-native/icons/banknote';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../services/services-context';
-import { Button } from '../../ui/button';
+import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { size, spacing, typography } from '../../ui/tokens';
 import { BuildCountStepper } from './build-count-stepper';
 import {
   describeExcludedAssemblies,
@@ -18,8 +17,9 @@ import {
   formatSpentCost,
 } from './rollup-wording';
 
-/** A longer headline, in characters at the default text size, has the Shop button below it. */
-const MAX_INLINE_HEADLINE_LENGTH = 10;
+const HEADLINE_CHARACTER_WIDTH = 18;
+/** The part of the window's width that the margins and the Shop button take. */
+const HEADLINE_INSET = 184;
 const MIN_PROGRESS_WIDTH = 96;
 
 function CostProgress({ totals, locale }: { totals: Cost[]; locale: string }) {
@@ -37,6 +37,35 @@ function CostProgress({ totals, locale }: { totals: Cost[]; locale: string }) {
   ));
 }
 
+const LINK_HIT_SLOP = (size.touchTarget - typography.caption.lineHeight) / 2;
+
+/** Says that prices are missing. For an editor it leads to their fields. */
+function MissingPrices({ text, onPress }: { text: string; onPress: (() => void) | undefined }) {
+  const { colors } = useTheme();
+  if (!onPress) {
+    return (
+      <Text variant="caption" color="secondaryText">
+        {text}
+      </Text>
+    );
+  }
+  return (
+    <Pressable
+      label={text}
+      accessibilityHint="Opens the missing prices"
+      hitSlop={LINK_HIT_SLOP}
+      onPress={onPress}
+      style={styles.missingPrices}
+      testID="totals.addPrices"
+    >
+      <Text variant="caption" weight="semibold" color="tint" style={styles.missingPricesText}>
+        {text}
+      </Text>
+      <ChevronRight size={14} strokeWidth={2.5} color={colors.tint} />
+    </Pressable>
+  );
+}
+
 interface SummaryCardProps {
   rollup: Rollup;
   buildCount: number;
@@ -49,18 +78,16 @@ interface SummaryCardProps {
 export function SummaryCard(props: SummaryCardProps): ReactNode {
   const { parts, totals, unpricedPartCount, excludedAssemblies } = props.rollup;
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const locale = useServices().locale.languageTag;
   const isPriced = totals.length > 0;
   const [headline = formatCount(parts.length, 'part', locale), ...otherTotals] = formatCosts(
     totals,
     locale,
   );
-  const isStacked = headline.length * fontScale > MAX_INLINE_HEADLINE_LENGTH;
-  const details = joinDetails([
-    otherTotals.length > 0 && `and ${otherTotals.join(', ')}`,
-    isPriced && unpricedPartCount > 0 && describeUnpricedParts(unpricedPartCount, locale),
-  ]);
+  // The Shop button goes below a headline that does not fit beside it.
+  const isStacked =
+    (headline.length * HEADLINE_CHARACTER_WIDTH + HEADLINE_INSET) * fontScale > width;
 
   return (
     <View style={styles.container}>
@@ -71,17 +98,25 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
               <Text variant="caption" color="secondaryText">
                 {isPriced ? 'Total cost' : 'In total'}
               </Text>
-              <Text variant="title" testID="totals.total">
+              <Text variant="title" numberOfLines={1} adjustsFontSizeToFit testID="totals.total">
                 {headline}
               </Text>
             </View>
             {!isStacked && props.shopButton}
           </View>
-          {details !== '' && (
-            <Text variant="caption" color="secondaryText" testID="totals.details">
-              {details}
-            </Text>
-          )}
+          <View style={styles.details}>
+            {otherTotals.length > 0 && (
+              <Text variant="caption" color="secondaryText">
+                {`and ${otherTotals.join(', ')}`}
+              </Text>
+            )}
+            {isPriced && unpricedPartCount > 0 && (
+              <MissingPrices
+                text={describeUnpricedParts(unpricedPartCount, locale)}
+                onPress={props.onAddPrices}
+              />
+            )}
+          </View>
           {isStacked && <View style={styles.stackedButton}>{props.shopButton}</View>}
         </View>
         <View style={[styles.footer, { borderColor: colors.tintBackground }]}>
@@ -89,28 +124,18 @@ export function SummaryCard(props: SummaryCardProps): ReactNode {
             {isPriced ? (
               <CostProgress totals={totals} locale={locale} />
             ) : (
-              <Text variant="caption" color="secondaryText">
-                No prices yet
-              </Text>
+              <MissingPrices
+                text={props.onAddPrices ? 'Add prices' : 'No prices yet'}
+                onPress={props.onAddPrices}
+              />
             )}
           </View>
           <BuildCountStepper buildCount={props.buildCount} onChange={props.onChangeBuildCount} />
         </View>
       </View>
-      {props.onAddPrices && unpricedPartCount > 0 && (
-        <Button
-          variant="plain"
-          isCompact
-          icon={Banknote}
-          label={isPriced ? 'Add the missing prices' : 'Add prices'}
-          onPress={props.onAddPrices}
-          style={styles.addPrices}
-          testID="totals.addPrices"
-        />
-      )}
       {excludedAssemblies.length > 0 && (
         <Text variant="caption" color="secondaryText" testID="totals.excluded">
-          {describeExcludedAssemblies(excludedAssemblies)}
+          {describeExcludedAssemblies(excludedAssemblies, locale)}
         </Text>
       )}
     </View>
@@ -123,19 +148,17 @@ const styles = StyleSheet.create({
   main: { paddingTop: 14, paddingBottom: spacing.md },
   headlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   headline: { flex: 1 },
-  stackedButton: { marginTop: spacing.sm },
+  stackedButton: { marginTop: spacing.md },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
   },
-  addPrices: {
-    alignSelf: 'flex-start',
-    marginVertical: -spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  missingPrices: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+  missingPricesText: { flexShrink: 1 },
   progress: { flex: 1 },
 });

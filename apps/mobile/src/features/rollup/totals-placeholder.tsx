@@ -1,7 +1,9 @@
 import Calculator from 'lucide-react-native/icons/calculator';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -29,18 +31,30 @@ export function TotalsLoadingState(): ReactNode {
   );
 }
 
-export function TotalsEmptyState({ canEdit }: { canEdit: boolean }): ReactNode {
+interface TotalsEmptyStateProps {
+  /** Undefined for a viewer. */
+  onAddItems: (() => void) | undefined;
+}
+
+export function TotalsEmptyState({ onAddItems }: TotalsEmptyStateProps): ReactNode {
   return (
     <EmptyState
       icon={Calculator}
       title="Nothing to add up yet"
-      message={
-        canEdit
-          ? 'Add items in Outline. Their quantities and prices add up here, however deep they nest.'
-          : 'Quantities and prices add up here once this has items.'
-      }
+      message="Quantities and prices add up here, however deep the items nest."
       testID="totals.empty"
-    />
+    >
+      {onAddItems && (
+        <Button
+          label="Add items"
+          icon={Plus}
+          variant="secondary"
+          isCompact
+          onPress={onAddItems}
+          testID="totals.addItems"
+        />
+      )}
+    </EmptyState>
   );
 }
 

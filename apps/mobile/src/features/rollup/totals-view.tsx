@@ -27,7 +27,7 @@ import { WhereUsedPanel } from './where-used-panel';
 const PAGE_ROW_COUNT = 200;
 
 export function TotalsView({ page, renderHeader, onScroll }: ItemViewProps): ReactNode {
-  const { id: itemId, rootId, title } = page.item;
+  const { id: itemId, rootId } = page.item;
   const { canEdit } = page;
   const locale = useServices().locale.languageTag;
   const insets = useSafeAreaInsets();
@@ -116,8 +116,10 @@ export function TotalsView({ page, renderHeader, onScroll }: ItemViewProps): Rea
                   rollup={rollup}
                   buildCount={buildCount}
                   onChangeBuildCount={changeBuildCount}
-                  shopButton={<ShopButton itemTitle={title} rollup={rollup} />}
-                  onAddPrices={canEdit ? () => void openPriceEntry() : undefined}
+                  shopButton={<ShopButton item={page.item} rollup={rollup} />}
+                  onAddPrices={
+                    canEdit ? () => void openPriceEntry({ isUnpricedOnly: true }) : undefined
+                  }
                 />
                 <ModeChips mode={mode} onChange={changeMode} />
               </>
@@ -125,7 +127,13 @@ export function TotalsView({ page, renderHeader, onScroll }: ItemViewProps): Rea
           </>
         }
         ListEmptyComponent={
-          totals ? <TotalsEmptyState canEdit={canEdit} /> : <TotalsLoadingState />
+          totals ? (
+            <TotalsEmptyState
+              onAddItems={canEdit ? () => openItem(itemId, { view: 'outline' }) : undefined}
+            />
+          ) : (
+            <TotalsLoadingState />
+          )
         }
       />
       {selection && rollup && (

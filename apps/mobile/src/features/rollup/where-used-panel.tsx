@@ -6,7 +6,12 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services-context';
 import { BottomPanel } from '../../ui/bottom-panel';
 import { Card, CardRow } from '../../ui/card';
-import { describeMultiplication, describeUnitPrice, formatCosts } from './rollup-wording';
+import {
+  describeLocation,
+  describeMultiplication,
+  describeUnitPrice,
+  formatCosts,
+} from './rollup-wording';
 
 const MAX_OCCURRENCE_COUNT = 50;
 
@@ -24,6 +29,10 @@ export function WhereUsedPanel(props: WhereUsedPanelProps): ReactNode {
   const { part, buildCount, isOpen, onClose, onOpenItem, onEditItems } = props;
   const locale = useServices().locale.languageTag;
   const hiddenCount = part.occurrences.length - MAX_OCCURRENCE_COUNT;
+  // What all occurrences have in common is said once, beside the cost.
+  const sharedPrice = part.unpricedCount === 0 ? part.unitPrice : null;
+  const sharedStore = part.stores.length === 1 ? part.stores[0] : undefined;
+  const isPriced = part.costs.length > 0;
   return (
     <BottomPanel isOpen={isOpen} onClose={onClose} title={part.title} testID="whereUsed">
       <Card>
@@ -32,7 +41,16 @@ export function WhereUsedPanel(props: WhereUsedPanelProps): ReactNode {
           title="Still needed"
           value={formatQuantity(part.remainingQuantity, part.unit, locale)}
         />
-        <CardRow title="Cost" value={formatCosts(part.costs, locale).join(' + ') || 'no price'} />
+        <CardRow
+          title="Cost"
+          subtitle={
+            joinDetails([
+              sharedPrice && describeUnitPrice(sharedPrice, part.unit, locale),
+              sharedStore,
+            ]) || undefined
+          }
+          value={formatCosts(part.costs, locale).join(' + ') || 'no price'}
+        />
         {onEditItems && part.occurrences.length > 1 && (
           <CardRow
             title="Set price or store everywhere"
@@ -55,16 +73,20 @@ export function WhereUsedPanel(props: WhereUsedPanelProps): ReactNode {
       >
         {part.occurrences.slice(0, MAX_OCCURRENCE_COUNT).map((occurrence, index) => {
           const { itemId, price, unit, store, totalQuantity, remainingQuantity } = occurrence;
+          const priceText = price ? describeUnitPrice(price, unit, locale) : 'no price';
+          const details = joinDetails([
+            describeMultiplication(occurrence, buildCount, locale),
+            isPriced && !sharedPrice && priceText,
+            !sharedStore && store,
+            isZero(remainingQuantity) && !isZero(totalQuantity) && 'done',
+          ]);
           return (
             <CardRow
               key={itemId}
-              title={describeMultiplication(occurrence, buildCount, locale)}
-              subtitle={joinDetails([
-                price ? describeUnitPrice(price, unit, locale) : 'no price',
-                store,
-                isZero(remainingQuantity) && !isZero(totalQuantity) && 'done',
-              ])}
-              subtitleColor={price ? undefined : 'warning'}
+              title={describeLocation(occurrence)}
+              subtitle={details || undefined}
+              subtitleColor={isPriced && !price ? 'warning' : undefined}
+              value={formatQuantity(totalQuantity, unit, locale)}
               hasChevron
               onPress={() => {
                 onClose();
