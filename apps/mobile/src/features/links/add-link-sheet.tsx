@@ -1,5 +1,4 @@
 import { getItemPage, type ItemPage } from '@planner/client/queries/item-page';
-import { findLinkTargets } from '@planner/client/queries/link-targets';
 import { getDependencyCycleTitles } from '@planner/client/queries/links';
 import type { SearchResult } from '@planner/client/queries/search';
 import { LINK_KINDS, type LinkKind } from '@planner/core/model/types';
@@ -22,13 +21,14 @@ import { TintProvider } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { UnavailableItemState } from '../item-page/unavailable-item-state';
 import { SearchResultPicker } from '../search/search-result-picker';
+import { getLinkCandidates } from './link-candidates';
 import { LinkKindChips } from './link-kind-chips';
-import { describeDependencyCycle } from './link-wording';
+import { describeDependencyCycle, getLinkPrompt } from './link-wording';
 
 const SHEET_PROPS = { title: 'Add link', testID: 'add-link' };
 
 function AddLinkForm({ page: { item }, initialKind }: { page: ItemPage; initialKind: LinkKind }) {
-  const { haptics } = useServices();
+  const { haptics, locale } = useServices();
   const { goBack } = useAppNavigation();
   const { executeOperations } = useExecute();
   const [kind, setKind] = useState(initialKind);
@@ -37,8 +37,8 @@ function AddLinkForm({ page: { item }, initialKind }: { page: ItemPage; initialK
   const [isSaving, setIsSaving] = useState(false);
 
   const { data: results } = useLocalQuery({
-    queryKey: ['linkTargets', item.id, searchText],
-    queryFn: (database) => findLinkTargets(database, item.id, searchText),
+    queryKey: ['linkTargets', item.id, searchText, kind],
+    queryFn: (database) => getLinkCandidates(database, item, { kind, searchText }),
     keepPreviousData: true,
   });
   // Only a visible row counts as selected.
@@ -83,6 +83,7 @@ function AddLinkForm({ page: { item }, initialKind }: { page: ItemPage; initialK
         <LinkKindChips kind={kind} onChange={setKind} />
         <SearchField
           label="Search all lists"
+          placeholder={getLinkPrompt(item.title, kind)}
           autoFocus
           value={searchText}
           onChangeText={setSearchText}
@@ -93,18 +94,21 @@ function AddLinkForm({ page: { item }, initialKind }: { page: ItemPage; initialK
             color="danger"
             icon={Repeat}
             title={REJECTION_MESSAGES.dependencyCycle}
-            message={describeDependencyCycle(cycleTitles)}
+            message={describeDependencyCycle(cycleTitles, locale.languageTag)}
             testID="add-link.cycle"
           />
         )}
       </View>
       {results?.length === 0 && searchText.trim() === '' ? (
-        <EmptyState
-          icon={Link}
-          title="Link to anything"
-          message="Type a title to find a tool, a task or a part in any of your lists."
-          testID="add-link.hint"
-        />
+        // The wrapper keeps the hint at the top, above the keyboard.
+        <View>
+          <EmptyState
+            icon={Link}
+            title="Link to anything"
+            message="Type a title to find a tool, a task or a part in any of your lists."
+            testID="add-link.hint"
+          />
+        </View>
       ) : (
         <SearchResultPicker
           results={results}

@@ -1,12 +1,15 @@
 import { getItemLinks, type ItemLink } from '@planner/client/queries/links';
 import type { LinkKind } from '@planner/core/model/types';
+import { formatNumber } from '@planner/core/numbers/format-number';
 import { quoteTitle } from '@planner/core/text/quote-title';
 import { useRouter } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
 import { Card, CardRow } from '../../ui/card';
 import { isDependency, LinkRow } from './link-row';
 
@@ -49,6 +52,7 @@ function LinkCard({
 }: LinkCardProps) {
   const router = useRouter();
   const { openItem } = useAppNavigation();
+  const locale = useServices().locale.languageTag;
   const removeLink = useRemoveLink();
   const [maxLinkCount, setMaxLinkCount] = useState(PAGE_LINK_COUNT);
   return (
@@ -64,9 +68,10 @@ function LinkCard({
       ))}
       {links.length > maxLinkCount && (
         <CardRow
+          icon={ChevronDown}
           title="Show more"
           titleColor="tint"
-          value={String(links.length - maxLinkCount)}
+          value={formatNumber(links.length - maxLinkCount, locale)}
           onPress={() => setMaxLinkCount(maxLinkCount + PAGE_LINK_COUNT)}
           testID={`${testID}.showMore`}
         />

@@ -167,3 +167,30 @@ describe('the Add link sheet', () => {
     expect(await screen.findByText("This item isn't available")).toBeOnTheScreen();
   });
 });
+
+test('the picker does not suggest a sibling that is already linked', async () => {
+  const { rootId, ids } = await createTestList(app.device, {
+    title: 'Bench',
+    items: ['Top', 'Frame', 'Shelf'],
+  });
+  await createLink({ rootId, id: ids.Top! }, 'dependsOn', { rootId, id: ids.Frame! });
+
+  await app.renderSignedIn(`/sheets/add-link/${ids.Top}?kind=dependsOn`);
+
+  await screen.findByTestId('add-link.result.Shelf');
+  expect(screen.queryByTestId('add-link.result.Frame')).toBeNull();
+});
+
+test("the picker lists matches in the source's own list first", async () => {
+  await createItem('Tools', 'Drill');
+  const { ids } = await createTestList(app.device, {
+    title: 'Bench',
+    items: ['Top', 'Hand drill'],
+  });
+  await app.renderSignedIn(`/sheets/add-link/${ids.Top}`);
+
+  await fireEvent.changeText(await screen.findByTestId('add-link.search'), 'drill');
+
+  await screen.findByTestId('add-link.result.Drill');
+  expect(screen.getAllByTestId(/^add-link\.result\.[^.]+$/)[0]).toHaveTextContent(/Hand drill/);
+});
