@@ -39,9 +39,10 @@ export const scenarios: Scenario[] = [
     name: 'unshared',
     async run(context) {
       const { page, captureState } = context;
+      await context.openItem('Garage workbench');
       await openShareSheet(context, 'Tools');
       await page.getByTestId('share.suggestion.Family').waitFor();
-      await captureState('unshared');
+      await captureState('unshared', ['small']);
       await page.getByTestId('share.suggestion.Family').click();
       await captureState('group-selected');
     },
@@ -88,7 +89,10 @@ export const scenarios: Scenario[] = [
     name: 'unsynced',
     account: 'kim',
     async run({ page, captureState }) {
+      // A push can take either transport, and neither answers.
       await page.route('**/operations', () => {});
+      await page.routeWebSocket('**/realtime', () => {});
+      await page.reload();
       await page.getByTestId('home.empty.create').click();
       await page.getByTestId('new-list.title').fill('Camping');
       await page.getByTestId('new-list.confirm').click();

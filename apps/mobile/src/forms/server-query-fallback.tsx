@@ -33,11 +33,16 @@ export function ServerQueryFallback({
       />
     );
   }
+  const isOffline = query.error instanceof NetworkError;
   return (
     <EmptyState
-      icon={query.error instanceof NetworkError ? CloudOff : CircleAlert}
+      icon={isOffline ? CloudOff : CircleAlert}
       title={`Couldn't load ${subject}`}
-      message={getRequestErrorMessage(query.error)}
+      message={
+        isOffline
+          ? 'This needs a connection. Your lists still work without one.'
+          : getRequestErrorMessage(query.error)
+      }
       testID={`${testID}.load-error`}
     >
       <Button label="Try again" onPress={() => void query.refetch()} testID={`${testID}.retry`} />

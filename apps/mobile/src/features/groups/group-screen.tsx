@@ -47,7 +47,7 @@ function UnavailableGroup(): ReactNode {
     <EmptyState
       icon={Users}
       title="This group isn't available"
-      message="It was deleted, or you are no longer in it."
+      message="It was deleted, or you are no longer a member."
       testID="group.unavailable"
     >
       <Button

@@ -1,11 +1,8 @@
 import { SHARE_ROLES, type ShareRole } from '@planner/core/model/types';
 import type { Group, InviteRequest, Share } from '@planner/core/protocol/sharing';
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { INVITE_INPUT_PROPS } from '../../forms/keyboard-props';
 import { getRequestErrorMessage } from '../../forms/request-error';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
@@ -13,24 +10,23 @@ import { useServices } from '../../services/services-context';
 import { useSession } from '../../session/account-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Chip } from '../../ui/chip';
 import { InlineError } from '../../ui/inline-error';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TextInput } from '../../ui/text-input';
 import { size, spacing } from '../../ui/tokens';
-import { getOwnerName } from '../groups/group-wording';
 import { useGroups } from '../groups/use-groups';
-import { getSuggestedGroups, parseRecipient } from './invite-recipient';
+import { getSuggestedContacts, getSuggestedGroups, parseRecipient } from './invite-recipient';
+import { RecipientSuggestions } from './recipient-suggestions';
 import { ROLE_LABELS } from './sharing-wording';
-import { useStoreListSharing } from './use-list-sharing';
+import { useCachedShares, useStoreListSharing } from './use-list-sharing';
 
 const ROLE_OPTIONS = SHARE_ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
 
 export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[] }): ReactNode {
   const { sharingApi } = useServices();
-  const { token } = useSession();
-  const router = useRouter();
+  const { token, user } = useSession();
   const { data: groups = [], isSuccess: areGroupsLoaded } = useGroups();
+  const otherShares = useCachedShares(rootId);
   const storeListSharing = useStoreListSharing(rootId);
   const [text, setText] = useState('');
   const [selectedGroup, setSelectedGroup] = useState<Group | null>(null);
@@ -66,7 +62,7 @@ export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[]
       <View>
         <TextInput
           label="E-mail address or group"
-          placeholder="E-mail address or group"
+          placeholder="E-mail or group"
           value={text}
           onChangeText={(newText) => setRecipient(newText)}
           {...INVITE_INPUT_PROPS}
@@ -75,21 +71,15 @@ export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[]
           testID="share.recipient"
         />
         <InlineError message={errorMessage} style={styles.error} testID="share.recipient.error" />
-        {areGroupsLoaded && groups.length === 0 && (
-          <View style={[styles.suggestions, styles.newGroup]}>
-            <Chip
-              icon={Plus}
-              label="New group"
-              variant="tinted"
-              onPress={() => router.navigate('/sheets/group-name')}
-              testID="share.new-group"
-            />
-          </View>
-        )}
-        <GroupSuggestions
+        <RecipientSuggestions
+          contacts={getSuggestedContacts(text, otherShares, shares).filter(
+            ({ email }) => email !== user.email,
+          )}
           groups={getSuggestedGroups(text, groups, shares)}
+          offersNewGroup={areGroupsLoaded && groups.length === 0}
+          text={text}
           selectedGroupId={selectedGroup?.id}
-          onSelect={(group) => setRecipient(group?.name ?? '', group)}
+          onSelect={setRecipient}
         />
       </View>
       <View style={styles.controls}>
@@ -98,6 +88,7 @@ export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[]
           options={ROLE_OPTIONS}
           value={role}
           onChange={setRole}
+          isCompact
           style={styles.roles}
           testID="share.role"
         />
@@ -114,48 +105,9 @@ export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[]
   );
 }
 
-interface GroupSuggestionsProps {
-  groups: Group[];
-  selectedGroupId: string | undefined;
-  /** Receives null when the selected group is pressed again. */
-  onSelect: (group: Group | null) => void;
-}
-
-function GroupSuggestions({ groups, selectedGroupId, onSelect }: GroupSuggestionsProps): ReactNode {
-  const { user } = useSession();
-  if (groups.length === 0) return null;
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.suggestions}
-    >
-      {groups.map((group) => {
-        const isSelected = group.id === selectedGroupId;
-        return (
-          <Chip
-            key={group.id}
-            icon={Users}
-            label={
-              group.ownerId === user.id ? group.name : `${group.name} · ${getOwnerName(group)}`
-            }
-            variant={isSelected ? 'filled' : 'tinted'}
-            aria-selected={isSelected}
-            onPress={() => onSelect(isSelected ? null : group)}
-            testID={`share.suggestion.${group.name}`}
-          />
-        );
-      })}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   input: { minHeight: size.field, paddingHorizontal: spacing.lg },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  suggestions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  newGroup: { flexDirection: 'row' },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,6 +3,13 @@ import { emailSchema } from '@planner/core/protocol/auth';
 import type { Group, Share } from '@planner/core/protocol/sharing';
 import { normalizeEmail } from '@planner/core/text/clean-text';
 
+const MAX_SUGGESTED_CONTACT_COUNT = 8;
+
+export interface Contact {
+  displayName: string;
+  email: string;
+}
+
 export type ParsedRecipient =
   | { recipient: { email: string } | { groupId: string }; error: null }
   | { recipient: null; error: string };
@@ -35,4 +42,26 @@ export function getSuggestedGroups(
       name.toLowerCase().includes(text.trim().toLowerCase()) &&
       !shares.some(({ grantee }) => grantee.type === 'group' && grantee.groupId === id),
   );
+}
+
+function getContacts(shares: readonly Share[]): Contact[] {
+  return shares.flatMap(({ grantee }) => (grantee.type === 'user' ? grantee : []));
+}
+
+/** Returns the users of `otherShares` who are not in `shares` and whose name or address has `text`. */
+export function getSuggestedContacts(
+  text: string,
+  otherShares: readonly Share[],
+  shares: readonly Share[],
+): Contact[] {
+  const contactsByEmail = new Map(
+    getContacts(otherShares).map((contact) => [contact.email, contact]),
+  );
+  for (const { email } of getContacts(shares)) contactsByEmail.delete(email);
+  const searchText = text.trim().toLowerCase();
+  return [...contactsByEmail.values()]
+    .filter(({ displayName, email }) =>
+      `${displayName.toLowerCase()} ${email}`.includes(searchText),
+    )
+    .slice(0, MAX_SUGGESTED_CONTACT_COUNT);
 }

@@ -3,17 +3,22 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Mail from 'lucide-react-native/icons/mail';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSession } from '../../session/account-context';
 import { Avatar } from '../../ui/avatar';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { size, spacing } from '../../ui/tokens';
+import { COMPACT_FONT_SCALE, size, spacing } from '../../ui/tokens';
 import { formatMemberName } from './sharing-wording';
 
-/** With less room than this for the name, the role wraps to a line of its own. */
-const MIN_NAME_WIDTH = 148;
+/** In a narrower window an address needs the avatar's width. */
+const MIN_AVATAR_WINDOW_WIDTH = 360;
+
+/** Lets a long address wrap before its "@" and not in the middle of a word. */
+function addBreakOpportunity(text: string): string {
+  return text.replace('@', '\u200b@');
+}
 
 export interface MemberRowProps {
   /** A pressable row with a role opens the role menu. Without a role it navigates. */
@@ -56,17 +61,19 @@ function MemberRow(
 ): ReactNode {
   const { title, subtitle, warning, roleLabel, isBusy = false, onPress, testID } = props;
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  // With large text, the role goes below the name and the texts wrap.
+  const isStacked = fontScale > COMPACT_FONT_SCALE;
+  const lineProps = isStacked ? {} : ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const);
   const content = (
     <>
-      {props.avatar}
-      <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text numberOfLines={1} ellipsizeMode="middle">
-            {title}
-          </Text>
+      {!isStacked && width >= MIN_AVATAR_WINDOW_WIDTH && props.avatar}
+      <View style={[styles.body, !isStacked && styles.inlineBody]}>
+        <View style={!isStacked && styles.inlineTexts}>
+          <Text {...lineProps}>{isStacked ? addBreakOpportunity(title) : title}</Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
-              {subtitle}
+            <Text variant="caption" color="secondaryText" {...lineProps}>
+              {isStacked ? addBreakOpportunity(subtitle) : subtitle}
             </Text>
           )}
           {warning !== undefined && (
@@ -132,14 +139,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH },
+  body: { flex: 1 },
+  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inlineTexts: { flex: 1 },
   role: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   spinner: { width: size.smallIcon, height: size.smallIcon },
 });

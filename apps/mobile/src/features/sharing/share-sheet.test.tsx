@@ -1,6 +1,7 @@
 import type { Role, ShareRole } from '@planner/core/model/types';
 import type { Session } from '@planner/core/protocol/auth';
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createTestList } from '../../../../../test/support/list-builder';
 import { createProtocolDevice } from '../../../../../test/support/protocol-device';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
@@ -50,6 +51,22 @@ describe('for the owner', () => {
 
     await screen.findByTestId(`share.member.${friend.user.email}`);
     expect(await getRoles(friend)).toEqual(['view']);
+  });
+
+  test('a person from another list can be invited without typing', async () => {
+    const otherList = await createTestList(app.device, { title: 'Party' });
+    await app.device.waitUntilSynced();
+    await openSheet();
+    await submitInvite(friend.user.email);
+    await screen.findByTestId(`share.member.${friend.user.email}`);
+    await userEvent.press(screen.getByTestId('share.confirm'));
+    await act(() => router.push(`/sheets/share/${otherList.rootId}`));
+
+    await userEvent.press(await screen.findByTestId(`share.suggestion.${friend.user.email}`));
+    await userEvent.press(screen.getByTestId('share.invite'));
+
+    await screen.findByTestId(`share.member.${friend.user.email}`);
+    expect(await getRoles(friend)).toEqual(['edit', 'edit']);
   });
 
   test('a user without groups can start one', async () => {
