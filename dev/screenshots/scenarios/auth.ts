@@ -55,7 +55,12 @@ export const scenarios: Scenario[] = [
       await openPath('/magic-link?token=expired');
       await captureState('magic-link-signed-in');
 
+      // The request waits until the route is removed.
+      await page.route('**/auth/verify', () => {});
       await page.getByTestId('magic-link.confirm').click();
+      await captureState('magic-link-pending');
+
+      await page.unrouteAll();
       await page.getByTestId('magic-link.error').waitFor();
       await captureState('magic-link-refused');
 

@@ -1,6 +1,6 @@
 import { PROTOCOL_VERSION_HEADER } from '@planner/core/protocol/http';
 import type { Page } from 'playwright-core';
-import type { Scenario } from '../scenario';
+import { ALL_DEVICES, type Scenario } from '../scenario';
 
 /** Reloads the page with a SQLite worker that replaces `originalSql` in every statement. */
 async function reloadWithReplacedSql(
@@ -53,7 +53,7 @@ export const scenarios: Scenario[] = [
       await reloadWithReplacedSql(page, 'from "attribute_def"', 'invalid');
       await page.getByTestId('home.list.Weekly').click();
       await page.getByTestId('error').waitFor();
-      await captureState('crashed-screen');
+      await captureState('crashed-screen', ALL_DEVICES);
       // React logs the error that this scenario causes.
       errors.length = 0;
     },

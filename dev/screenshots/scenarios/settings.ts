@@ -18,7 +18,7 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('password.cancel').click();
 
       await page.getByTestId('settings.crash-reports').click();
-      await page.getByTestId('settings.delete-account').scrollIntoViewIfNeeded();
+      await page.mouse.wheel(0, 1000);
       await captureState('settings-end');
 
       await page.getByTestId('settings.delete-account').click();

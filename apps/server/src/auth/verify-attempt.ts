@@ -29,7 +29,7 @@ export async function verifyCode(
   if (!(await verifySecret(attempt.codeHash, code))) {
     throw new HttpError(400, {
       code: 'wrongCode',
-      message: "That code isn't right. Check the latest e-mail.",
+      message: "That code isn't right. Use the latest one.",
       field: 'code',
     });
   }

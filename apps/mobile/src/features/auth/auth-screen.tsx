@@ -7,8 +7,8 @@ import { Text } from '../../ui/text';
 import { size, spacing } from '../../ui/tokens';
 
 const MAX_FORM_WIDTH = 460;
-/** In a shorter window the illustration would push the buttons off the screen. */
-const MIN_ILLUSTRATED_HEIGHT = 640;
+/** In a shorter window the illustration and the space above it would push the footer off screen. */
+const MIN_SPACIOUS_HEIGHT = 640;
 /** A taller window, as on a tablet, centres a phone-sized area that holds the form. */
 const MAX_PHONE_HEIGHT = 900;
 
@@ -26,12 +26,13 @@ interface AuthScreenProps {
 export function AuthScreen(props: AuthScreenProps): ReactNode {
   const { illustration, title, subtitle, onBack, footer, children, testID } = props;
   const { height, fontScale } = useWindowDimensions();
+  const hasSpareHeight = height / fontScale >= MIN_SPACIOUS_HEIGHT;
   const paddingTop = Math.max((height - MAX_PHONE_HEIGHT * fontScale) / 2, spacing.lg);
   return (
     <Screen testID={testID}>
-      <TopBar onBack={onBack} />
+      {(onBack || hasSpareHeight) && <TopBar onBack={onBack} />}
       <FormScrollView contentStyle={[styles.content, { paddingTop }]}>
-        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && illustration}
+        {hasSpareHeight && illustration}
         <View style={styles.heading}>
           <Text role="heading" variant="title">
             {title}

@@ -45,6 +45,15 @@ describe('sign-in', () => {
     expect(screen.getByTestId('sign-in.email')).toHaveDisplayValue('pat@example.com');
   });
 
+  test('passes the typed address on to sign-up', async () => {
+    await app.launch();
+    await enterText('sign-in.email', 'pat+lists@example.com');
+
+    await pressElement('sign-in.sign-up');
+
+    expect(await screen.findByTestId('sign-up.email')).toHaveDisplayValue('pat+lists@example.com');
+  });
+
   test('accepts a mailed code that is pasted with a space', async () => {
     const { email } = app.session.user;
     await app.launch();

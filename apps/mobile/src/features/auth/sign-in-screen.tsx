@@ -67,7 +67,8 @@ export function SignInScreen(): ReactNode {
       footer={{
         question: 'New here?',
         label: 'Create an account',
-        onPress: () => router.navigate('/sign-up'),
+        onPress: () =>
+          router.navigate({ pathname: '/sign-up', params: { email: form.getValues('email') } }),
         testID: 'sign-in.sign-up',
       }}
       testID="sign-in"

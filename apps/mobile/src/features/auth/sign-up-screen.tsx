@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { MIN_PASSWORD_LENGTH } from '@planner/core/limits';
 import { signUpRequestSchema, type SignUpRequest } from '@planner/core/protocol/auth';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -20,9 +20,10 @@ export function SignUpScreen(): ReactNode {
   const { authClient } = useServices();
   const { requestCode } = useMailedCode();
   const router = useRouter();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useForm<SignUpRequest>({
     resolver: yupResolver(signUpRequestSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email, password: '' },
   });
   const { errors, isSubmitting } = useFormState({ control: form.control });
 

@@ -1,4 +1,5 @@
 import { getLists } from '@planner/client/queries/lists';
+import { formatCount } from '@planner/core/text/format-count';
 import { useMutation } from '@tanstack/react-query';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -17,7 +18,7 @@ import { showToast } from '../../ui/toast';
 import { FormPage } from '../../navigation/form-page';
 
 export function DeleteAccountScreen(): ReactNode {
-  const { accountApi, dialogs } = useServices();
+  const { accountApi, dialogs, locale } = useServices();
   const { token, user } = useSession();
   const { signOut } = useSessionActions();
   const { data: lists = [] } = useLocalQuery({ queryKey: ['lists'], queryFn: getLists });
@@ -50,7 +51,11 @@ export function DeleteAccountScreen(): ReactNode {
       >
         <CardRow
           icon={ListTree}
-          title={ownedListCount > 1 ? `Your ${ownedListCount} lists` : 'Your lists'}
+          title={
+            ownedListCount > 1
+              ? `Your ${formatCount(ownedListCount, 'list', locale.languageTag)}`
+              : 'Your lists'
+          }
           subtitle="Including Trash and the lists you share"
         />
         <CardRow

@@ -45,7 +45,7 @@ export function PasswordSheet(): ReactNode {
 
   return (
     <Sheet
-      title={account?.hasPassword === false ? 'Set a password' : 'Change password'}
+      title="Password"
       onCancel={goBack}
       confirm={{ label: 'Save', isLoading: isSubmitting, onPress: () => void submitForm() }}
       testID="password"

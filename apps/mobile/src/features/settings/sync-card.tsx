@@ -1,4 +1,5 @@
 import type { SyncStatus } from '@planner/client/types';
+import { formatNumber } from '@planner/core/numbers/format-number';
 import { formatCount } from '@planner/core/text/format-count';
 import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -8,11 +9,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSyncStatus } from '../../data/use-sync-status';
 import { useServices } from '../../services/services-context';
 import { useClient } from '../../session/account-context';
 import { BarButton } from '../../ui/bar-button';
 import { Card, CardRow, type CardRowProps } from '../../ui/card';
+import { spacing } from '../../ui/tokens';
 import { useUnsyncedTexts } from '../sync-status/use-unsynced-texts';
 
 const CONNECTION_ROWS: Record<SyncStatus['connection'], CardRowProps> = {
@@ -42,21 +45,22 @@ export function SyncCard(): ReactNode {
             : `${formatCount(pendingOperationCount, 'change', locale.languageTag)} waiting on this phone`
         }
         trailing={
-          connection === 'sessionExpired' ? (
-            <BarButton
-              label="Sign in"
-              onPress={() => router.navigate('/sign-in')}
-              testID="settings.sync.sign-in"
-            />
-          ) : (
-            connection === 'offline' && (
+          <View style={styles.action}>
+            {connection === 'sessionExpired' && (
+              <BarButton
+                label="Sign in"
+                onPress={() => router.navigate('/sign-in')}
+                testID="settings.sync.sign-in"
+              />
+            )}
+            {connection === 'offline' && (
               <BarButton
                 label="Retry"
                 onPress={() => client.requestSync()}
                 testID="settings.sync.retry"
               />
-            )
-          )
+            )}
+          </View>
         }
         testID="settings.sync.status"
       />
@@ -65,7 +69,7 @@ export function SyncCard(): ReactNode {
           icon={CircleAlert}
           iconColor="danger"
           title="Couldn't sync"
-          value={String(unsyncedTextCount)}
+          value={formatNumber(unsyncedTextCount, locale.languageTag)}
           hasChevron
           onPress={() => router.navigate('/settings/unsynced')}
           testID="settings.sync.unsynced"
@@ -74,3 +78,6 @@ export function SyncCard(): ReactNode {
     </Card>
   );
 }
+
+// Cancels the button's padding, so that its text ends where the values of other rows do.
+const styles = StyleSheet.create({ action: { marginRight: -spacing.md } });
