@@ -171,7 +171,7 @@ test('a screen whose query fails shows the error screen with a way to Home', asy
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const { rootId } = await createWeeklyList();
   await app.renderSignedIn();
-  failStatements(app.services, 'from "attribute_def"');
+  failStatements(app.services, 'from attribute_def');
   await app.launch(`/items/${rootId}`);
 
   await pressElement('error.home');
