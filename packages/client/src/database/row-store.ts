@@ -95,14 +95,19 @@ function compileWrite(write: RowWrite): CompiledQuery {
   );
 }
 
+/** Inserts `batch.itemValues` in key order, which visits each page of the table once. */
 function compileValueInsert(rootId: string, batch: RowBatch): CompiledQuery {
   const entries = getColumnValues(batch, 'id').map((id, index) => [id, batch.itemValues?.[index]]);
   return CompiledQuery.raw(
-    `insert into attribute_value (item_id, def_id, root_id, value)
-    select item.key, def.key, ?, nullif(item.value -> def.key, 'null')
-    from jsonb_each(?) as item, jsonb_each(item.value) as def where true
+    `with entry as materialized (
+      select value ->> '$[0]' as item_id, jsonb_extract(value, '$[1]') as item_values
+      from jsonb_each(?) order by item_id
+    )
+    insert into attribute_value (item_id, def_id, root_id, value)
+    select item_id, def.key, ?, nullif(item_values -> def.key, 'null')
+    from entry, jsonb_each(item_values) as def where true
     on conflict do update set value = excluded.value`,
-    [rootId, JSON.stringify(Object.fromEntries(entries))],
+    [JSON.stringify(entries), rootId],
   );
 }
 
