@@ -1,12 +1,16 @@
-import type { AttributeDef, Value } from '@planner/core/model/types';
+import type { AttributeDef, AttributeType, Value } from '@planner/core/model/types';
 import { sql } from 'kysely';
 import type { LocalDatabase } from '../database/schema';
+import { getInheritedValues } from './inherited-values';
 import { selectJsonElements } from './json-elements';
 import { selectPreorder } from './preorder';
 
+/** The date of a day applies to its plans, whereas the amount of an assembly is not that of a part. */
+const INHERITED_TYPES: AttributeType[] = ['text', 'choice', 'date'];
+
 export interface Grouping {
   def: Pick<AttributeDef, 'id' | 'type' | 'options' | 'groupOrder'>;
-  /** Groups every leaf below the item instead of its children. */
+  /** Groups every leaf below the item instead of its children. A leaf can inherit its value. */
   includesAllLeaves: boolean;
   locale: string;
 }
@@ -47,7 +51,22 @@ export async function getGroupMembers(
     ) as columns_json
     from (${members}) as member where not (checked and ${hidesChecked})
   `.execute(database);
-  return JSON.parse(rows[0]?.columnsJson ?? '') as GroupMembers;
+  const groupMembers = JSON.parse(rows[0]?.columnsJson ?? '') as GroupMembers;
+  if (!includesAllLeaves || !INHERITED_TYPES.includes(def.type)) return groupMembers;
+
+  const { parentIds, values } = groupMembers;
+  const itemIds = [...new Set(parentIds.filter((_parentId, index) => values[index] === null))];
+  const inheritedValues = await getInheritedValues(database, {
+    itemIds,
+    topId: itemId,
+    defId: def.id,
+  });
+  return {
+    ...groupMembers,
+    values: parentIds.map(
+      (parentId, index) => values[index] ?? inheritedValues.get(parentId) ?? null,
+    ),
+  };
 }
 
 /**

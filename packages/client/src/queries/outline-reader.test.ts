@@ -182,6 +182,30 @@ describe('grouping', () => {
     expect(lines).toEqual(['[2]', 'Basil', 'Lemons', '[10]', 'Rice', 'Flour', '[null]', 'Candles']);
   });
 
+  test("with includesAllLeaves a leaf without a value takes its nearest ancestor's", async () => {
+    const sauce = { title: 'Sauce', children: ['Basil'] };
+    const dough = { title: 'Dough', values: { aisle: '10' }, children: ['Flour'] };
+    const { readOutline } = await openOutline([
+      { title: 'Pizza', values: { aisle: '2' }, children: [sauce, dough] },
+      { title: 'Party', children: ['Candles'] },
+    ]);
+
+    const lines = getLines(await readOutline({ grouping: ALL_LEAVES_BY_AISLE }));
+
+    expect(lines).toEqual(['[2]', 'Basil', '[10]', 'Flour', '[null]', 'Candles']);
+  });
+
+  test('with includesAllLeaves a leaf inherits no number', async () => {
+    const { readOutline } = await openOutline([
+      { title: 'Pizza', values: { quantity: 2 }, children: ['Basil'] },
+    ]);
+    const def = { ...BY_AISLE.def, id: 'quantity', type: 'number' } as const;
+
+    const lines = getLines(await readOutline({ grouping: { ...ALL_LEAVES_BY_AISLE, def } }));
+
+    expect(lines).toEqual(['[null]', 'Basil']);
+  });
+
   test('regroups an item when its value changes', async () => {
     const { rootId, ids, readOutline } = await openOutline(['Salt']);
     await readOutline({ grouping: BY_AISLE });
