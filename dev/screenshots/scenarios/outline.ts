@@ -84,6 +84,11 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('group-by.all-leaves').click();
       await page.getByTestId('group-by.attribute.category').click();
       await captureState('all-leaves');
+      await openItem('Lisbon in May');
+      await page.getByTestId('group-by.open').filter({ visible: true }).click();
+      await page.getByTestId('group-by.all-leaves').click();
+      await page.getByTestId('group-by.attribute.date').click();
+      await captureState('itinerary');
       await openItem('Moving day');
       await captureState('view-only');
       await page.getByTestId('item.menu').filter({ visible: true }).click();
@@ -150,11 +155,17 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'first-download',
-    async run({ page, openItem, captureState, backend }) {
+    async run({ page, captureState, backend }) {
       // The route handler never answers, so the download stays at its start.
       await page.route('**/items?*', () => {});
-      await backend.addList('sam', { title: 'Garden', template: 'blank', items: ['Spade'] });
-      await openItem('Garden');
+      const { rootId } = await backend.addList('sam', {
+        title: 'Garden',
+        template: 'blank',
+        items: ['Spade'],
+      });
+      // `openPath` would wait for that request.
+      await page.evaluate(`router.push('/items/${rootId}')`);
+      await page.getByTestId('item.downloading').waitFor();
       await captureState('first-download');
     },
   },

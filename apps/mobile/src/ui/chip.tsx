@@ -79,7 +79,9 @@ export function RadioChip({ isSelected, ...props }: RadioChipProps): ReactNode {
 const styles = StyleSheet.create({
   target: { minHeight: size.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   chip: {
+    minWidth: size.touchTarget,
     minHeight: 34,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -87,6 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   outlined: { borderWidth: 1 },
-  dense: { justifyContent: 'center', paddingHorizontal: spacing.sm },
+  dense: { paddingHorizontal: spacing.sm },
   text: { flexShrink: 1, fontSize: 14 },
 });

@@ -101,7 +101,13 @@ export function FillInCard({ page, def, rowIds }: FillInCardProps): ReactNode {
         key={item.id}
         def={def}
         label={`${def.name} of ${item.title}`}
-        heading={<FillInHeading title={item.title} caption={titlesById.get(item.parentId ?? '')} />}
+        heading={
+          <FillInHeading
+            wrapsControl
+            title={item.title}
+            caption={titlesById.get(item.parentId ?? '')}
+          />
+        }
         value={item.values[def.id] ?? null}
         precedingValue={precedingSibling?.values[def.id]}
         isMixed={false}

@@ -78,7 +78,7 @@ function RemoteHighlight({ list }: { list: ListOverview }): ReactNode {
 function getListDetails(list: ListOverview, currentTime: Date, locale: string): string[] {
   const { itemCount, ownerName, role, updatedAt } = list;
   return [
-    formatCount(itemCount, 'item', locale),
+    itemCount === 0 ? 'No items' : formatCount(itemCount, 'item', locale),
     formatRelativeTime(updatedAt, currentTime, locale),
     ...(role === 'owner' ? [] : [`from ${ownerName}`]),
     ...(role === 'view' ? ['View only'] : []),

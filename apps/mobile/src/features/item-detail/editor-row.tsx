@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   labelText: { flexShrink: 1, paddingVertical: ROW_TEXT_PADDING },
   control: {
     flexGrow: 1,
+    maxWidth: '100%',
     alignSelf: 'stretch',
     minHeight: size.row,
     flexDirection: 'row',

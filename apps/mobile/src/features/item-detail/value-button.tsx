@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
+import { size, spacing } from '../../ui/tokens';
 import { getPlaceholder, type EditorProps } from './editor-props';
 import { useValueLayout } from './editor-row';
 
@@ -26,7 +26,7 @@ export function ValueButton({ editor }: { editor: EditorProps }): ReactNode {
         Keyboard.dismiss();
         setIsExpanded(!isExpanded);
       }}
-      style={[styles.button, valueLayout]}
+      style={[styles.button, editor.heading ? styles.compact : valueLayout]}
       testID={`${testID}.button`}
     >
       <Text color={isExpanded ? 'tint' : collapsedColor} style={styles.text}>
@@ -38,5 +38,7 @@ export function ValueButton({ editor }: { editor: EditorProps }): ReactNode {
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', paddingVertical: spacing.sm },
+  // A heading takes the rest of the row.
+  compact: { flexShrink: 1, minWidth: size.touchTarget + spacing.md, minHeight: size.row },
   text: { textAlign: 'right' },
 });

@@ -11,7 +11,7 @@ import { Pressable } from '../../ui/pressable';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { TemplateIcon } from '../../ui/template-icon';
 import { Text } from '../../ui/text';
-import { size, spacing } from '../../ui/tokens';
+import { COMPACT_FONT_SCALE, size, spacing, typography } from '../../ui/tokens';
 import { Breadcrumb } from './breadcrumb';
 import { ItemProgress } from './item-progress';
 import { ItemSummary } from './item-summary';
@@ -39,7 +39,12 @@ interface ItemHeaderProps {
 export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderProps): ReactNode {
   const { item, list, canEdit } = page;
   const actions = useItemActions(page);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const firstLineStyle = {
+    height:
+      typography.title.lineHeight * Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE) +
+      2 * spacing.xs,
+  };
   const isRoot = item.parentId === null;
   const openDetails = () => actions.openDetails(item.id);
 
@@ -54,7 +59,7 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
               checked={item.checked}
               disabled={!canEdit}
               onChange={(checked) => void actions.setChecked([item.id], checked)}
-              style={styles.checkbox}
+              style={[styles.checkbox, firstLineStyle]}
               testID="item.checkbox"
             />
           )}
@@ -81,7 +86,7 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
               icon={Info}
               label="Details"
               onPress={openDetails}
-              style={styles.detailsButton}
+              style={[styles.detailsButton, firstLineStyle]}
               testID="item.details"
             />
           )}

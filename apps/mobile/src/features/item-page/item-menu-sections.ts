@@ -194,7 +194,12 @@ export function useDeletionSection(page: ItemPage): MenuAction[] {
   }
 
   return [
-    { id: 'trash', label: 'Trash', icon: ArchiveRestore, onPress: () => router.push('/trash') },
+    {
+      id: 'trash',
+      label: 'Open Trash',
+      icon: ArchiveRestore,
+      onPress: () => router.push('/trash'),
+    },
     {
       id: 'delete',
       label: isRoot ? 'Delete list' : 'Delete',

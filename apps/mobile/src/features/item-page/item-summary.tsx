@@ -50,6 +50,19 @@ export function ItemSummary({ page }: { page: ItemPage }): ReactNode {
           </Text>
         </Pressable>
       )}
+      {showsUnsetFields && notes === '' && (
+        <Pressable
+          label="Add notes"
+          hitSlop={spacing.sm}
+          onPress={() => openDetails(item.id, { field: 'notes' })}
+          style={styles.notes}
+          testID="item.add-notes"
+        >
+          <Text variant="label" color="secondaryText">
+            Add notes
+          </Text>
+        </Pressable>
+      )}
       <View style={styles.values}>
         {defs.map((def) => {
           const value = item.values[def.id];
@@ -65,33 +78,19 @@ export function ItemSummary({ page }: { page: ItemPage }): ReactNode {
         })}
         {showsUnsetFields &&
           getUnsetDefs(page).map((def) => (
-            <UnsetFieldChip
+            <Chip
               key={def.id}
-              name={def.name}
+              variant="outlined"
+              icon={Plus}
+              text={def.name}
+              label={`Add ${def.name}`}
               onPress={() => openDetails(item.id, { defId: def.id })}
               testID={`item.value.${def.id}`}
             />
           ))}
-        {showsUnsetFields && notes === '' && (
-          <UnsetFieldChip
-            name="Notes"
-            onPress={() => openDetails(item.id, { field: 'notes' })}
-            testID="item.add-notes"
-          />
-        )}
       </View>
     </>
   );
-}
-
-interface UnsetFieldChipProps {
-  name: string;
-  onPress: () => void;
-  testID: string;
-}
-
-function UnsetFieldChip({ name, ...props }: UnsetFieldChipProps) {
-  return <Chip {...props} variant="outlined" icon={Plus} text={name} label={`Add ${name}`} />;
 }
 
 const styles = StyleSheet.create({

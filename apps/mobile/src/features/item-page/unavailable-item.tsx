@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useSyncStatus } from '../../data/use-sync-status';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
 import { TopBar } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
 import { UnavailableItemState } from './unavailable-item-state';
@@ -19,7 +20,9 @@ export function UnavailableItem(): ReactNode {
     <>
       <TopBar onBack={goBack} />
       {isDownloading ? (
-        <ActivityIndicator aria-label="Downloading" color={colors.tint} style={styles.spinner} />
+        <EmptyState title="Getting this list" testID="item.downloading">
+          <ActivityIndicator aria-label="Downloading" color={colors.tint} />
+        </EmptyState>
       ) : (
         <UnavailableItemState
           message={
@@ -33,7 +36,3 @@ export function UnavailableItem(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-});

@@ -92,7 +92,15 @@ export function MoveSheet(): ReactNode {
 
   function renderPicker(): ReactNode {
     if (!targetLists || !pathIds) return null;
-    if (!sourceList) return <EmptyState icon={ListX} title={REJECTION_MESSAGES.listNotFound} />;
+    if (!sourceList) {
+      return (
+        <EmptyState
+          icon={ListX}
+          title={REJECTION_MESSAGES.listNotFound}
+          message="It was deleted, or it is no longer shared with you."
+        />
+      );
+    }
     if (targetLists.length === 0) {
       const message = isMove ? REJECTION_MESSAGES.forbidden : 'Make a list of your own first.';
       return <EmptyState icon={ListX} title="No list to edit" message={message} />;
@@ -133,14 +141,16 @@ export function MoveSheet(): ReactNode {
         }}
         testID="move"
       >
-        <View style={styles.search}>
-          <SearchField
-            label={isMove ? 'Search this list' : 'Search your lists'}
-            value={searchText}
-            onChangeText={changeSearchText}
-            testID="move.search"
-          />
-        </View>
+        {sourceList && targetLists?.length !== 0 && (
+          <View style={styles.search}>
+            <SearchField
+              label={isMove ? 'Search this list' : 'Search your lists'}
+              value={searchText}
+              onChangeText={changeSearchText}
+              testID="move.search"
+            />
+          </View>
+        )}
         {renderPicker()}
       </Sheet>
     </TintProvider>

@@ -27,9 +27,10 @@ export function useScrollToItem(
     if (outline.rowsById.has(itemId)) scrolledItemIdRef.current = itemId;
     const viewportHeight = list.getWindowSize().height;
     const currentOffset = scrollOffset.get();
-    const minOffset = getRowTop(list, index + 1) + TOAST_CLEARANCE - viewportHeight;
-    const offset = Math.min(Math.max(currentOffset, minOffset), getRowTop(list, index));
-    if (offset === currentOffset) return;
+    const maxOffset = getRowTop(list, index);
+    const minOffset = getRowTop(list, index + 1) - viewportHeight;
+    if (currentOffset >= minOffset && currentOffset <= maxOffset) return;
+    const offset = Math.min(Math.max(currentOffset, minOffset + TOAST_CLEARANCE), maxOffset);
     // FlashList's scrollToIndex renders synchronously in steps, and can exceed React's update depth.
     list.scrollToOffset({ offset, animated: Math.abs(offset - currentOffset) < viewportHeight });
   }, [itemId, listRef, outline, scrollOffset]);

@@ -4,7 +4,7 @@ import { Text } from '../../ui/text';
 import { getHighlightColor, useTheme } from '../../ui/theme';
 import type { TextRange } from './amount-range';
 
-const HORIZONTAL_PADDING = 3;
+const HORIZONTAL_PADDING = 2;
 /** Hebrew and Arabic, whose characters are not drawn in the order of their indexes. */
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
 
@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
   highlight: {
     marginHorizontal: -HORIZONTAL_PADDING,
     paddingHorizontal: HORIZONTAL_PADDING,
-    borderRadius: 6,
+    borderRadius: 5,
   },
 });

@@ -19,7 +19,7 @@ import { formatRemainingDays } from './remaining-days';
 import { TrashRow } from './trash-row';
 
 const INITIAL_LIMIT = 100;
-const RETENTION_TEXT = `Deleted lists and items stay\u00A0here for ${TRASH_RETENTION_DAYS}\u00A0days.`;
+const RETENTION_TEXT = `Deleted lists and items stay\u00A0here\u00A0for\u00A0${TRASH_RETENTION_DAYS}\u00A0days.`;
 
 export function TrashScreen(): ReactNode {
   const { goBack, openItem } = useAppNavigation();
