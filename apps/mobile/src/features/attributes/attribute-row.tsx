@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useServices } from '../../services/services-context';
 import { CardSeparator } from '../../ui/card';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
@@ -34,6 +35,7 @@ export function AttributeRow(props: AttributeRowProps): ReactNode {
   const { def, index, rowCount, canEdit, attributeDrag, onOpen, onDrop, onMove } = props;
   const { drag, storeHeight, getHeights, startDrag, moveDrag, endDrag } = attributeDrag;
   const { colors } = useTheme();
+  const locale = useServices().locale.languageTag;
   const defId = def.id;
 
   const gesture = usePanGesture({
@@ -69,7 +71,7 @@ export function AttributeRow(props: AttributeRowProps): ReactNode {
   });
   const liftStyle = useAnimatedStyle(() => ({ opacity: drag.get()?.fromIndex === index ? 1 : 0 }));
 
-  const description = describeAttribute(def);
+  const description = describeAttribute(def, locale);
   const isLast = index === rowCount - 1;
   const moveActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: 'Move up' }] : []),

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { parseTrimmedText, useAutosavedField } from '../../forms/use-autosaved-field';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
 import { Card, CardRow } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { EditingSheet } from '../item-detail/editing-sheet';
@@ -23,6 +24,7 @@ import { useAttributeActions } from './use-attribute-actions';
 /** Edits one definition in place. */
 export function AttributeSheet(): ReactNode {
   const { rootId = '', defId } = useLocalSearchParams<{ rootId?: string; defId?: string }>();
+  const locale = useServices().locale.languageTag;
 
   function renderContent({ defs, canEdit }: ItemPage): ReactNode {
     const def = defs.find(({ id }) => id === defId);
@@ -40,7 +42,7 @@ export function AttributeSheet(): ReactNode {
       return <AttributeForm def={def} otherDefs={defs.filter((other) => other !== def)} />;
     return (
       <Card>
-        <CardRow title={def.name} subtitle={describeAttribute(def)} />
+        <CardRow title={def.name} subtitle={describeAttribute(def, locale)} />
       </Card>
     );
   }

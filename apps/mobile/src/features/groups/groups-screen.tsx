@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { NeedsConnectionBanner } from '../../forms/needs-connection-banner';
 import { ServerQueryFallback } from '../../forms/server-query-fallback';
+import { useServices } from '../../services/services-context';
 import { useSession } from '../../session/account-context';
 import { Button } from '../../ui/button';
 import { Card, CardRow } from '../../ui/card';
@@ -24,6 +25,7 @@ export function GroupsScreen(): ReactNode {
 function GroupsContent(): ReactNode {
   const router = useRouter();
   const { user } = useSession();
+  const locale = useServices().locale.languageTag;
   const query = useGroups();
   const openNewGroup = () => router.navigate('/sheets/group-name');
 
@@ -50,7 +52,7 @@ function GroupsContent(): ReactNode {
           <GroupRow
             key={group.id}
             name={group.name}
-            subtitle={formatGroupSummary(group, user.id)}
+            subtitle={formatGroupSummary(group, user.id, locale)}
             onPress={() => router.navigate(`/groups/${group.id}`)}
             testID={`groups.group.${group.name}`}
           />

@@ -1,19 +1,17 @@
 import { getItemLinks, type ItemLink } from '@planner/client/queries/links';
 import type { LinkKind } from '@planner/core/model/types';
-import { formatNumber } from '@planner/core/numbers/format-number';
 import { quoteTitle } from '@planner/core/text/quote-title';
 import { useRouter } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { useServices } from '../../services/services-context';
 import { Card, CardRow } from '../../ui/card';
+import { useRowLimit } from '../../ui/use-row-limit';
 import { isDependency, LinkRow } from './link-row';
 
-const PAGE_LINK_COUNT = 20;
+const INITIAL_LINK_COUNT = 20;
 
 interface LinksPanelProps {
   rootId: string;
@@ -52,12 +50,11 @@ function LinkCard({
 }: LinkCardProps) {
   const router = useRouter();
   const { openItem } = useAppNavigation();
-  const locale = useServices().locale.languageTag;
   const removeLink = useRemoveLink();
-  const [maxLinkCount, setMaxLinkCount] = useState(PAGE_LINK_COUNT);
+  const { rowLimit, moreRow } = useRowLimit(links.length, INITIAL_LINK_COUNT, `${testID}.showMore`);
   return (
     <Card title={title} testID={testID}>
-      {links.slice(0, maxLinkCount).map((link) => (
+      {links.slice(0, rowLimit).map((link) => (
         <LinkRow
           key={link.id}
           link={link}
@@ -66,16 +63,7 @@ function LinkCard({
           onRemove={() => void removeLink(link)}
         />
       ))}
-      {links.length > maxLinkCount && (
-        <CardRow
-          icon={ChevronDown}
-          title="Show more"
-          titleColor="tint"
-          value={formatNumber(links.length - maxLinkCount, locale)}
-          onPress={() => setMaxLinkCount(maxLinkCount + PAGE_LINK_COUNT)}
-          testID={`${testID}.showMore`}
-        />
-      )}
+      {moreRow}
       <CardRow
         icon={Plus}
         title={addLabel}

@@ -7,7 +7,7 @@ import { useServices } from '../../services/services-context';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { size, spacing, typography } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { BuildCountStepper } from './build-count-stepper';
 import {
   describeExcludedAssemblies,
@@ -37,7 +37,8 @@ function CostProgress({ totals, locale }: { totals: Cost[]; locale: string }) {
   ));
 }
 
-const LINK_HIT_SLOP = (size.touchTarget - typography.caption.lineHeight) / 2;
+/** Makes a caption 44 points high. Most of it is below, away from the Shop button. */
+const LINK_HIT_SLOP = { top: 6, bottom: 20, left: spacing.sm, right: spacing.sm };
 
 /** Says that prices are missing. For an editor it leads to their fields. */
 function MissingPrices({ text, onPress }: { text: string; onPress: (() => void) | undefined }) {

@@ -3,6 +3,7 @@ import type { Part } from '@planner/core/rollup/types';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useServices } from '../../services/services-context';
@@ -105,7 +106,7 @@ export function TotalsView({ page, renderHeader, onScroll }: ItemViewProps): Rea
         testID="totals.list"
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={KeyboardAwareScrollView}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
         ListHeaderComponent={
           <>

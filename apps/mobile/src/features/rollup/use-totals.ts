@@ -20,7 +20,7 @@ export function useTotals(rootId: string, itemId: string): TotalsState {
   const { executeOperations } = useExecute();
   const [mode, setMode] = useState<TotalsMode>('parts');
   const [buildCount, changeBuildCount] = useState(1);
-  // A step that is checked here keeps its row until the mode changes, so the tick can be undone.
+  // A step that is checked here keeps its row until the mode changes, so it can be unchecked.
   const [retainedItemIds, setRetainedItemIds] = useState<string[]>([]);
 
   const options = {

@@ -1,6 +1,8 @@
+import { formatNumber } from '@planner/core/numbers/format-number';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/services-context';
 import { useSession } from '../../session/account-context';
 import { Avatar } from '../../ui/avatar';
 import { Pressable } from '../../ui/pressable';
@@ -17,17 +19,21 @@ const AVATAR_OVERLAP = 8;
 export function MemberAvatars({ rootId }: { rootId: string }): ReactNode {
   const { colors } = useTheme();
   const { user } = useSession();
+  const locale = useServices().locale.languageTag;
   const router = useRouter();
   const members = useListSharing(rootId).data?.members.filter(({ userId }) => userId !== user.id);
   if (!members?.length) return null;
 
   const visibleMembers = members.slice(0, MAX_AVATAR_COUNT);
   const hiddenCount = members.length - visibleMembers.length;
+  const hiddenCountText = formatNumber(hiddenCount, locale);
   const names = visibleMembers.map((member) => member.displayName).join(', ');
   return (
     <Pressable
       label={
-        hiddenCount > 0 ? `Shared with ${names} and ${hiddenCount} more` : `Shared with ${names}`
+        hiddenCount > 0
+          ? `Shared with ${names} and ${hiddenCountText} more`
+          : `Shared with ${names}`
       }
       onPress={() => router.navigate(`/sheets/share/${rootId}`)}
       style={styles.button}
@@ -43,7 +49,7 @@ export function MemberAvatars({ rootId }: { rootId: string }): ReactNode {
       ))}
       {hiddenCount > 0 && (
         <Text variant="caption" weight="semibold" color="secondaryText" allowFontScaling={false}>
-          +{hiddenCount}
+          +{hiddenCountText}
         </Text>
       )}
     </Pressable>

@@ -7,10 +7,6 @@ export const ROLE_LABELS: Record<Role, string> = {
   view: 'Can view',
 };
 
-export function formatMemberCount(memberCount: number): string {
-  return memberCount === 1 ? '1 member' : `${memberCount} members`;
-}
-
 export function formatMemberName(displayName: string, isCurrentUser: boolean): string {
   return isCurrentUser ? `${displayName} (you)` : displayName;
 }
