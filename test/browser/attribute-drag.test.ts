@@ -5,6 +5,7 @@ import { waitUntil } from '../support/wait-until';
 
 /** For building the bundle on a cold Metro cache. */
 const START_TIMEOUT_MS = 400_000;
+const ACTIVATION_DISTANCE = 5;
 const DEF_COUNT = 20;
 
 let harness: PreviewHarness;
@@ -41,6 +42,8 @@ async function openAttributes(): Promise<void> {
 async function dragRowToEdge(defId: string, pointerY: number): Promise<void> {
   const { page } = app;
   const start = await pressDown(page, page.getByTestId(`attributes.row.${defId}.handle`));
+  // The gesture counts its translation from the move that activates it.
+  await page.mouse.move(start.x, start.y + Math.sign(pointerY - start.y) * ACTIVATION_DISTANCE);
   await page.mouse.move(start.x, pointerY, { steps: 8 });
   await app.waitUntilIdle();
   await page.mouse.up();

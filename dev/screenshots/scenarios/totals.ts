@@ -51,6 +51,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'loading',
+    async run({ page, openItem, captureState }) {
+      await openItem('Garage workbench');
+      // The SQLite worker gets no more statements, so the totals never arrive.
+      await page.evaluate('Worker.prototype.postMessage = () => {}');
+      await page.getByTestId('item.view.totals').click();
+      await page.getByTestId('totals.loading').waitFor();
+      await captureState('loading');
+    },
+  },
+  {
     name: 'edge-cases',
     async run(context) {
       const { page, backend, captureState } = context;

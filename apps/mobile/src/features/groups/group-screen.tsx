@@ -47,7 +47,7 @@ function UnavailableGroup(): ReactNode {
     <EmptyState
       icon={Users}
       title="This group isn't available"
-      message="It was deleted, or you are no longer a member."
+      message="It was deleted, or you are no longer one of its members."
       testID="group.unavailable"
     >
       <Button
