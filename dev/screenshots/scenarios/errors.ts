@@ -50,7 +50,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'crash',
     async run({ page, captureState, errors }) {
-      await reloadWithReplacedSql(page, 'from "attribute_def"', 'invalid');
+      await reloadWithReplacedSql(page, 'from attribute_def', 'invalid');
       await page.getByTestId('home.list.Weekly').click();
       await page.getByTestId('error').waitFor();
       await captureState('crashed-screen', ALL_DEVICES);

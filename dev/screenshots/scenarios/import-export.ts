@@ -39,6 +39,11 @@ export const scenarios: Scenario[] = [
       await openPath('/sheets/import');
       await captureState('source', ALL_DEVICES);
 
+      await page.evaluate("navigator.clipboard.writeText('')");
+      await page.getByTestId('import.clipboard').click();
+      await page.getByTestId('import.error').waitFor();
+      await captureState('empty-clipboard');
+
       await pickFile(page, 'Trip.opml', '<opml><body><outline text="Tent">');
       await captureState('refused');
 
