@@ -40,6 +40,8 @@ export const scenarios: Scenario[] = [
       await page.getByTestId('item.hide-checked').click();
       await page.mouse.wheel(0, 500);
       await captureState('checked-hidden');
+      await page.getByTestId('outline.group.ungrouped.fill-in').click();
+      await captureState('fill-in-ungrouped');
     },
   },
   {

@@ -9,28 +9,27 @@ import { EmptyState } from '../../ui/empty-state';
 import { spacing } from '../../ui/tokens';
 import { EditingSheet } from '../item-detail/editing-sheet';
 import { FillInCard } from './fill-in-card';
-import { useFillInRowIds } from './use-fill-in-row-ids';
+import { useFillInRowIds, type RowFilter } from './use-fill-in-row-ids';
 
 /** Edits one attribute of every item below `itemId`, like a column of a spreadsheet. */
 export function FillInSheet(): ReactNode {
-  const { itemId, only } = useLocalSearchParams<{ itemId: string; only?: 'unpriced' }>();
-  const isUnpricedOnly = only === 'unpriced';
+  const { itemId, only } = useLocalSearchParams<{ itemId: string; only?: RowFilter }>();
   return (
     <EditingSheet
-      title={isUnpricedOnly ? 'Parts with no price' : 'Fill in'}
+      title={only === 'unpriced' ? 'Parts with no price' : 'Fill in'}
       itemId={itemId}
-      renderContent={(page) => <FillInForm page={page} isUnpricedOnly={isUnpricedOnly} />}
+      renderContent={(page) => <FillInForm page={page} filter={only} />}
       testID="fill-in"
     />
   );
 }
 
-function FillInForm({ page, isUnpricedOnly }: { page: ItemPage; isUnpricedOnly: boolean }) {
+function FillInForm({ page, filter }: { page: ItemPage; filter: RowFilter | undefined }) {
   const { defs } = page;
   const params = useLocalSearchParams<{ defId?: string; attribute?: 'price' }>();
   const [defId, setDefId] = useState(params.defId);
   // Read here, so that the rows stay the same after another attribute is selected.
-  const rowIds = useFillInRowIds(page.item.id, isUnpricedOnly);
+  const rowIds = useFillInRowIds(page, filter);
   // Not the initial state: a price attribute that was just created can arrive after the first render.
   const defaultDef =
     (params.attribute === 'price' ? findSemanticDef(defs, 'price') : undefined) ?? defs[0];

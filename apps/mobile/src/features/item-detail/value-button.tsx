@@ -39,6 +39,11 @@ export function ValueButton({ editor }: { editor: EditorProps }): ReactNode {
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', paddingVertical: spacing.sm },
   // A heading takes the rest of the row.
-  compact: { flexShrink: 1, minWidth: size.touchTarget + spacing.md, minHeight: size.row },
+  compact: {
+    flexShrink: 1,
+    minWidth: size.touchTarget,
+    minHeight: size.row,
+    paddingLeft: spacing.md,
+  },
   text: { textAlign: 'right' },
 });

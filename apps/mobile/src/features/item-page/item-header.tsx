@@ -40,11 +40,11 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
   const { item, list, canEdit } = page;
   const actions = useItemActions(page);
   const { width, fontScale } = useWindowDimensions();
-  const firstLineStyle = {
-    height:
-      typography.title.lineHeight * Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE) +
-      2 * spacing.xs,
-  };
+  const titleVariant = item.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+  const titleScale = titleVariant === 'title' ? Math.min(fontScale, COMPACT_FONT_SCALE) : fontScale;
+  const lineHeight = typography[titleVariant].lineHeight * titleScale;
+  // Centres a button on the title's first line.
+  const firstLineStyle = { marginTop: spacing.xs + (lineHeight - size.touchTarget) / 2 };
   const isRoot = item.parentId === null;
   const openDetails = () => actions.openDetails(item.id);
 
@@ -73,7 +73,7 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
           >
             {isRoot && <TemplateIcon template={list.template} size={36} />}
             <Text
-              variant={item.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              variant={titleVariant}
               numberOfLines={view === 'outline' ? 6 : 2}
               style={styles.title}
               testID="item.title"

@@ -97,7 +97,7 @@ export function useAttributeSection(page: ItemPage): MenuAction[] {
       subtitle: `${fillInDef.name}${defs.length > 1 ? ' and more' : ''}, for every item`,
       icon: TextCursorInput,
       disabled: !canEdit,
-      onPress: () => openFillIn(fillInDef.id),
+      onPress: () => openFillIn({ defId: fillInDef.id }),
     });
   }
   if (hasItems && !findSemanticDef(defs, 'price')) {

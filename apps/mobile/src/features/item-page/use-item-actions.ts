@@ -13,6 +13,7 @@ import { useRouter } from 'expo-router';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
 import { showToast } from '../../ui/toast';
+import type { RowFilter } from '../fill-in/use-fill-in-row-ids';
 import type { InitialField } from '../item-detail/initial-field';
 
 export interface ItemActions {
@@ -24,7 +25,7 @@ export interface ItemActions {
   duplicateItems(itemIds: string[]): Promise<void>;
   openDetails(itemId: string, initialField?: InitialField): void;
   /** Opens Fill in for the items below the page's item. */
-  openFillIn(defId?: string): void;
+  openFillIn(params: { defId?: string; only?: RowFilter }): void;
   openMovePicker(itemIds: string[], mode: 'move' | 'copy'): void;
   openAttributeEditor(itemIds: string[]): void;
 }
@@ -101,10 +102,10 @@ export function useItemActions({ item }: ItemPage): ItemActions {
         pathname: '/sheets/details/[itemId]',
         params: { itemId, ...initialField },
       }),
-    openFillIn: (defId) =>
+    openFillIn: (params) =>
       router.navigate({
         pathname: '/sheets/fill-in/[itemId]',
-        params: { itemId: item.id, ...(defId && { defId }) },
+        params: { itemId: item.id, ...params },
       }),
 
     openAttributeEditor: (itemIds) =>

@@ -64,12 +64,15 @@ test('ends when another device deletes the attribute', async () => {
   expect(await screen.findByRole('button', { name: 'Group by' })).toBeOnTheScreen();
 });
 
-test('the Ungrouped header opens Fill in at the grouping attribute', async () => {
-  await openList(app, { template: 'shopping', items: ['Milk'] });
+test('the Ungrouped header opens Fill in for its rows only', async () => {
+  const items = ['Milk', { title: 'Rolls', values: { category: 'Bakery' } }];
+  await openList(app, { template: 'shopping', items });
   await pressElement('group-by.open');
   await pressElement('group-by.attribute.category');
 
   await pressElement('outline.group.ungrouped.fill-in');
 
-  expect(await screen.findByLabelText('Category of Milk')).toBeOnTheScreen();
+  expect(await screen.findAllByLabelText(/^Category of/)).toEqual([
+    screen.getByLabelText('Category of Milk'),
+  ]);
 });

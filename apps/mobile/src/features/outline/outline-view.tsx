@@ -113,7 +113,9 @@ function LoadedOutline({
     adding.addToGroup(group);
   });
 
-  const handleFillIn = useStableCallback(() => actions.openFillIn(settings.groupDef?.id));
+  const handleFillIn = useStableCallback(() =>
+    actions.openFillIn({ defId: settings.groupDef?.id, only: 'ungrouped' }),
+  );
 
   const isSelecting = selection.mode !== 'none';
   return (
