@@ -81,6 +81,19 @@ test('applies nothing if the session was deleted before the socket was closed', 
   expect(await owner.getLists()).toMatchObject([{ changeSequence: 2 }]);
 });
 
+test('answers null if the session expired after the socket had authenticated', async () => {
+  const { server, rootId } = fixture;
+  const editor = await fixture.addUser('edit');
+  const socket = await editor.connect();
+  await server.database
+    .updateTable('session')
+    .set({ expiresAt: new Date(0).toISOString() })
+    .where('userId', '=', editor.userId)
+    .execute();
+
+  expect(await sendPush(socket, buildRequest(editor, rootId))).toBeNull();
+});
+
 test.each([undefined, null, 'text', [], { rootId: 'x' }])(
   'answers null to the request %j',
   async (request) => {

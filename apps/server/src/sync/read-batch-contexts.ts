@@ -12,7 +12,7 @@ import type { Batch } from './run-batch';
 
 export interface BatchContext {
   syncEpoch: string;
-  /** False if the session ended after its socket had authenticated. */
+  /** False if the session ended or expired after its socket had authenticated. */
   hasSession: boolean;
   /** Null if the list does not exist. */
   list: ListState | null;
@@ -42,7 +42,8 @@ export async function readBatchContexts(
     ${PREPARED}
     select
       (select sync_epoch from sync_state),
-      (select true from session where id = batch."sessionId") is not null as has_session,
+      (select true from session where id = batch."sessionId" and expires_at > now())
+        is not null as has_session,
       (
         select json_build_object(
           'changeSequence', change_sequence, 'shareSequence', share_sequence,
