@@ -49,7 +49,7 @@ test('importUnderItem appends items and reuses the definitions of the list', asy
   ]);
 });
 
-test('undoImport deletes only the imported items', async () => {
+test('deleteInsertions deletes only the imported items', async () => {
   const { rootId, receipt } = await importIntoShoppingList();
   await deleteInsertions(client, receipt.insertions);
   expect(await getChildTitles(client, rootId)).toEqual(['Bread']);
