@@ -1,12 +1,17 @@
 // Runs in each page before the app. It is plain JavaScript because Playwright injects it as text.
 /* global window, document, MutationObserver, Worker, requestAnimationFrame */
 (() => {
+  // On a slow machine one frame of a running animation can last longer than the idle duration.
+  const MIN_IDLE_FRAME_COUNT = 5;
+
   let pendingRequestCount = 0;
   let lastActivityTime = performance.now();
+  let idleFrameCount = 0;
 
   function recordActivity(pendingRequestDelta = 0) {
     pendingRequestCount += pendingRequestDelta;
     lastActivityTime = performance.now();
+    idleFrameCount = 0;
   }
 
   const browserFetch = window.fetch;
@@ -39,9 +44,14 @@
   window.waitUntilIdle = async (idleMs, timeoutMs) => {
     const startTime = performance.now();
     recordActivity();
-    while (pendingRequestCount > 0 || performance.now() - lastActivityTime < idleMs) {
+    while (
+      pendingRequestCount > 0 ||
+      idleFrameCount < MIN_IDLE_FRAME_COUNT ||
+      performance.now() - lastActivityTime < idleMs
+    ) {
       if (performance.now() - startTime > timeoutMs) return false;
       await new Promise(requestAnimationFrame);
+      idleFrameCount += 1;
     }
     return true;
   };

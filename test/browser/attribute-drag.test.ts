@@ -38,21 +38,33 @@ async function openAttributes(): Promise<void> {
   await app.page.getByTestId('attributes.list').waitFor();
 }
 
-/** Holds the row of `defId` at `pointerY` until the list has stopped scrolling. */
-async function dragRowToEdge(defId: string, pointerY: number): Promise<void> {
+/** Drags the row of `defId` to `pointerY`. The pointer stays down. */
+async function dragRowTo(defId: string, pointerY: number): Promise<void> {
   const { page } = app;
-  const start = await pressDown(page, page.getByTestId(`attributes.row.${defId}.handle`));
+  const handle = page.getByTestId(`attributes.row.${defId}.handle`);
+  await handle.scrollIntoViewIfNeeded();
+  await app.waitUntilIdle();
+  const start = await pressDown(page, handle);
   // The gesture counts its translation from the move that activates it.
   await page.mouse.move(start.x, start.y + Math.sign(pointerY - start.y) * ACTIVATION_DISTANCE);
   await page.mouse.move(start.x, pointerY, { steps: 8 });
-  await app.waitUntilIdle();
-  await page.mouse.up();
 }
 
-async function getRowIndex(defId: string): Promise<number> {
-  const rows = await app.page.getByTestId(/^attributes\.row\.def-\d+$/).all();
-  const testIds = await Promise.all(rows.map((row) => row.getAttribute('data-testid')));
-  return testIds.indexOf(`attributes.row.${defId}`);
+/** Returns the row's index in the document, and its index from the top as it is drawn. */
+async function getRowIndexes(defId: string): Promise<{ stored: number; drawn: number }> {
+  const rows = await app.page.getByTestId(/^attributes\.row\.def-\d+$/).evaluateAll((nodes) =>
+    nodes.map((node) => ({
+      testID: node.getAttribute('data-testid'),
+      top: node.getBoundingClientRect().top,
+    })),
+  );
+  const testID = `attributes.row.${defId}`;
+  return {
+    stored: rows.findIndex((row) => row.testID === testID),
+    drawn: rows
+      .sort((first, second) => first.top - second.top)
+      .findIndex((row) => row.testID === testID),
+  };
 }
 
 test.each([
@@ -60,10 +72,15 @@ test.each([
   { edge: 'top', defId: `def-${DEF_COUNT - 1}`, pointerY: 110, expectedIndex: 0 },
 ])('a drag to the $edge edge scrolls to that end', async ({ defId, pointerY, expectedIndex }) => {
   await openAttributes();
-  const initialIndex = await getRowIndex(defId);
+  const initialIndex = (await getRowIndexes(defId)).stored;
 
-  await dragRowToEdge(defId, pointerY);
+  await dragRowTo(defId, pointerY);
+  await waitUntil(
+    'the row to pass all other rows',
+    async () => (await getRowIndexes(defId)).drawn === expectedIndex,
+  );
+  await app.page.mouse.up();
 
-  await waitUntil('the row to move', async () => (await getRowIndex(defId)) !== initialIndex);
-  expect(await getRowIndex(defId)).toBe(expectedIndex);
+  await waitUntil('the drop', async () => (await getRowIndexes(defId)).stored !== initialIndex);
+  expect((await getRowIndexes(defId)).stored).toBe(expectedIndex);
 });
