@@ -2,17 +2,18 @@ import { PROTOCOL_VERSION_HEADER } from '@planner/core/protocol/http';
 import type { Page } from 'playwright-core';
 import { ALL_DEVICES, type Scenario } from '../scenario';
 
-/** Reloads the page with a SQLite worker that replaces `originalSql` in every statement. */
+/** Reloads the page with `replacementSql` for each statement whose SQL or parameters contain `fragment`. */
 async function reloadWithReplacedSql(
   page: Page,
-  originalSql: string,
+  fragment: string,
   replacementSql: string,
 ): Promise<void> {
   await page.addInitScript(`{
     const postMessage = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (message) {
-      const { request } = message;
-      request.sql &&= request.sql.replace(${JSON.stringify(originalSql)}, ${JSON.stringify(replacementSql)});
+      if (JSON.stringify(message.request).includes(${JSON.stringify(fragment)})) {
+        message.request.sql = ${JSON.stringify(replacementSql)};
+      }
       postMessage.call(this, message);
     };
   }`);
@@ -49,9 +50,10 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'crash',
-    async run({ page, captureState, errors }) {
-      await reloadWithReplacedSql(page, 'from attribute_def', 'invalid');
-      await page.getByTestId('home.list.Weekly').click();
+    async run({ page, openPath, captureState, errors }) {
+      await reloadWithReplacedSql(page, 'unreadable-item-id', 'invalid');
+      await page.getByTestId('home').waitFor();
+      await openPath('/items/unreadable-item-id');
       await page.getByTestId('error').waitFor();
       await captureState('crashed-screen', ALL_DEVICES);
       // React logs the error that this scenario causes.

@@ -169,10 +169,9 @@ test('an unknown path offers a way to Home', async () => {
 test('a screen whose query fails shows the error screen with a way to Home', async () => {
   const reportError = app.services.crashReporter.reportError;
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { rootId } = await createWeeklyList();
   await app.renderSignedIn();
-  failStatements(app.services, 'from attribute_def');
-  await app.launch(`/items/${rootId}`);
+  failStatements(app.services, 'unreadable-item-id');
+  await app.launch('/items/unreadable-item-id');
 
   await pressElement('error.home');
 
