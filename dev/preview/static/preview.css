@@ -47,6 +47,11 @@ body.sheet-route #root {
   border-radius: 28px 28px 0 0;
 }
 
+/* The moved root reports no top inset, but a panel covers the whole window. */
+body.sheet-route [aria-modal='true'] [aria-modal='true'] {
+  padding-top: env(safe-area-inset-top);
+}
+
 .confirmation {
   box-sizing: border-box;
   width: 280px;
