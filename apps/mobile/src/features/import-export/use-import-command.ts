@@ -26,7 +26,7 @@ export function useImportCommand(): ImportCommand {
   const { haptics, locale } = useServices();
   const { executeCommand } = useExecute();
   const { openItem, openHome } = useAppNavigation();
-  const promptAboutUnfinishedImport = useUnfinishedInsertionPrompt();
+  const promptAboutUnfinishedInsertion = useUnfinishedInsertionPrompt();
   const [progress, setProgress] = useState<number | null>(null);
   const isRunning = useRef(false);
   const isMounted = useRef(false);
@@ -69,7 +69,7 @@ export function useImportCommand(): ImportCommand {
     if (!receipt) {
       isRunning.current = false;
       setProgress(null);
-      await promptAboutUnfinishedImport();
+      await promptAboutUnfinishedInsertion();
       return;
     }
 

@@ -9,6 +9,7 @@ import { quoteTitle } from '@planner/core/text/quote-title';
 import { useEffect, useEffectEvent } from 'react';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
+import { useClient } from '../../session/account-context';
 
 const TITLES_BY_ACTION: Record<InsertionAction, string> = {
   import: "An import didn't finish",
@@ -19,17 +20,15 @@ const TITLES_BY_ACTION: Record<InsertionAction, string> = {
 
 /** Returns a function that offers to delete what a failed or killed insertion has stored, if anything. */
 export function useUnfinishedInsertionPrompt(): () => Promise<void> {
-  const { dialogs } = useServices();
+  const { crashReporter, dialogs } = useServices();
+  const { database } = useClient();
   const { executeCommand } = useExecute();
 
-  return async () => {
-    const unfinished = await executeCommand(async ({ database }) => {
-      const records = await getUnfinishedInsertions(database);
-      const rootId = records.insertions[0]?.rootId;
-      return { ...records, root: rootId ? await getItem(database, rootId) : null };
-    });
-    if (!unfinished) return;
-    const { keys, action, insertions, root } = unfinished;
+  async function promptUser(): Promise<void> {
+    // Not a command: this read runs at every launch, where it must not show the busy indicator.
+    const { keys, action, insertions } = await getUnfinishedInsertions(database);
+    if (keys.length === 0) return;
+    const root = insertions[0] && (await getItem(database, insertions[0].rootId));
     const listText = root && insertions.length === 1 ? quoteTitle(root.title) : 'your lists';
     const isConfirmed =
       insertions.length > 0 &&
@@ -40,12 +39,17 @@ export function useUnfinishedInsertionPrompt(): () => Promise<void> {
         cancelLabel: 'Keep it',
         isDestructive: true,
       }));
-    await executeCommand(async (client) => {
-      const rejection = isConfirmed ? await deleteInsertions(client, insertions) : null;
-      await deleteInsertionRecords(client.database, keys);
-      return rejection;
-    }, 'Deleting…');
-  };
+    await executeCommand(
+      async (client) => {
+        const rejection = isConfirmed ? await deleteInsertions(client, insertions) : null;
+        await deleteInsertionRecords(database, keys);
+        return rejection;
+      },
+      isConfirmed ? 'Deleting…' : undefined,
+    );
+  }
+
+  return () => promptUser().catch((error: unknown) => crashReporter.reportError(error));
 }
 
 export function useUnfinishedInsertionCheck(): void {
