@@ -100,7 +100,7 @@ export function PartRow({
           </Text>
         </View>
       </View>
-      {hasFullWidthDetails && captions}
+      {hasFullWidthDetails && <View style={styles.fullWidthDetails}>{captions}</View>}
     </Pressable>
   );
 }
@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedColumns: { gap: spacing.xs, paddingVertical: spacing.xs },
   texts: { flex: 1 },
+  fullWidthDetails: { paddingVertical: 2 },
   figures: { maxWidth: '62%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedFigures: { maxWidth: '100%', justifyContent: 'space-between' },
   quantity: { flexShrink: 1 },

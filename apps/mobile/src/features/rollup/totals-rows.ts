@@ -79,8 +79,9 @@ function* generateRollupRows(
 }
 
 function generateRows(totals: Totals, options: TotalsRowOptions): Generator<TotalsRow> {
-  if (options.mode === 'steps' && totals.workPlan)
+  if (options.mode === 'steps' && totals.workPlan) {
     return generateWorkPlanRows(totals.workPlan, options);
+  }
   if (totals.storeGroups) return generateStoreRows(totals.storeGroups, options.locale);
   return generateRollupRows(totals, options);
 }

@@ -62,6 +62,14 @@ test('pressing a part shows its multiplication', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a store that only one occurrence has is shown on that occurrence', async () => {
+  await renderTotals([shelf, 'Screw']);
+
+  await pressAsUser('totals.part.Screw');
+
+  expect(await screen.findByTestId('whereUsed.occurrence.0')).toHaveTextContent(/Market/);
+});
+
 test('the build count multiplies the cost', async () => {
   await renderTotals();
 

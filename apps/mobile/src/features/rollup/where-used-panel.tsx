@@ -31,7 +31,8 @@ export function WhereUsedPanel(props: WhereUsedPanelProps): ReactNode {
   const hiddenCount = part.occurrences.length - MAX_OCCURRENCE_COUNT;
   // What all occurrences have in common is said once, beside the cost.
   const sharedPrice = part.unpricedCount === 0 ? part.unitPrice : null;
-  const sharedStore = part.stores.length === 1 ? part.stores[0] : undefined;
+  const hasOneStore = part.stores.length === 1 && part.occurrences.every(({ store }) => store);
+  const sharedStore = hasOneStore ? part.stores[0] : undefined;
   const isPriced = part.costs.length > 0;
   return (
     <BottomPanel isOpen={isOpen} onClose={onClose} title={part.title} testID="whereUsed">
