@@ -65,7 +65,7 @@ export function DeleteAccountScreen(): ReactNode {
         />
         <CardRow
           icon={Smartphone}
-          title="Everything on this phone"
+          title="This app's data on your phone"
           subtitle="Your other devices stop syncing"
         />
       </Card>
