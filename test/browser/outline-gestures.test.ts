@@ -73,6 +73,26 @@ describe('drag', () => {
     expect(await readSettledLines()).toEqual(['B', 'A', '-A1', 'C']);
   });
 
+  test('down by one row swaps it with the next', async () => {
+    await openList(['A', 'B', 'C']);
+
+    await dragRow('A', { y: ROW_HEIGHT });
+
+    expect(await readSettledLines()).toEqual(['B', 'A', 'C']);
+  });
+
+  test('moves the covered row into the vacated position before the drop', async () => {
+    await openList(['A', 'B', 'C']);
+    const expectedPosition = await getCenter(getRow(page, 'A'));
+
+    await dragBy(page, getRowControl(page, 'A', 'open'), { y: ROW_HEIGHT });
+
+    await app.waitUntilIdle();
+    const position = await getCenter(getRow(page, 'B'));
+    await page.mouse.up();
+    expect(position).toEqual(expectedPosition);
+  });
+
   test('right indents a row', async () => {
     await openList(['A', 'B', 'C']);
 

@@ -5,6 +5,7 @@ export const LONG_PRESS_DELAY_MS = 350;
 /** Lets the last row scroll clear of a toast, and a row be dropped after it. */
 export const LIST_BOTTOM_PADDING = 88;
 
+const DRAGGED_OPACITY = 0.3;
 const AUTO_SCROLL_EDGE = 72;
 const MAX_AUTO_SCROLL_POINTS_PER_MS = 0.9;
 /** The width that a row keeps for its checkbox, title and count at any depth. */
@@ -15,7 +16,46 @@ export function getMaxIndentDepth(listWidth: number): number {
   return Math.max(1, Math.floor((listWidth - MIN_ROW_WIDTH) / spacing.indent));
 }
 
-/** A drop position in content coordinates. The dragged rows' own gap spans their height. */
+/** A single row leaves its position. A subtree can be taller than the rendered rows, so it stays. */
+function isSingleRow({ startIndex, endIndex }: DragSource): boolean {
+  return endIndex === startIndex + 1;
+}
+
+/** The space that the rows make for the lifted row, before `source.entries[index]`. */
+export interface OpenGap {
+  source: DragSource;
+  index: number;
+  height: number;
+}
+
+export interface RowDisplacement {
+  /** Null while no gap is open. */
+  offsetY: number | null;
+  opacity: number;
+}
+
+/** `source` is null outside a drag. `openGap` outlasts it until the drop has been read back. */
+export function getRowDisplacement(
+  index: number,
+  source: DragSource | null,
+  openGap: OpenGap | null,
+): RowDisplacement {
+  const isDragged = source !== null && index >= source.startIndex && index < source.endIndex;
+  const opacity = isDragged ? DRAGGED_OPACITY : 1;
+  if (!openGap) return { offsetY: null, opacity };
+
+  const { startIndex } = openGap.source;
+  const isVacated = isSingleRow(openGap.source);
+  const isMoved = openGap.index !== startIndex;
+  const insertedHeight = isMoved && index >= openGap.index ? openGap.height : 0;
+  const removedHeight = isMoved && isVacated && index > startIndex ? openGap.height : 0;
+  return {
+    offsetY: insertedHeight - removedHeight,
+    opacity: isVacated && index === startIndex ? 0 : opacity,
+  };
+}
+
+/** A drop position in content coordinates, once it is open. A subtree's own gap spans its height. */
 export interface DropGap extends DepthRange {
   index: number;
   top: number;
@@ -34,13 +74,16 @@ export function getDropGaps(
   { firstIndex, lastIndex }: { firstIndex: number; lastIndex: number },
   getTop: (index: number) => number,
 ): DropGap[] {
-  const indexes = new Set([source.startIndex]);
+  const { startIndex, endIndex } = source;
+  const removedHeight = isSingleRow(source) ? getTop(endIndex) - getTop(startIndex) : 0;
+  const getGapTop = (index: number) => getTop(index) - (index > startIndex ? removedHeight : 0);
+  const indexes = new Set([startIndex]);
   for (let index = firstIndex; index <= lastIndex; index++) indexes.add(index);
   return [...indexes].flatMap((index) => {
     const range = getDropDepthRange(source, index);
     if (!range) return [];
-    const bottom = getTop(index === source.startIndex ? source.endIndex : index);
-    return [{ ...range, index, top: getTop(index), bottom }];
+    const bottom = getGapTop(index === startIndex ? endIndex : index);
+    return [{ ...range, index, top: getGapTop(index), bottom }];
   });
 }
 

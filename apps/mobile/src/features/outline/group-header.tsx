@@ -4,24 +4,25 @@ import { formatNumber } from '@planner/core/numbers/format-number';
 import { formatAttributeValue } from '@planner/core/numbers/format-value';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/icon-button';
 import { Pressable } from '../../ui/pressable';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { size, spacing } from '../../ui/tokens';
+import { DisplacedRow } from './displaced-row';
+import type { RowDisplacement } from './drag-geometry';
 
 export function getGroupTitle(def: AttributeDef, { value }: GroupEntry, locale: string): string {
   return value === null ? 'Ungrouped' : formatAttributeValue(def, value, locale).trim();
 }
 
-interface GroupHeaderProps {
+interface GroupHeaderProps extends RowDisplacement {
   group: GroupEntry;
   title: string;
   uncheckedCount: number;
   canEdit: boolean;
-  isDragged: boolean;
   onAdd: (group: GroupEntry) => void;
   /** Offered for the items without a value. */
   onFillIn: () => void;
@@ -35,7 +36,7 @@ export const GroupHeader = memo(function GroupHeader(props: GroupHeaderProps) {
     ? `${formatNumber(uncheckedCount, locale)} left`
     : 'All done';
   return (
-    <View style={props.isDragged && styles.dragged} testID={testID}>
+    <DisplacedRow offsetY={props.offsetY} opacity={props.opacity} testID={testID}>
       <SectionHeader
         title={title}
         detail={remainingText}
@@ -65,12 +66,11 @@ export const GroupHeader = memo(function GroupHeader(props: GroupHeaderProps) {
           </>
         }
       />
-    </View>
+    </DisplacedRow>
   );
 });
 
 const styles = StyleSheet.create({
-  dragged: { opacity: 0.3 },
   fillInButton: {
     minHeight: size.touchTarget,
     justifyContent: 'center',

@@ -20,7 +20,7 @@ import { useServices } from '../../services/services-context';
 import { Text } from '../../ui/text';
 import { size, spacing } from '../../ui/tokens';
 import type { ScrollHandler } from '../../ui/use-collapsing-title';
-import { getMaxIndentDepth, LIST_BOTTOM_PADDING } from './drag-geometry';
+import { getMaxIndentDepth, getRowDisplacement, LIST_BOTTOM_PADDING } from './drag-geometry';
 import { DragOverlay } from './drag-overlay';
 import { getGroupTitle, GroupHeader } from './group-header';
 import { ItemRow } from './item-row';
@@ -85,8 +85,7 @@ export function OutlineList(props: OutlineListProps): ReactNode {
   const liftedEntry = drag.source?.entries[drag.source.startIndex];
 
   function renderEntry({ item: entry, index }: ListRenderItemInfo<OutlineEntry>) {
-    const isDragged =
-      drag.source !== null && index >= drag.source.startIndex && index < drag.source.endIndex;
+    const displacement = getRowDisplacement(index, drag.source, drag.openGap);
     if (entry.type === 'group') {
       return (
         groupDef && (
@@ -95,7 +94,7 @@ export function OutlineList(props: OutlineListProps): ReactNode {
             title={getGroupTitle(groupDef, entry, locale)}
             uncheckedCount={outline.uncheckedCountsByGroup.get(entry.groupKey) ?? 0}
             canEdit={page.canEdit}
-            isDragged={isDragged}
+            {...displacement}
             onAdd={props.onAddToGroup}
             onFillIn={props.onFillIn}
           />
@@ -113,8 +112,8 @@ export function OutlineList(props: OutlineListProps): ReactNode {
         canEdit={page.canEdit}
         selectionMode={selection.mode}
         isExpanded={expandedIds.has(row.id)}
-        isSelected={selection.itemIds.has(row.id) && !isDragged}
-        isDragged={isDragged}
+        isSelected={selection.itemIds.has(row.id) && !drag.source}
+        {...displacement}
         isHighlighted={highlightedIds.has(row.id)}
         onAction={props.onRowAction}
       />

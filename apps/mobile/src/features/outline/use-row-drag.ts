@@ -14,7 +14,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStableCallback } from '../../hooks/use-stable-callback';
 import { useServices } from '../../services/services-context';
-import { spacing } from '../../ui/tokens';
+import { size, spacing } from '../../ui/tokens';
 import {
   findDropTarget,
   getAutoScrollSpeed,
@@ -23,6 +23,7 @@ import {
   LONG_PRESS_DELAY_MS,
   type DropGap,
   type DropTarget,
+  type OpenGap,
 } from './drag-geometry';
 import { findRowIndex, getRowTop, type OutlineListHandle } from './list-layout';
 import { getSubtreeEndIndex, type DragSource, type DropSlot } from './outline-moves';
@@ -31,6 +32,8 @@ import { getSubtreeEndIndex, type DragSource, type DropSlot } from './outline-mo
 const MIN_DRAG_DISTANCE = 10;
 /** Gaps are computed for this many rows beyond each edge of the viewport. */
 const GAP_OVERSCAN_COUNT = 12;
+/** The gap closes when the drop changes `entries`, or after this time if it changes nothing. */
+const DROP_TIMEOUT_MS = 300;
 
 interface RowDragOptions {
   listRef: AnimatedRef<OutlineListHandle>;
@@ -63,6 +66,7 @@ export interface DragPosition {
 export interface RowDrag {
   gesture: PanGesture;
   source: DragSource | null;
+  openGap: OpenGap | null;
   position: DerivedValue<DragPosition | null>;
   /** Call it after each scroll and each layout of the list. */
   updateGaps: () => void;
@@ -76,13 +80,15 @@ function createDragSource(entries: readonly OutlineEntry[], entryId: string | nu
 
 /**
  * One gesture on the whole list, because FlashList recycles the lifted row's view once it scrolls
- * away. Rows keep their positions until the drop. Tracking and auto-scroll run on the UI thread.
+ * away. The layout is unchanged until the drop. Tracking and auto-scroll run on the UI thread.
  */
 export function useRowDrag(options: RowDragOptions): RowDrag {
   const { listRef, scrollOffset, entries, isEnabled, canNest, onLift, onDrop } = options;
   const { haptics } = useServices();
   const [draggedId, setDraggedId] = useState<string | null>(null);
   const source = createDragSource(entries, draggedId);
+  const [latestGap, setLatestGap] = useState<OpenGap | null>(null);
+  const openGap = latestGap?.source.entries === entries ? latestGap : null;
 
   // `scrollOffset` lags a frame behind and is rounded, so auto-scroll accumulates its own.
   const autoScrollOffset = useSharedValue(0);
@@ -96,7 +102,10 @@ export function useRowDrag(options: RowDragOptions): RowDrag {
     const rowTop = row.top + translationY;
     const depth = canNest ? row.depth + translationX / spacing.indent : 0;
     const target = hasMoved ? findDropTarget(row.gaps, rowTop + scrollOffset.get(), depth) : null;
-    return { rowTop, translationX, target, indicatorTop: (target?.top ?? 0) - scrollOffset.get() };
+    const gapTop = (target?.top ?? 0) - scrollOffset.get();
+    // The indicator follows the lifted row's top edge where it would cross the row's text.
+    const indicatorTop = gapTop > rowTop && gapTop < rowTop + size.row ? rowTop : gapTop;
+    return { rowTop, translationX, target, indicatorTop };
   });
 
   function measureList(list: OutlineListHandle, dragSource: DragSource) {
@@ -146,13 +155,28 @@ export function useRowDrag(options: RowDragOptions): RowDrag {
   const releaseRow = useStableCallback((target: DropTarget | null) => {
     liftedRow.set(null);
     setDraggedId(null);
-    if (!source || !target) return;
+    if (!source || !target) return setLatestGap(null);
     const entry = entries[source.startIndex];
     const initialDepth = entry?.type === 'item' ? entry.depth : 0;
-    if (target.index === source.startIndex && target.depth === initialDepth) return;
+    const isUnmoved = target.index === source.startIndex && target.depth === initialDepth;
+    if (isUnmoved) return setLatestGap(null);
+    setTimeout(() => setLatestGap(null), DROP_TIMEOUT_MS);
     haptics.playEffect('impact');
     onDrop(source, target);
   });
+
+  const moveGap = useStableCallback((index: number) => {
+    const list = listRef.current;
+    if (!source || !list) return;
+    const height = getRowTop(list, source.startIndex + 1) - getRowTop(list, source.startIndex);
+    setLatestGap({ source, index, height });
+  });
+  useAnimatedReaction(
+    () => position.get()?.target?.index,
+    (index, previousIndex) => {
+      if (index !== undefined && index !== previousIndex) scheduleOnRN(moveGap, index);
+    },
+  );
 
   const playTargetEffect = useStableCallback(() => haptics.playEffect('selection'));
   useAnimatedReaction(
@@ -194,5 +218,5 @@ export function useRowDrag(options: RowDragOptions): RowDrag {
     },
   });
 
-  return { gesture, source, position, updateGaps };
+  return { gesture, source, openGap, position, updateGaps };
 }
