@@ -22,15 +22,15 @@ interface ActionMenuProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  /** Up to four frequent actions, as a row of tiles above the sections. */
-  shortcuts?: MenuAction[];
+  /** Rows of up to four tiles, above the sections. */
+  tileRows?: MenuAction[][];
   /** Each non-empty section is one card. */
   sections: MenuAction[][];
   testID: string;
 }
 
 /** Closes when an action is pressed. */
-export function ActionMenu({ shortcuts, sections, ...panelProps }: ActionMenuProps): ReactNode {
+export function ActionMenu({ tileRows, sections, ...panelProps }: ActionMenuProps): ReactNode {
   const { colors } = useTheme();
 
   function getPressProps({ id, disabled, onPress }: MenuAction) {
@@ -46,25 +46,32 @@ export function ActionMenu({ shortcuts, sections, ...panelProps }: ActionMenuPro
 
   return (
     <BottomPanel {...panelProps}>
-      {shortcuts && (
-        <View style={styles.shortcuts}>
-          {shortcuts.map((action) => (
-            <Pressable
-              key={action.id}
-              label={action.label}
-              style={[styles.shortcut, { backgroundColor: colors.surface }]}
-              {...getPressProps(action)}
-            >
-              {action.icon && <action.icon size={size.icon} color={colors.tint} />}
-              <Text
-                variant="caption"
-                weight="medium"
-                numberOfLines={1}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {action.label}
-              </Text>
-            </Pressable>
+      {tileRows && (
+        <View style={styles.tiles}>
+          {tileRows.map((actions) => (
+            <View key={actions[0]?.id} style={styles.tileRow}>
+              {actions.map((action) => (
+                <Pressable
+                  key={action.id}
+                  label={action.label}
+                  style={[styles.tile, { backgroundColor: colors.surface }]}
+                  {...getPressProps(action)}
+                >
+                  {action.icon && <action.icon size={size.icon} color={colors.tint} />}
+                  <Text
+                    variant="caption"
+                    weight="medium"
+                    // A single word shrinks to fit, where a second line would split it.
+                    numberOfLines={action.label.includes(' ') ? 2 : 1}
+                    adjustsFontSizeToFit
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                    style={styles.tileLabel}
+                  >
+                    {action.label}
+                  </Text>
+                </Pressable>
+              ))}
+            </View>
           ))}
         </View>
       )}
@@ -92,8 +99,10 @@ export function ActionMenu({ shortcuts, sections, ...panelProps }: ActionMenuPro
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', gap: spacing.sm },
-  shortcut: {
+  tiles: { gap: spacing.sm },
+  tileRow: { flexDirection: 'row', gap: spacing.sm },
+  tileLabel: { textAlign: 'center' },
+  tile: {
     flex: 1,
     alignItems: 'center',
     gap: spacing.xs,

@@ -118,7 +118,7 @@ export function useAttributeSection(page: ItemPage): MenuAction[] {
   return actions;
 }
 
-export function useTransferSection(page: ItemPage): MenuAction[] {
+export function useTransferActions(page: ItemPage): MenuAction[] {
   const { item, canEdit } = page;
   const router = useRouter();
   const actions = useItemActions(page);
@@ -133,27 +133,15 @@ export function useTransferSection(page: ItemPage): MenuAction[] {
     if (copy) openItem(copy.rootId);
   }
 
-  const listActions: MenuAction[] = [
-    { id: 'duplicate', label: 'Duplicate list', icon: CopyPlus, onPress: duplicateAndOpenList },
-  ];
-  const itemActions: MenuAction[] = [
+  const isRoot = item.parentId === null;
+  return [
     {
       id: 'duplicate',
       label: 'Duplicate',
       icon: CopyPlus,
-      disabled: !canEdit,
-      onPress: () => actions.duplicateItems([item.id]),
+      disabled: !isRoot && !canEdit,
+      onPress: isRoot ? duplicateAndOpenList : () => actions.duplicateItems([item.id]),
     },
-    {
-      id: 'move',
-      label: 'Move to',
-      icon: CornerUpRight,
-      disabled: !canEdit,
-      onPress: () => actions.openMovePicker([item.id], 'move'),
-    },
-  ];
-  return [
-    ...(item.parentId === null ? listActions : itemActions),
     {
       id: 'copy',
       label: 'Copy to list',
@@ -176,7 +164,7 @@ export function useTransferSection(page: ItemPage): MenuAction[] {
   ];
 }
 
-export function useDeletionSection(page: ItemPage): MenuAction[] {
+export function useRemovalSection(page: ItemPage): MenuAction[] {
   const { item, list, canEdit } = page;
   const router = useRouter();
   const { dialogs } = useServices();
@@ -193,7 +181,15 @@ export function useDeletionSection(page: ItemPage): MenuAction[] {
     if (isConfirmed) await actions.deleteItems([item.id]);
   }
 
+  const moveAction: MenuAction = {
+    id: 'move',
+    label: 'Move to',
+    icon: CornerUpRight,
+    disabled: !canEdit,
+    onPress: () => actions.openMovePicker([item.id], 'move'),
+  };
   return [
+    ...(isRoot ? [] : [moveAction]),
     {
       id: 'trash',
       label: 'Open Trash',

@@ -7,9 +7,9 @@ import { ActionMenu, type MenuAction } from '../../ui/action-menu';
 import {
   useAttributeSection,
   useCheckedSection,
-  useDeletionSection,
+  useRemovalSection,
   useShareAction,
-  useTransferSection,
+  useTransferActions,
 } from './item-menu-sections';
 import { RenamePanel } from './rename-panel';
 import { useItemActions } from './use-item-actions';
@@ -26,7 +26,7 @@ export function ItemMenu({ page, isOpen, onClose, onSelect }: ItemMenuProps): Re
   const actions = useItemActions(page);
   const [titleDraft, setTitleDraft] = useState<string | null>(null);
 
-  const shortcuts: MenuAction[] = [
+  const mainActions: MenuAction[] = [
     { id: 'details', label: 'Details', icon: Info, onPress: () => actions.openDetails(item.id) },
     {
       id: 'rename',
@@ -44,12 +44,8 @@ export function ItemMenu({ page, isOpen, onClose, onSelect }: ItemMenuProps): Re
     },
     useShareAction(page),
   ];
-  const sections = [
-    useCheckedSection(page),
-    useAttributeSection(page),
-    useTransferSection(page),
-    useDeletionSection(page),
-  ];
+  const tileRows = [mainActions, useTransferActions(page)];
+  const sections = [useCheckedSection(page), useAttributeSection(page), useRemovalSection(page)];
 
   return (
     <>
@@ -57,7 +53,7 @@ export function ItemMenu({ page, isOpen, onClose, onSelect }: ItemMenuProps): Re
         isOpen={isOpen}
         onClose={onClose}
         title={item.title}
-        shortcuts={shortcuts}
+        tileRows={tileRows}
         sections={sections}
         testID="item-menu"
       />
