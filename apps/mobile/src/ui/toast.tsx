@@ -14,9 +14,6 @@ import { durationMs, radius, shadow, size, spacing } from './tokens';
 
 const DEFAULT_TIMEOUT_MS = 5_000;
 
-/** Clears Home's round button. */
-const DEFAULT_BOTTOM_BAR_HEIGHT = 76;
-
 interface ToastContent {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -32,7 +29,7 @@ interface ToastState {
 const useToastState = create<ToastState>(() => ({
   content: null,
   modalHostIds: [],
-  bottomBarHeight: DEFAULT_BOTTOM_BAR_HEIGHT,
+  bottomBarHeight: 0,
 }));
 
 function clearToast(): void {
@@ -51,7 +48,7 @@ export function showUndoToast(message: string, onUndo: () => void): void {
 /** Keeps toasts above a bar of `height` at the bottom of the screen. Returns the reset function. */
 export function setBottomBarHeight(height: number): () => void {
   useToastState.setState({ bottomBarHeight: height });
-  return () => useToastState.setState({ bottomBarHeight: DEFAULT_BOTTOM_BAR_HEIGHT });
+  return () => useToastState.setState({ bottomBarHeight: 0 });
 }
 
 function ToastMessage({ message, action }: ToastContent) {

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
 import {
   enterText,
@@ -7,6 +8,7 @@ import {
   pressElement,
 } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
+import { NEW_LIST_BUTTON_SIZE } from './new-list-button';
 
 const app = setUpScreenTest();
 
@@ -25,6 +27,16 @@ describe('Home', () => {
 
     expect(await screen.findByText('2 items · Just now · from Jo · View only')).toBeOnTheScreen();
     expect(screen.getByText('Shared with me')).toBeOnTheScreen();
+  });
+
+  test('keeps toasts above the New list button', async () => {
+    await createTestList(app.device, { title: 'Weekly', items: [] });
+
+    await app.renderSignedIn();
+
+    await screen.findByTestId('home.new-list');
+    const { bottom } = StyleSheet.flatten(screen.getByTestId('toast.host').props.style);
+    expect(bottom).toBeGreaterThan(NEW_LIST_BUTTON_SIZE);
   });
 
   test('highlights a list that another device changes', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomBarHeight } from '../../navigation/use-bottom-bar-height';
 import { IconButton } from '../../ui/icon-button';
 import { useTheme } from '../../ui/theme';
 import { radius, shadow, size, spacing } from '../../ui/tokens';
@@ -25,6 +26,7 @@ interface MapCanvasProps {
 export function MapCanvas({ layout, viewport, onPressNode }: MapCanvasProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useBottomBarHeight(spacing.lg + size.row);
   const safeViewport = { width: viewport.width, height: viewport.height - insets.bottom };
   const { x, y, scale, gesture, isOverview, toggleOverview, isPanRelease } = useCamera(
     layout,

@@ -1,14 +1,12 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { setBottomBarHeight } from '../../ui/toast';
+import { useBottomBarHeight } from '../../navigation/use-bottom-bar-height';
 import { KeyboardSpacer } from './keyboard-spacer';
 
 /** Keeps `children` above the keyboard, and toasts above `children`. */
 export function BottomBar({ children }: PropsWithChildren): ReactNode {
-  const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
-  useEffect(() => (isFocused ? setBottomBarHeight(height) : undefined), [height, isFocused]);
+  useBottomBarHeight(height);
 
   return (
     <>

@@ -1,9 +1,11 @@
 import { getList } from '@planner/client/queries/lists';
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { createTestList, executeOperation } from '../../../../../test/support/list-builder';
 import { pressElement } from '../../../../../test/support/screen-actions';
 import { setUpScreenTest } from '../../../../../test/support/screen-test';
 import { waitUntil } from '../../../../../test/support/wait-until';
+import { size } from '../../ui/tokens';
 
 const app = setUpScreenTest();
 
@@ -21,6 +23,14 @@ test('shows the list, size and remaining days of a deleted item', async () => {
 
   expect(await screen.findByText('1 item · From Garden')).toBeOnTheScreen();
   expect(screen.getByText('30 days left')).toBeOnTheScreen();
+});
+
+test('shows toasts at the bottom edge, since it has no bottom bar', async () => {
+  await openTrashWithDeleted('Shed');
+
+  const { bottom } = StyleSheet.flatten(screen.getByTestId('toast.host').props.style);
+
+  expect(bottom).toBeLessThan(size.row);
 });
 
 test.each(['Shed', 'Garden'] as const)('restores %s with its descendants', async (title) => {
