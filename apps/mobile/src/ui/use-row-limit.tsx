@@ -20,7 +20,7 @@ export function useRowLimit(
   const isLastExpansion = hiddenCount <= ROWS_PER_EXPANSION;
   const moreRow = (
     <CardRow
-      title={`Show ${isLastExpansion ? hiddenCount : ROWS_PER_EXPANSION} more`}
+      title={`Show ${formatNumber(Math.min(hiddenCount, ROWS_PER_EXPANSION), languageTag)} more`}
       titleColor="tint"
       value={isLastExpansion ? undefined : `of ${formatNumber(hiddenCount, languageTag)}`}
       onPress={() => setRequestedLimit(requestedLimit + ROWS_PER_EXPANSION)}

@@ -1,3 +1,4 @@
+import { formatNumber } from '@planner/core/numbers/format-number';
 import { foldText } from '@planner/core/text/fold-text';
 import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -41,6 +42,7 @@ interface OptionPickerProps {
 
 function OptionPicker({ editor: { def, label, value, testID }, onSelect }: OptionPickerProps) {
   const router = useRouter();
+  const locale = useServices().locale.languageTag;
   const [searchText, setSearchText] = useState('');
   const foldedSearchText = foldText(searchText.trim());
   const options = def.options.filter((option) => foldText(option).includes(foldedSearchText));
@@ -48,7 +50,7 @@ function OptionPicker({ editor: { def, label, value, testID }, onSelect }: Optio
     <View style={styles.picker}>
       {def.options.length > MAX_SHOWN_OPTION_COUNT && (
         <SearchField
-          label={`Search ${def.options.length} options`}
+          label={`Search ${formatNumber(def.options.length, locale)} options`}
           value={searchText}
           onChangeText={setSearchText}
           testID={`${testID}.search`}

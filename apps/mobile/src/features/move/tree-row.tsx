@@ -1,9 +1,11 @@
 import type { TreeNode } from '@planner/client/queries/tree-nodes';
+import { formatNumber } from '@planner/core/numbers/format-number';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/icon-button';
 import { Pressable } from '../../ui/pressable';
 import { TemplateIcon } from '../../ui/template-icon';
@@ -33,6 +35,7 @@ export function TreeRow({
   onToggle,
 }: TreeRowProps): ReactNode {
   const { colors } = useTheme();
+  const locale = useServices().locale.languageTag;
   const { title, template, depth, hasChildren } = node;
   const indent =
     depth === 0
@@ -43,7 +46,9 @@ export function TreeRow({
       <Pressable
         role="radio"
         aria-checked={isSelected}
-        label={[title, note, depth > 0 && `level ${depth}`].filter(Boolean).join(', ')}
+        label={[title, note, depth > 0 && `level ${formatNumber(depth, locale)}`]
+          .filter(Boolean)
+          .join(', ')}
         onPress={onSelect}
         style={[styles.target, { paddingLeft: spacing.lg + indent }]}
         testID={`move.node.${title}`}

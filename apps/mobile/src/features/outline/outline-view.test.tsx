@@ -123,6 +123,16 @@ test.each([
   );
 });
 
+test("formats the counts in a row's accessible name for the locale", async () => {
+  const children = Array.from({ length: 1_000 }, () => 'Guest');
+
+  const { getRowTestID } = await openList(app, { items: [{ title: 'Wedding', children }] });
+
+  expect(await screen.findByTestId(getRowTestID('Wedding', 'expand'))).toHaveAccessibleName(
+    'Items in Wedding: 0 of 1,000 done',
+  );
+});
+
 test('raises toasts when the bottom bar grows', async () => {
   await openList(app, { items: ['Milk'] });
   const layout = { x: 0, y: 0, width: 390, height: 150 };

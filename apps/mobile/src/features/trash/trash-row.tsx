@@ -11,7 +11,6 @@ import { COMPACT_FONT_SCALE, spacing } from '../../ui/tokens';
 
 interface TrashRowProps {
   entry: TrashEntry;
-
   onRestore: () => void;
 }
 

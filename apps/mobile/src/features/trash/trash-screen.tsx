@@ -9,6 +9,7 @@ import { useExecute } from '../../data/use-execute';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useServices } from '../../services/services-context';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, ScreenTitle, TopBar } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
@@ -25,6 +26,7 @@ export function TrashScreen(): ReactNode {
   const { goBack, openItem } = useAppNavigation();
   const { executeOperations } = useExecute();
   const insets = useSafeAreaInsets();
+  const locale = useServices().locale.languageTag;
   const currentTime = useCurrentTime();
   const { isCollapsed, onScroll } = useCollapsingTitle();
   const [limit, setLimit] = useState(INITIAL_LIMIT);
@@ -45,11 +47,14 @@ export function TrashScreen(): ReactNode {
     });
   }
 
+  function getHeading({ deletedAt }: TrashEntry): string {
+    return formatRemainingDays(deletedAt, currentTime, locale);
+  }
+
   function renderEntry({ item: entry, index }: ListRenderItemInfo<TrashEntry>) {
     const previousEntry = entries?.[index - 1];
-    const heading = formatRemainingDays(entry.deletedAt, currentTime);
-    const startsSection =
-      !previousEntry || formatRemainingDays(previousEntry.deletedAt, currentTime) !== heading;
+    const heading = getHeading(entry);
+    const startsSection = !previousEntry || getHeading(previousEntry) !== heading;
     return (
       <>
         {startsSection && <SectionHeader title={heading} />}
