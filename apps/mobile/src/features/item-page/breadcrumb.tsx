@@ -58,7 +58,7 @@ export function Breadcrumb({ page: { item, list } }: { page: ItemPage }): ReactN
           color="secondaryText"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           numberOfLines={1}
-          style={styles.title}
+          style={[styles.title, styles.currentTitle]}
         >
           {item.title}
         </Text>
@@ -109,5 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   title: { maxWidth: 180, fontSize: 14 },
+  // The page's title repeats it, so it yields the width to its parent's crumb.
+  currentTitle: { maxWidth: 140 },
   separator: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
 });

@@ -71,7 +71,11 @@ export function ItemHeader({ page, view, onViewChange, accessory }: ItemHeaderPr
             style={styles.titleButton}
             testID="item.title-button"
           >
-            {isRoot && <TemplateIcon template={list.template} size={36} />}
+            {isRoot && (
+              <View style={[styles.templateIcon, { minHeight: lineHeight }]}>
+                <TemplateIcon template={list.template} size={36} />
+              </View>
+            )}
             <Text
               variant={titleVariant}
               numberOfLines={view === 'outline' ? 6 : 2}
@@ -133,6 +137,7 @@ const styles = StyleSheet.create({
   },
   // Aligns the box and the title with those of the rows.
   checkbox: { width: size.checkbox + 2 * spacing.md, marginLeft: -spacing.md },
+  templateIcon: { alignSelf: 'flex-start', justifyContent: 'center' },
   title: { flex: 1 },
   detailsButton: { marginRight: -spacing.md },
   viewOnly: { alignItems: 'flex-start', paddingVertical: spacing.xs },
