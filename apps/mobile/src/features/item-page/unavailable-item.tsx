@@ -24,12 +24,7 @@ export function UnavailableItem(): ReactNode {
           <ActivityIndicator aria-label="Downloading" color={colors.tint} />
         </EmptyState>
       ) : (
-        <UnavailableItemState
-          message={
-            isOnline ? undefined : "It isn't on this phone yet. Try again when you're back online."
-          }
-          testID="item.unavailable"
-        >
+        <UnavailableItemState isOffline={!isOnline} testID="item.unavailable">
           <Button label="Go to my lists" onPress={openHome} testID="item.unavailable.home" />
         </UnavailableItemState>
       )}
