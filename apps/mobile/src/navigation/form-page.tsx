@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FormScrollView } from '../ui/form-scroll-view';
+import { Screen, ScreenTitle, TopBar } from '../ui/screen';
 import { spacing } from '../ui/tokens';
 import { useCollapsingTitle } from '../ui/use-collapsing-title';
 import { useAppNavigation } from './use-app-navigation';
-import { FormScrollView } from '../ui/form-scroll-view';
-import { Screen, ScreenTitle, TopBar } from '../ui/screen';
 
 type FormPageProps = PropsWithChildren<{ title: string; backLabel?: string; testID: string }>;
 

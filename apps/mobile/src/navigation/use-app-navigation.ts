@@ -22,8 +22,9 @@ export function useAppNavigation(): AppNavigation {
     const itemRoute = routes.findLast((route) => getRouteItemId(route) === itemId);
 
     if (itemRoute) {
-      if (view)
+      if (view) {
         navigation.dispatch({ ...CommonActions.setParams({ view }), source: itemRoute.key });
+      }
       const dismissCount = routes.length - 1 - routes.indexOf(itemRoute);
       if (dismissCount > 0) router.dismiss(dismissCount);
       return;

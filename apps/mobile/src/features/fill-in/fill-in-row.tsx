@@ -146,7 +146,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: 6,
   },
-
   input: {
     width: '36%',
     minHeight: size.touchTarget,

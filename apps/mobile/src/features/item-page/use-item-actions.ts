@@ -25,7 +25,7 @@ export interface ItemActions {
   duplicateItems(itemIds: string[]): Promise<void>;
   openDetails(itemId: string, initialField?: InitialField): void;
   /** Opens Fill in for the items below the page's item. */
-  openFillIn(params: { defId?: string; only?: RowFilter }): void;
+  openFillIn(params: { defId?: string; attribute?: 'price'; only?: RowFilter }): void;
   openMovePicker(itemIds: string[], mode: 'move' | 'copy'): void;
   openAttributeEditor(itemIds: string[]): void;
 }

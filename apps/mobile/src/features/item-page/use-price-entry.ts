@@ -1,8 +1,8 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { createSemanticDefDraft, findSemanticDef } from '@planner/core/attributes/semantic-defs';
-import { useRouter } from 'expo-router';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
+import { useItemActions } from './use-item-actions';
 
 interface PriceEntryOptions {
   /** Lists only the parts that Totals marks "no price". */
@@ -10,11 +10,9 @@ interface PriceEntryOptions {
 }
 
 /** Returns a function that opens Fill in at the price attribute, and creates it if it is missing. */
-export function usePriceEntry({
-  item,
-  defs,
-}: ItemPage): (options?: PriceEntryOptions) => Promise<void> {
-  const router = useRouter();
+export function usePriceEntry(page: ItemPage): (options?: PriceEntryOptions) => Promise<void> {
+  const { item, defs } = page;
+  const { openFillIn } = useItemActions(page);
   const { locale } = useServices();
   const { executeOperations } = useExecute();
 
@@ -23,7 +21,6 @@ export function usePriceEntry({
       const args = createSemanticDefDraft('price', locale.currencyCode);
       if (!(await executeOperations(item.rootId, [{ name: 'createAttributeDef', args }]))) return;
     }
-    const filter = isUnpricedOnly ? '&only=unpriced' : '';
-    router.navigate(`/sheets/fill-in/${item.id}?attribute=price${filter}`);
+    openFillIn({ attribute: 'price', ...(isUnpricedOnly && { only: 'unpriced' }) });
   };
 }
