@@ -1,16 +1,9 @@
-import DataLoader from 'dataloader';
+import { groupCalls } from '../database/group-calls';
 import type { ServerDatabase } from '../database/schema';
 import type { AddressedConflict } from './commit';
 import { readBatchContexts, type BatchContext } from './read-batch-contexts';
 import { recordBatches, type BatchRecord } from './record-batches';
 import type { Batch } from './run-batch';
-
-const LOADER_OPTIONS = {
-  cache: false,
-  // Several statements are then in flight under load, so the server and PostgreSQL work in parallel.
-  maxBatchSize: 32,
-  batchScheduleFn: setImmediate,
-};
 
 /** The read before a batch runs and the write after it. */
 export interface BatchStore {
@@ -24,16 +17,8 @@ export interface BatchStore {
  * one WAL flush. If that statement fails, all of them reject.
  */
 export function createBatchStore(database: ServerDatabase): BatchStore {
-  const contextLoader = new DataLoader<Batch, BatchContext>(
-    (batches) => readBatchContexts(database, batches),
-    LOADER_OPTIONS,
-  );
-  const recordLoader = new DataLoader<BatchRecord, AddressedConflict[]>(
-    (records) => recordBatches(database, records),
-    LOADER_OPTIONS,
-  );
   return {
-    readContext: (batch) => contextLoader.load(batch),
-    recordBatch: (record) => recordLoader.load(record),
+    readContext: groupCalls((batches) => readBatchContexts(database, batches)),
+    recordBatch: groupCalls((records) => recordBatches(database, records)),
   };
 }
