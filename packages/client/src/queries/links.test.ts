@@ -53,6 +53,22 @@ describe('getItemLinks', () => {
     ]);
   });
 
+  test('orders links with the same createdAt by the sortKey of their other ends', async () => {
+    const titles = ['P', 'Q', 'R', 'S', 'T', 'U'];
+    const { rootId, ids } = await createTestList(client, { items: titles });
+    await client.executeOperations(
+      a.rootId,
+      titles.map((title) => ({
+        name: 'createLink',
+        args: { fromId: a.id, toId: ids[title]!, toRootId: rootId, kind: 'uses' },
+      })),
+    );
+
+    const links = await getItemLinks(client.database, [a.id]);
+
+    expect(links.map((link) => link.otherTitle)).toEqual(titles);
+  });
+
   test('returns one link after the same link is added twice', async () => {
     await createLink(a, 'uses', b);
     await createLink(a, 'uses', b);

@@ -32,35 +32,39 @@ function getDirectedLinks(
     direction === 'outgoing'
       ? (['link.fromId', 'link.toId'] as const)
       : (['link.toId', 'link.fromId'] as const);
-  return database
-    .selectFrom('link')
-    .innerJoin('item as other', 'other.id', otherColumn)
-    .innerJoin('item as otherRoot', 'otherRoot.id', 'other.rootId')
-    .innerJoin('list as otherList', 'otherList.rootId', 'other.rootId')
-    .innerJoin('list as sourceList', 'sourceList.rootId', 'link.rootId')
-    .select([
-      'link.id',
-      'link.kind',
-      'link.fromId',
-      'link.toId',
-      'link.toRootId',
-      sql.lit(direction).as('direction'),
-      `${ownColumn} as itemId`,
-      'link.rootId',
-      'sourceList.role',
-      'other.id as otherId',
-      'other.rootId as otherRootId',
-      'other.title as otherTitle',
-      'otherRoot.title as otherListTitle',
-      'other.checked as isOtherChecked',
-    ])
-    .where(ownColumn, 'in', itemIds)
-    .where('link.deleted', '=', false)
-    .where('other.deleted', '=', false)
-    .where('otherList.isDownloaded', '=', true)
-    .orderBy('link.createdAt')
-    .orderBy('link.id')
-    .execute();
+  return (
+    database
+      .selectFrom('link')
+      .innerJoin('item as other', 'other.id', otherColumn)
+      .innerJoin('item as otherRoot', 'otherRoot.id', 'other.rootId')
+      .innerJoin('list as otherList', 'otherList.rootId', 'other.rootId')
+      .innerJoin('list as sourceList', 'sourceList.rootId', 'link.rootId')
+      .select([
+        'link.id',
+        'link.kind',
+        'link.fromId',
+        'link.toId',
+        'link.toRootId',
+        sql.lit(direction).as('direction'),
+        `${ownColumn} as itemId`,
+        'link.rootId',
+        'sourceList.role',
+        'other.id as otherId',
+        'other.rootId as otherRootId',
+        'other.title as otherTitle',
+        'otherRoot.title as otherListTitle',
+        'other.checked as isOtherChecked',
+      ])
+      .where(ownColumn, 'in', itemIds)
+      .where('link.deleted', '=', false)
+      .where('other.deleted', '=', false)
+      .where('otherList.isDownloaded', '=', true)
+      .orderBy('link.createdAt')
+      // The links of one import or copy have the same createdAt.
+      .orderBy('other.sortKey')
+      .orderBy('link.id')
+      .execute()
+  );
 }
 
 /** Returns the outgoing and then the incoming links of `itemIds`, each oldest first. */
