@@ -37,7 +37,7 @@ export async function logIn(
 function createWrongCredentialsError(): HttpError {
   return new HttpError(400, {
     code: 'wrongCredentials',
-    message: "That e-mail address and password don't match.",
+    message: "That e-mail and password don't match.",
     field: 'password',
   });
 }

@@ -101,7 +101,7 @@ describe('login', () => {
     await expect(api.logIn({ email, password: 'wrong password' })).rejects.toMatchObject({
       status: 400,
       code: 'wrongCredentials',
-      message: "That e-mail address and password don't match.",
+      message: "That e-mail and password don't match.",
     });
   });
 

@@ -62,7 +62,9 @@ export async function readDocument(rawText: string, fileName = ''): Promise<Sour
     await transformLines(rawText.replace(/^\ufeff/, ''), (lines) => lines.replace(/\r\n?/g, '\n')),
   );
   if (!/\S/.test(text)) {
-    throw new ImportError(fileName ? 'This file is empty.' : 'There is no text to import.');
+    throw new ImportError(
+      fileName ? 'This file is empty.' : 'There is no text to import. Copy some lines first.',
+    );
   }
   if (extension === 'json' || JSON_START_PATTERN.test(text)) return readBackup(text);
 
