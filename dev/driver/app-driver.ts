@@ -7,6 +7,8 @@ import { ACCOUNTS, type AccountName, type DemoBackend } from './demo-backend';
 import { getDevice, type DeviceName } from './devices';
 
 const ACTION_TIMEOUT_MS = 20_000;
+/** For loading the development bundle and signing in, on a machine with few and busy cores. */
+const START_TIMEOUT_MS = 90_000;
 /** Longer than the app's animations and debounce intervals. */
 const IDLE_DURATION_MS = 300;
 /** A loading state never becomes idle, and is captured after this time. */
@@ -63,7 +65,7 @@ export async function openApp(
     permissions: ['clipboard-read', 'clipboard-write'],
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
   });
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultTimeout(START_TIMEOUT_MS);
   await context.addInitScript({ path: join(__dirname, 'page-script.js') });
   const page = await context.newPage();
   const cdpSession = await context.newCDPSession(page);
@@ -113,6 +115,7 @@ export async function openApp(
   } catch (cause) {
     throw new Error(['The app did not start', ...app.errors].join('\n'), { cause });
   }
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   return app;
 }
 
