@@ -1,14 +1,14 @@
 import type { ItemPage } from '@planner/client/queries/item-page';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useExecute } from '../../data/use-execute';
 import { useServices } from '../../services/services-context';
 import { AttributeRow } from './attribute-row';
 import { useAttributeDrag } from './use-attribute-drag';
 
 export function AttributeList({ page }: { page: ItemPage }): ReactNode {
-  const { haptics } = useServices();
+  const { accessibility, haptics } = useServices();
   const { executeOperations } = useExecute();
   const defIds = page.defs.map((def) => def.id);
 
@@ -38,7 +38,7 @@ export function AttributeList({ page }: { page: ItemPage }): ReactNode {
 
   async function moveRow(fromIndex: number, toIndex: number): Promise<void> {
     if (!(await saveOrder(fromIndex, toIndex))) return;
-    AccessibilityInfo.announceForAccessibility(`Moved to ${toIndex + 1} of ${defIds.length}`);
+    accessibility.announceMessage(`Moved to ${toIndex + 1} of ${defIds.length}`);
   }
 
   return <DraggableRows key={dropCount} page={page} onDrop={dropRow} onMove={moveRow} />;

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { groupMemberRequestSchema } from '@planner/core/protocol/sharing';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { INVITE_INPUT_PROPS } from '../../forms/keyboard-props';
 import { getRequestErrorMessage } from '../../forms/request-error';
 import { useServices } from '../../services/services-context';
@@ -15,7 +15,7 @@ import { size, spacing } from '../../ui/tokens';
 import { useGroupCache } from './use-groups';
 
 export function AddMemberForm({ groupId }: { groupId: string }): ReactNode {
-  const { sharingApi } = useServices();
+  const { accessibility, sharingApi } = useServices();
   const { token } = useSession();
   const { storeGroup } = useGroupCache();
   const form = useForm({
@@ -30,7 +30,7 @@ export function AddMemberForm({ groupId }: { groupId: string }): ReactNode {
     try {
       storeGroup(await sharingApi.addGroupMember(token, groupId, email));
       form.setValue('email', '');
-      AccessibilityInfo.announceForAccessibility('Added');
+      accessibility.announceMessage('Added');
     } catch (error) {
       form.setError('email', { message: getRequestErrorMessage(error) });
     }

@@ -2,7 +2,7 @@ import { SHARE_ROLES, type ShareRole } from '@planner/core/model/types';
 import type { Group, InviteRequest, Share } from '@planner/core/protocol/sharing';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { INVITE_INPUT_PROPS } from '../../forms/keyboard-props';
 import { getRequestErrorMessage } from '../../forms/request-error';
 import { useDiscardConfirmation } from '../../forms/use-discard-confirmation';
@@ -23,7 +23,7 @@ import { useCachedShares, useStoreListSharing } from './use-list-sharing';
 const ROLE_OPTIONS = SHARE_ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
 
 export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[] }): ReactNode {
-  const { sharingApi } = useServices();
+  const { accessibility, sharingApi } = useServices();
   const { token, user } = useSession();
   const { data: groups = [], isSuccess: areGroupsLoaded } = useGroups();
   const otherShares = useCachedShares(rootId);
@@ -45,7 +45,7 @@ export function InviteForm({ rootId, shares }: { rootId: string; shares: Share[]
     onSuccess(sharing) {
       storeListSharing(sharing);
       setRecipient('');
-      AccessibilityInfo.announceForAccessibility('Invited');
+      accessibility.announceMessage('Invited');
     },
     onError: (error) => setErrorMessage(getRequestErrorMessage(error)),
   });
