@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useBottomBarHeight } from '../../navigation/use-bottom-bar-height';
 import { useServices } from '../../services/services-context';
 import { IconButton } from '../../ui/icon-button';
 import { Screen, ScreenTitle, TopBar } from '../../ui/screen';
@@ -32,6 +33,8 @@ export function HomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const lists = useHomeLists();
   const { isCollapsed, onScroll } = useCollapsingTitle();
+  // Without lists, Import and Trash are at the button's height.
+  useBottomBarHeight(spacing.lg + NEW_LIST_BUTTON_SIZE);
 
   return (
     <Screen testID="home">

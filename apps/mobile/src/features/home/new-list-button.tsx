@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomBarHeight } from '../../navigation/use-bottom-bar-height';
 import { Pressable } from '../../ui/pressable';
 import { useTheme } from '../../ui/theme';
 import { radius, shadow, spacing } from '../../ui/tokens';
@@ -14,7 +13,6 @@ export function NewListButton(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const router = useRouter();
-  useBottomBarHeight(spacing.lg + NEW_LIST_BUTTON_SIZE);
   return (
     <Pressable
       label="New list"
