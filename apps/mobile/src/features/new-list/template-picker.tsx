@@ -8,7 +8,7 @@ const TEMPLATE_TEXTS: Record<Template, { title: string; subtitle: string }> = {
   shopping: { title: 'Shopping', subtitle: 'Aisle, category, quantity' },
   travel: { title: 'Travel', subtitle: 'Date, place, quantity' },
   brain: { title: 'Brain', subtitle: 'Category, priority' },
-  bom: { title: 'BOM', subtitle: 'Parts for a build: quantity, unit, price, store' },
+  bom: { title: 'BOM', subtitle: 'For a build: quantity, unit, price, store' },
 };
 
 interface TemplatePickerProps {
