@@ -144,6 +144,20 @@ describe('grouped', () => {
     expect(await readSettledLines()).toEqual(['[1]', 'Apples', 'Rice', 'Basil']);
   });
 
+  test('row drag to Ungrouped explains an inherited value', async () => {
+    await openList([{ title: 'Pizza', values: { aisle: '1' }, children: ['Basil'] }, 'Candles']);
+    await page.getByTestId('group-by.open').filter({ visible: true }).click();
+    await page.getByTestId('group-by.all-leaves').click();
+    await page.getByTestId('group-by.attribute.aisle').click();
+    await app.waitUntilIdle();
+
+    await dragRow('Basil', { y: 2 * ROW_HEIGHT });
+
+    expect(await page.getByTestId('toast.message').textContent()).toBe(
+      'It takes its Aisle from the item it is in',
+    );
+  });
+
   test('header drag reorders the groups', async () => {
     await openGroupedList();
     const header = page.getByTestId('outline.group.2').filter({ visible: true });

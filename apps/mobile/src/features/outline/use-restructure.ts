@@ -1,5 +1,6 @@
 import { dropItem } from '@planner/client/commands/drop-item';
 import type { ItemPage } from '@planner/client/queries/item-page';
+import { getGroupMembers } from '@planner/client/queries/outline-groups';
 import type { Outline } from '@planner/client/queries/outline-reader';
 import { mergeGroupOrder } from '@planner/core/grouping/group-by-value';
 import { useExecute } from '../../data/use-execute';
@@ -40,7 +41,7 @@ export function useRestructure(
 ): Restructure {
   const { rootId } = pageItem;
   const { executeOperations, executeCommand } = useExecute();
-  const { accessibility, haptics } = useServices();
+  const { accessibility, haptics, locale } = useServices();
   const canNest = !(groupDef && includesAllLeaves);
 
   function findDestination(itemId: string, direction: MoveDirection): Destination | null {
@@ -72,6 +73,18 @@ export function useRestructure(
     ]);
   }
 
+  /** A leaf that inherits a value returns to that value's group after a drop on Ungrouped. */
+  async function explainInheritedGroup(itemId: string): Promise<void> {
+    if (!groupDef || !includesAllLeaves) return;
+    const grouping = { def: groupDef, includesAllLeaves, locale: locale.languageTag };
+    const members = await executeCommand(({ database }) =>
+      getGroupMembers(database, pageItem.id, grouping, false),
+    );
+    const value = members?.values[members.ids.indexOf(itemId)] ?? null;
+    if (value !== null)
+      showToast({ message: `It takes its ${groupDef.name} from the item it is in` });
+  }
+
   async function dropEntry(source: DragSource, slot: DropSlot): Promise<void> {
     prepareForMove();
     const entry = source.entries[source.startIndex];
@@ -81,7 +94,7 @@ export function useRestructure(
     const { destination, group } = resolveItemDrop(source, slot, pageItem.id);
     const isMoved = canNest || destination.parentId === entry.parentId;
     if (canNest) expandParent(destination);
-    await executeCommand((client) =>
+    const result = await executeCommand((client) =>
       dropItem(client, {
         rootId,
         itemId: entry.id,
@@ -89,6 +102,7 @@ export function useRestructure(
         group: groupDef && group ? { def: groupDef, value: group.value } : null,
       }),
     );
+    if (result && group?.value === null) await explainInheritedGroup(entry.id);
   }
 
   return {
