@@ -45,6 +45,8 @@ export function getValueCounts(database: LocalDatabase, def: DefKey): Promise<Va
 export async function getTextValues(database: LocalDatabase, def: DefKey): Promise<string[]> {
   const rows = await selectValueCounts(database, def)
     .orderBy('itemCount', 'desc')
+    // A stored value is JSON text. Its leading number orders aisle 7 before aisle 10.
+    .orderBy(sql`cast(value ->> '$' as real)`)
     .orderBy('value')
     .limit(MAX_TEXT_VALUE_COUNT)
     .execute();
