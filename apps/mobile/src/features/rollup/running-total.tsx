@@ -43,7 +43,6 @@ export function RunningTotal({ rootId, itemId }: RunningTotalProps): ReactNode {
       variant="caption"
       color="secondaryText"
       isTabular
-      numberOfLines={1}
       style={styles.text}
       testID="runningTotal"
     >
