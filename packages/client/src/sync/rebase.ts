@@ -48,7 +48,11 @@ async function revertPendingOperations(
       .where('queueIndex', 'in', queueIndexes)
       .orderBy('queueIndex', 'desc')
       .execute();
-    await undoOperations(transaction, rootId, rows.map((row) => row.undoWrites));
+    await undoOperations(
+      transaction,
+      rootId,
+      rows.map((row) => row.undoWrites),
+    );
   }
   return chunks.length > 0;
 }
